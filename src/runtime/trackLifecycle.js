@@ -1,0 +1,30 @@
+/** Keeps a lifecycle store in step with the app state and the local clock. */
+import { AppState } from 'react-native';
+import { getDayKey } from '../calendar/getDayKey';
+
+const MINUTE_MS = 60_000;
+
+/** Returns a function that stops tracking. */
+export function trackLifecycle(lifecycleStore) {
+  let timeoutId;
+
+  // Checked at every minute boundary, not only at midnight: the clock can be changed meanwhile.
+  function updateTodayKey() {
+    const todayKey = getDayKey(new Date());
+    if (todayKey !== lifecycleStore.getState().todayKey) lifecycleStore.setState({ todayKey });
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(updateTodayKey, MINUTE_MS - (Date.now() % MINUTE_MS));
+  }
+
+  // 'inactive' counts as background: iOS can kill the app from the app switcher in that state.
+  const subscription = AppState.addEventListener('change', (appState) => {
+    updateTodayKey();
+    lifecycleStore.setState({ isForeground: appState === 'active' });
+  });
+  updateTodayKey();
+
+  return () => {
+    subscription.remove();
+    clearTimeout(timeoutId);
+  };
+}
