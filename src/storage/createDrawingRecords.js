@@ -1,0 +1,98 @@
+/** Keeps the summary index in step with every drawing file read or written. Callers hold a lock. */
+import { createSummary } from '../drawing/createSummary';
+import { DrawingError } from '../drawing/DrawingError';
+import { getDrawingFileName } from '../drawing/drawingFormat';
+import { isSupersededBy } from '../drawing/revisions';
+import { createDrawingFiles } from './createDrawingFiles';
+import { createIndexFile } from './createIndexFile';
+
+export function createDrawingRecords({ documents, summaryIndex }) {
+  const drawingFiles = createDrawingFiles(documents);
+  const indexFile = createIndexFile(documents);
+  let unreadableFiles = [];
+  let isIndexFileStale = false;
+
+  /** An undefined `errorCode` marks the file as readable. */
+  function setReadError(drawingId, errorCode) {
+    const fileName = getDrawingFileName(drawingId);
+    if (unreadableFiles.find((file) => file.fileName === fileName)?.errorCode === errorCode) return;
+    unreadableFiles = unreadableFiles.filter((file) => file.fileName !== fileName);
+    if (errorCode) unreadableFiles.push({ fileName, errorCode });
+  }
+
+  /** Returns `{ drawing, fileTag }`, `{ error }` for an unreadable file, or `{}` for none. */
+  async function readFile(drawingId) {
+    const result = await drawingFiles.readFile(drawingId).catch((error) => {
+      if (error instanceof DrawingError) return { error };
+      throw error;
+    });
+    setReadError(drawingId, result?.error?.code);
+    if (!result?.drawing && summaryIndex.getSummary(drawingId)) {
+      summaryIndex.removeSummary(drawingId);
+      isIndexFileStale = true;
+    }
+    return result ?? {};
+  }
+
+  async function checkSuperseded(summary) {
+    if (summary.syncState !== 'conflict') return false;
+    for (const { id } of summaryIndex.getRelatedSummaries(summary)) {
+      const { drawing } = await readFile(id);
+      if (drawing && isSupersededBy(summary, drawing)) return true;
+    }
+    return false;
+  }
+
+  async function indexDrawing({ drawing, fileTag }) {
+    const summary = createSummary(drawing);
+    summaryIndex.setSummary({ ...summary, fileTag, isSuperseded: await checkSuperseded(summary) });
+    for (const relatedSummary of summaryIndex.getRelatedSummaries(summary)) {
+      if (isSupersededBy(relatedSummary, drawing)) {
+        summaryIndex.setSummary({ ...relatedSummary, isSuperseded: true });
+      }
+    }
+    isIndexFileStale = true;
+  }
+
+  return {
+    getUnreadableFiles: () => unreadableFiles,
+
+    /** Returns `{ drawing }`, `{ error }` for an unreadable file, or `{}` for none. */
+    async readRecord(drawingId) {
+      const file = await readFile(drawingId);
+      if (file.drawing && file.fileTag !== summaryIndex.getSummary(drawingId)?.fileTag) {
+        await indexDrawing(file);
+      }
+      return file;
+    },
+
+    async writeRecord(drawing) {
+      await indexFile.addToJournal(drawing.id);
+      await indexDrawing(await drawingFiles.writeFile(drawing));
+    },
+
+    /** Returns the ids written since the stored index, or null when there is no valid index. */
+    async loadIndex() {
+      const journalIds = await indexFile.readJournal();
+      const summaries = await indexFile.readSummaries();
+      summaries?.forEach(summaryIndex.setSummary);
+      isIndexFileStale = journalIds.length > 0;
+      return summaries && journalIds;
+    },
+
+    /** Returns the ids whose file was added, changed or removed behind the index. */
+    async findStaleIds() {
+      const fileTags = await drawingFiles.listFileTags();
+      const changedIds = [...fileTags.keys()].filter(
+        (id) => fileTags.get(id) !== summaryIndex.getSummary(id)?.fileTag,
+      );
+      const removedSummaries = summaryIndex.getAllSummaries().filter(({ id }) => !fileTags.has(id));
+      return changedIds.concat(removedSummaries.map(({ id }) => id));
+    },
+
+    async writeIndex() {
+      if (!isIndexFileStale) return;
+      isIndexFileStale = !(await indexFile.writeSummaries(summaryIndex.getAllSummaries()));
+    },
+  };
+}

@@ -1,0 +1,169 @@
+/** The observable library of drawings: the only reader and writer of their files. */
+import { Mutex } from 'async-mutex';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createStore } from 'zustand/vanilla';
+import { DrawingError } from '../drawing/DrawingError';
+import { hasUnsavedChanges } from '../drawing/hasUnsavedChanges';
+import {
+  appendRevision,
+  createConflictCopy,
+  getHeadRevisionId,
+  isSupersededBy,
+  toSyncedDrawing,
+} from '../drawing/revisions';
+import { decideSyncAction } from '../sync/decideSyncAction';
+import { createDrawingRecords } from './createDrawingRecords';
+import { createSummaryIndex } from './createSummaryIndex';
+import { forEachTimeSliced } from './forEachTimeSliced';
+
+const DELETED_FIELDS = { deleted: true, title: '', strokes: [] };
+
+export function createDrawingStore({ fileStorage, createUuid }) {
+  const summaryIndex = createSummaryIndex();
+  const records = createDrawingRecords({ documents: fileStorage.documents, summaryIndex });
+  // One lock covers a drawing together with its conflict copies and the index. It is held only
+  // for local file access, never across a cloud call.
+  const mutex = new Mutex();
+  const { getState, getInitialState, setState, subscribe } = createStore(() => ({
+    status: 'loading',
+    loadProgress: null,
+    summaries: summaryIndex.getListedSummaries(),
+    unreadableFiles: records.getUnreadableFiles(),
+    // A new `{ drawingId }` after each change that the user makes on this device.
+    lastEdit: null,
+  }));
+
+  function publishState(changes) {
+    const state = {
+      ...getState(),
+      summaries: summaryIndex.getListedSummaries(),
+      unreadableFiles: records.getUnreadableFiles(),
+      ...changes,
+    };
+    if (!shallow(state, getState())) setState(state);
+  }
+
+  /** Returns `operation` run under the lock, publishing what it changed even if it fails. */
+  function withLock(operation) {
+    return (...args) => mutex.runExclusive(() => operation(...args).finally(() => publishState()));
+  }
+
+  async function reindexDrawings(drawingIds) {
+    await forEachTimeSliced(drawingIds, (drawingId, completedCount) => {
+      setState({ loadProgress: { completedCount, totalCount: drawingIds.length } });
+      return mutex.runExclusive(() => records.readRecord(drawingId));
+    });
+    publishState({ status: 'ready', loadProgress: null });
+  }
+
+  /**
+   * With a stored index, `status` is 'ready' once its journal is applied. The promise resolves
+   * later, when the index has also been compared with every file's size and modification time.
+   */
+  async function loadLibrary() {
+    if (getState().status === 'loading') {
+      const journalIds = await mutex.runExclusive(records.loadIndex);
+      if (journalIds) await reindexDrawings(journalIds);
+    }
+    await reindexDrawings(await records.findStaleIds());
+    await mutex.runExclusive(records.writeIndex);
+  }
+
+  /** Returns undefined when there is no record, and throws when its file is unreadable. */
+  async function findRecord(drawingId) {
+    const { drawing, error } = await records.readRecord(drawingId);
+    if (error) throw error;
+    return drawing;
+  }
+
+  async function readDrawing(drawingId) {
+    const drawing = await findRecord(drawingId);
+    if (!drawing || drawing.deleted) {
+      throw new DrawingError('missing', `drawing ${drawingId} is deleted or was never stored`);
+    }
+    return drawing;
+  }
+
+  async function storeConflictCopy(conflictCopy) {
+    const existingDrawing = await findRecord(conflictCopy.id);
+    if (!existingDrawing) {
+      await records.writeRecord(conflictCopy);
+    } else if (!existingDrawing.revisionIds.includes(conflictCopy.id)) {
+      throw new DrawingError('damaged', `revision id ${conflictCopy.id} names another drawing`);
+    }
+  }
+
+  /** Saves on top of `drawing.revisionIds`. Returns the revision that the next save builds on. */
+  async function saveDrawing(drawing) {
+    const { drawing: storedDrawing, error } = await records.readRecord(drawing.id);
+    if (storedDrawing && !hasUnsavedChanges(drawing, storedDrawing)) return storedDrawing;
+
+    const revisionId = createUuid();
+    const revision = appendRevision(drawing, { revisionId, nowMs: Date.now(), storedDrawing });
+    // An unreadable file stays untouched, so the new revision is stored beside it.
+    const { action, conflictCopy } = error
+      ? { action: 'none', conflictCopy: createConflictCopy(revision) }
+      : decideSyncAction(revision, storedDrawing);
+    if (conflictCopy) await storeConflictCopy(conflictCopy);
+    if (action === 'upload') await records.writeRecord(revision);
+    publishState({ lastEdit: { drawingId: drawing.id } });
+    return revision;
+  }
+
+  async function updateDrawing(drawingId, changes) {
+    return saveDrawing({ ...(await readDrawing(drawingId)), ...changes });
+  }
+
+  async function deleteDrawing(drawingId) {
+    const drawing = await findRecord(drawingId);
+    if (!drawing) return;
+    // Hidden copies go first: if the app is killed meanwhile, the user can still delete again.
+    for (const summary of summaryIndex.getRelatedSummaries(summaryIndex.getSummary(drawingId))) {
+      if (!isSupersededBy(summary, drawing)) continue;
+      const { drawing: hiddenCopy } = await records.readRecord(summary.id);
+      if (hiddenCopy) await saveDrawing({ ...hiddenCopy, ...DELETED_FIELDS });
+    }
+    await saveDrawing({ ...drawing, ...DELETED_FIELDS });
+  }
+
+  /**
+   * Applies the sync decision for `remoteDrawing`, which is undefined when the cloud has none.
+   * Returns the decision and the `drawing` that is stored afterwards.
+   */
+  async function mergeRemoteDrawing(drawingId, remoteDrawing) {
+    const localDrawing = await findRecord(drawingId);
+    const decision = decideSyncAction(localDrawing, remoteDrawing);
+    if (decision.conflictCopy) await storeConflictCopy(decision.conflictCopy);
+    if (decision.action !== 'download') return { ...decision, drawing: localDrawing };
+    await records.writeRecord(toSyncedDrawing(remoteDrawing));
+    return { ...decision, drawing: remoteDrawing };
+  }
+
+  /** Sets `syncState` without a new revision, unless `headRevisionId` is no longer the head. */
+  async function markSynced(drawingId, headRevisionId) {
+    const drawing = await findRecord(drawingId);
+    if (drawing?.syncState === 'local' && getHeadRevisionId(drawing) === headRevisionId) {
+      await records.writeRecord(toSyncedDrawing(drawing));
+    }
+  }
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    loadLibrary,
+    // Unlike `summaries`, these two include deleted, empty and superseded records.
+    getSummary: summaryIndex.getSummary,
+    getAllSummaries: summaryIndex.getAllSummaries,
+    readDrawing: withLock(readDrawing),
+    saveDrawing: withLock(saveDrawing),
+    updateDrawing: withLock(updateDrawing),
+    deleteDrawing: withLock(deleteDrawing),
+    mergeRemoteDrawing: withLock(mergeRemoteDrawing),
+    markSynced: withLock(markSynced),
+    writeIndex: withLock(async () => {
+      // A partly rebuilt index would pass for a complete one at the next launch.
+      if (getState().status === 'ready') await records.writeIndex();
+    }),
+  };
+}

@@ -1,0 +1,15 @@
+/** Iterates over a long list without holding the JavaScript thread for a whole frame. */
+
+const TIME_SLICE_MS = 6;
+
+/** Awaits `visitItem(item, index)` for each item in order, yielding between time slices. */
+export async function forEachTimeSliced(items, visitItem) {
+  let sliceStartMs = Date.now();
+  for (const [index, item] of items.entries()) {
+    if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = Date.now();
+    }
+    await visitItem(item, index);
+  }
+}
