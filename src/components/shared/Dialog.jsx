@@ -1,0 +1,59 @@
+/** A centred modal card with a title. It is open while it is mounted. */
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useThemedStyles } from '../../context/ColoursContext';
+import { RADIUS, SIZE, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+export function Dialog({ title, onClose, children }) {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {/* A Modal is a separate native root on Android, so gestures in it need their own root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
+            <Card
+              onAccessibilityEscape={onClose}
+              style={[styles.card, { marginTop: insets.top, marginBottom: insets.bottom }]}
+            >
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+              {children}
+            </Card>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const createStyles = (colours) =>
+  StyleSheet.create({
+    scrim: { flex: 1, backgroundColor: colours.scrim },
+    content: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: SIZE.screenPadding,
+    },
+    card: {
+      width: '100%',
+      maxWidth: SIZE.dialogMaxWidth,
+      gap: SPACING.md,
+      padding: SPACING.xl,
+      borderRadius: RADIUS.sheet,
+    },
+  });

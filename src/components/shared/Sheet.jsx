@@ -1,0 +1,79 @@
+/** A bottom sheet as tall as its content. It is open while it is mounted. */
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useThemedStyles } from '../../context/ColoursContext';
+import { useBackButton } from '../../hooks/useBackButton';
+import { RADIUS, SIZE, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const FADE_DURATION_MS = 150;
+
+/**
+ * Render it after the screen's other content, in a parent that fills the screen. Content taller
+ * than `maxHeight` scrolls. With `hasScrim` false the screen behind stays undimmed.
+ */
+export function Sheet({ title, maxHeight, hasScrim = true, onClose, children }) {
+  const styles = useThemedStyles(createStyles);
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  useBackButton(onClose);
+  return (
+    <Animated.View
+      aria-modal
+      onAccessibilityEscape={onClose}
+      entering={FadeIn.duration(FADE_DURATION_MS)}
+      exiting={FadeOut.duration(FADE_DURATION_MS)}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable
+        accessible={false}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, hasScrim && styles.scrim]}
+      />
+      <BottomSheet
+        // An accessible container would hide its children from VoiceOver.
+        accessible={false}
+        enablePanDownToClose
+        // Content panning would take drags from the sliders inside.
+        enableContentPanningGesture={false}
+        topInset={insets.top + SPACING.md}
+        maxDynamicContentSize={maxHeight}
+        onClose={onClose}
+        style={{ marginHorizontal: Math.max(0, (windowSize.width - SIZE.sheetMaxWidth) / 2) }}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+      >
+        <BottomSheetScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+const createStyles = (colours) =>
+  StyleSheet.create({
+    scrim: { backgroundColor: colours.scrim },
+    background: {
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+      backgroundColor: colours.surface,
+      boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.18)',
+    },
+    handle: { width: SPACING.page, backgroundColor: colours.track },
+    content: { gap: SPACING.md, paddingHorizontal: SIZE.screenPadding },
+    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    title: { flex: 1 },
+  });

@@ -1,0 +1,24 @@
+/** The design system's components. */
+export { AppText } from './AppText';
+export { BackButton } from './BackButton';
+export { Button } from './Button';
+export { Card, PressableCard } from './Card';
+export { ConfirmDialog } from './ConfirmDialog';
+export { Dialog } from './Dialog';
+export { DialogActions } from './DialogActions';
+export { FadeInView } from './FadeInView';
+export { IconButton } from './IconButton';
+export { IconSquare } from './IconSquare';
+export { LockIcon } from './LockIcon';
+export { MessageView } from './MessageView';
+export { Notice } from './Notice';
+export { ProgressBar, ProgressView } from './ProgressView';
+export { ButtonRow, Row, SwitchRow } from './Row';
+export { RowGroup } from './RowGroup';
+export { Screen } from './Screen';
+export { SegmentedControl } from './SegmentedControl';
+export { Sheet } from './Sheet';
+export { SpringPressable } from './SpringPressable';
+export { SwitchIndicator } from './SwitchIndicator';
+export { TextField } from './TextField';
+export { TitleBar } from './TitleBar';

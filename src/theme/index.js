@@ -1,0 +1,4 @@
+/** The design tokens. */
+export { THEME_COLOURS } from './colours';
+export { RADIUS, SIZE, SPACING } from './spacing';
+export { FONT_ASSETS, TEXT_STYLES } from './typography';
