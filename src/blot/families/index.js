@@ -1,0 +1,15 @@
+/**
+ * The seven ways in which ink meets the page. A family has:
+ * - `name`;
+ * - `createSkeleton(random, axis)`, which returns the curves of the body;
+ * - `addFeatures(context)`, which stamps into `context.field` and returns droplets.
+ */
+import { blown } from './blown';
+import { dripped } from './dripped';
+import { folded } from './folded';
+import { pooled } from './pooled';
+import { smeared } from './smeared';
+import { splashed } from './splashed';
+import { trailed } from './trailed';
+
+export const FAMILIES = [pooled, blown, splashed, dripped, trailed, smeared, folded];
