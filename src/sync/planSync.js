@@ -1,0 +1,55 @@
+/**
+ * Derives the sync queue from the library and the remote index. No separate queue is stored, so a
+ * kill between a save and its upload cannot drop an entry.
+ */
+import { parseDrawingFileName } from '../drawing/drawingFormat';
+
+function sortIdsByRecency(changeTimesById) {
+  return [...changeTimesById.keys()].sort(
+    (firstId, secondId) => changeTimesById.get(secondId) - changeTimesById.get(firstId),
+  );
+}
+
+/**
+ * Returns `{ incomingIds, outgoingIds }`, each most recently changed first: drawings whose remote
+ * file is new or changed, and the others that have something to upload or confirm.
+ */
+export function planSync({ remoteFiles, remoteIndex, drawingStore, hasThumbnail }) {
+  const listedIds = new Set();
+  const incoming = new Map();
+  const outgoing = new Map();
+
+  function hasLocalWork(summary, entry) {
+    if (!listedIds.has(summary.id)) return true;
+    if (incoming.has(summary.id) || entry.errorCode) return false;
+    return (
+      summary.headRevisionId !== entry.headRevisionId ||
+      summary.syncState === 'local' ||
+      (summary.headRevisionId !== entry.thumbnailRevisionId && hasThumbnail(summary))
+    );
+  }
+
+  const unreadableNames = drawingStore.getState().unreadableFiles.map((file) => file.fileName);
+  for (const { fileName, versionTag, modifiedAt } of remoteFiles) {
+    const drawingId = parseDrawingFileName(fileName);
+    if (!drawingId || unreadableNames.includes(fileName)) continue;
+    listedIds.add(drawingId);
+    const entry = remoteIndex.getEntry(drawingId);
+    const isMissingLocally = !entry?.errorCode && !drawingStore.getSummary(drawingId);
+    if (versionTag !== entry?.versionTag || isMissingLocally) incoming.set(drawingId, modifiedAt);
+  }
+
+  for (const summary of drawingStore.getAllSummaries()) {
+    if (hasLocalWork(summary, remoteIndex.getEntry(summary.id))) {
+      outgoing.set(summary.id, Date.parse(summary.updatedAt));
+    }
+  }
+
+  // A skipped file that is no longer listed is read once more, which clears its entry.
+  for (const drawingId of remoteIndex.getDrawingIds()) {
+    const isUnplanned = !listedIds.has(drawingId) && !outgoing.has(drawingId);
+    if (isUnplanned && remoteIndex.getEntry(drawingId).errorCode) incoming.set(drawingId, 0);
+  }
+
+  return { incomingIds: sortIdsByRecency(incoming), outgoingIds: sortIdsByRecency(outgoing) };
+}
