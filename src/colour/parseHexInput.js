@@ -1,0 +1,19 @@
+/** Reads a hex colour as people type or paste it. */
+import { colord } from 'colord';
+import { normalizeTypedText } from '../blot/normalizeTypedText';
+
+/** Returns `{ colour }` as `#rrggbb`, or the user's `{ errorMessage }`. */
+export function parseHexInput(text) {
+  const digits = normalizeTypedText(text)
+    .replace(/[ "';]/g, '')
+    .replace(/^#*(?:0X)?/, '')
+    // No hex digit is the letter O, so it can only be a mistyped zero.
+    .replace(/O/g, '0');
+
+  if (digits === '') return { errorMessage: 'Type a hex code, like #2F4F9E.' };
+  if (/[^0-9A-F]/.test(digits)) return { errorMessage: 'A hex code uses only 0–9 and A–F.' };
+  if (digits.length !== 3 && digits.length !== 6) {
+    return { errorMessage: `A hex code has 6 characters, or 3. This has ${digits.length}.` };
+  }
+  return { colour: colord(`#${digits}`).toHex() };
+}

@@ -1,0 +1,41 @@
+/** The active palette's swatches under the page. It scrolls sideways when they do not fit. */
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { usePalettes } from '../../hooks/usePalettes';
+import { SIZE } from '../../theme';
+import { SwatchGrid } from './SwatchGrid';
+
+const MIN_COLUMN_COUNT = 6;
+
+/** The last `colour` from outside the palette stays available as the first swatch. */
+export function ColourRow({ colour, onColourChange, rowCount = 2 }) {
+  const paletteColours = usePalettes().activePalette.colours;
+  const [extraColour, setExtraColour] = useState(null);
+  if (colour !== extraColour && !paletteColours.includes(colour)) setExtraColour(colour);
+
+  const hasExtraSwatch = extraColour !== null && !paletteColours.includes(extraColour);
+  const colours = hasExtraSwatch ? [extraColour, ...paletteColours] : paletteColours;
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      // A fixed height, so that a short palette does not resize the page.
+      style={[styles.scrollView, { height: rowCount * SIZE.touchTarget }]}
+      contentContainerStyle={styles.content}
+    >
+      <SwatchGrid
+        label="Colours"
+        colours={colours}
+        columnCount={Math.max(MIN_COLUMN_COUNT, Math.ceil(colours.length / rowCount))}
+        selectedColour={colour}
+        onSelect={onColourChange}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  content: { flexGrow: 1 },
+});

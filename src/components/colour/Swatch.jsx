@@ -1,0 +1,44 @@
+/** One selectable colour, labelled with its name. */
+import { StyleSheet, View } from 'react-native';
+import { getColourName } from '../../colour/getColourName';
+import { useThemedStyles } from '../../context/ColoursContext';
+import { RADIUS, SIZE } from '../../theme';
+import { SpringPressable } from '../shared';
+
+const DOT_SIZE = 34;
+const RING_WIDTH = 2;
+
+export function ColourDot({ colour, size = DOT_SIZE }) {
+  const styles = useThemedStyles(createStyles);
+  return <View style={[styles.dot, { width: size, height: size, backgroundColor: colour }]} />;
+}
+
+export function Swatch({ colour, isSelected, onSelect }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <SpringPressable
+      role="radio"
+      aria-checked={isSelected}
+      label={getColourName(colour)}
+      onPress={() => onSelect(colour)}
+      style={[styles.ring, isSelected && styles.selectedRing]}
+    >
+      <ColourDot colour={colour} />
+    </SpringPressable>
+  );
+}
+
+const createStyles = (colours) =>
+  StyleSheet.create({
+    ring: {
+      width: SIZE.touchTarget,
+      height: SIZE.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.round,
+      borderWidth: RING_WIDTH,
+      borderColor: 'transparent',
+    },
+    selectedRing: { borderColor: colours.accentText },
+    dot: { borderRadius: RADIUS.round, borderWidth: 1, borderColor: colours.track },
+  });

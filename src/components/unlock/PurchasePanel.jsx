@@ -1,0 +1,60 @@
+/** The store's price, "Buy" and "Restore", and the result of the last attempt. */
+import { Platform, StyleSheet, View } from 'react-native';
+import { usePrice } from '../../hooks/usePrice';
+import { usePurchase } from '../../hooks/usePurchase';
+import { SPACING } from '../../theme';
+import { AppText, Button, Notice } from '../shared';
+
+// Google Play's Family Library does not include in-app purchases.
+const TERMS = Platform.select({
+  ios: 'Pay once. Shared with your family through Family Sharing.',
+  default: 'Pay once. Yours on every device with your Google account.',
+});
+
+function Price() {
+  const { price, isLoading } = usePrice();
+  if (price) return <AppText variant="blotNumber">{price}</AppText>;
+  return (
+    <AppText variant="strongBody">{isLoading ? 'Getting the price…' : 'Price unavailable'}</AppText>
+  );
+}
+
+export function PurchasePanel() {
+  const { activeRequest, notice, buyForever, restorePurchases } = usePurchase();
+  return (
+    <View style={styles.panel}>
+      {notice && <Notice message={notice.message} tone={notice.tone} />}
+      <View style={styles.row}>
+        <Price />
+        <AppText variant="small" tone="secondaryText" style={styles.terms}>
+          {TERMS}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <Button
+          label="Restore"
+          variant="secondary"
+          isBusy={activeRequest === 'restore'}
+          disabled={activeRequest !== null}
+          onPress={restorePurchases}
+          style={styles.restoreButton}
+        />
+        <Button
+          label="Buy"
+          isBusy={activeRequest === 'buy'}
+          disabled={activeRequest !== null}
+          onPress={buyForever}
+          style={styles.buyButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  terms: { flexGrow: 1, flexBasis: '50%' },
+  restoreButton: { flexGrow: 1 },
+  buyButton: { flexGrow: 8 },
+});
