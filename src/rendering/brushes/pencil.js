@@ -1,0 +1,47 @@
+/** Pencil: graphite on the paper's fine grain. Pressure darkens it; tilt shades wide and light. */
+import { BlendMode } from '@shopify/react-native-skia';
+import { interpolate } from '../../drawing/interpolation';
+import { getSpeedFraction, getTiltFraction } from './responses';
+
+// Widths are fractions of the stroke's size.
+const LIGHT_WIDTH = 0.6;
+const HEAVY_WIDTH = 1.15;
+/** The side of the lead adds this many sizes of width, up to MAX_SIDE_WIDTH page units. */
+const SIDE_WIDTH = 4.5;
+const MAX_SIDE_WIDTH = 60;
+// Softness is a fraction of the radius.
+const UPRIGHT_SOFTNESS = 0.8;
+const TILTED_SOFTNESS = 1.3;
+const LIGHT_FLOW = 0.3;
+const TILTED_FLOW = 0.5;
+const FAST_FLOW = 0.88;
+
+function getNib({ pressure, tilt, speed }, size) {
+  const tiltFraction = getTiltFraction(tilt);
+  const tipWidth = size * interpolate(LIGHT_WIDTH, HEAVY_WIDTH, pressure);
+  const radius = (tipWidth + Math.min(size * SIDE_WIDTH, MAX_SIDE_WIDTH) * tiltFraction) / 2;
+  return {
+    radius,
+    softness: radius * interpolate(UPRIGHT_SOFTNESS, TILTED_SOFTNESS, tiltFraction),
+    flow:
+      interpolate(LIGHT_FLOW, 1, pressure) *
+      interpolate(1, TILTED_FLOW, tiltFraction) *
+      interpolate(1, FAST_FLOW, getSpeedFraction(speed)),
+  };
+}
+
+const shaderSource = `
+  // The deposit at which graphite reaches the deepest grain.
+  const float GRAIN_DEPTH = 0.75;
+  const float GRAIN_GAIN = 1.7;
+  // The share of the tone that is an even smear instead of grain.
+  const float SMEAR = 0.35;
+  const float MAX_ALPHA = 0.96;
+
+  float getAlpha(float coverage, float deposit, float2 position) {
+    float depth = getPaperGrain(position).r * GRAIN_DEPTH;
+    return MAX_ALPHA * mix(saturate((deposit - depth) * GRAIN_GAIN), deposit, SMEAR);
+  }
+`;
+
+export const pencil = { getNib, shaderSource, blendMode: BlendMode.SrcOver };

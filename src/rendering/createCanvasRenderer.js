@@ -1,0 +1,128 @@
+/** Renders a changing drawing incrementally, as pictures, for the Canvas and Replay. */
+import { AlphaType, ColorType } from '@shopify/react-native-skia';
+import { colord } from 'colord';
+import { PAGE_SIZE } from '../drawing/constants';
+import { clamp } from '../drawing/interpolation';
+import { SLICE_DURATION_MS, STROKE_LAYER_SIZE } from './constants';
+import { createPicturePublisher } from './createPicturePublisher';
+import { renderImage } from './renderImage';
+import { composePage } from './renderPage';
+import { createLayerStack } from './tiles/createLayerStack';
+
+const PROGRESS_STEP_COUNT = 20;
+const SINGLE_PIXEL = {
+  width: 1,
+  height: 1,
+  colorType: ColorType.RGBA_8888,
+  alphaType: AlphaType.Unpremul,
+};
+
+/**
+ * `onPicture(picture)` receives the whole page in page units; the renderer disposes it.
+ * `onProgress(fraction)` reports on a first drawing that takes several slices, and ends with null.
+ */
+export function createCanvasRenderer({ onPicture, onProgress }) {
+  const layers = createLayerStack();
+  const publisher = createPicturePublisher(onPicture);
+  let page = null;
+  let sliceTimer = null;
+  let isOpening = true;
+  let reportedProgress = null;
+
+  function drawPage(canvas) {
+    composePage(canvas, page, () => layers.draw(canvas));
+  }
+
+  function reportProgress() {
+    const fraction = layers.getPageLayer().getProgress();
+    isOpening = fraction < 1;
+    const progress = isOpening
+      ? Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT
+      : null;
+    if (progress !== reportedProgress) onProgress?.(progress);
+    reportedProgress = progress;
+  }
+
+  function scheduleSlice() {
+    if (sliceTimer === null && layers.hasPendingWork()) sliceTimer = setTimeout(renderSlice, 0);
+  }
+
+  function publishPage() {
+    if (!page) return;
+    publisher.publishPicture(drawPage);
+    if (isOpening) reportProgress();
+    scheduleSlice();
+  }
+
+  function renderSlice() {
+    sliceTimer = null;
+    const deadlineMs = performance.now() + SLICE_DURATION_MS;
+    const hasChanged =
+      layers.renderDisplayedLayers(deadlineMs) || layers.renderReplacement(deadlineMs);
+    if (hasChanged) publishPage();
+    else scheduleSlice();
+  }
+
+  /**
+   * Compares `drawing.strokes` with the previous ones by identity. Appending the finished live
+   * stroke commits it. `strokeLayer`, a cached image of the strokes, is copied on the first call.
+   */
+  function setDrawing(drawing, { strokeLayer } = {}) {
+    layers.setStrokes(drawing.strokes);
+    if (strokeLayer && !page) layers.loadImage(strokeLayer);
+    page = drawing;
+    layers.renderDisplayedLayers(performance.now() + SLICE_DURATION_MS);
+    publishPage();
+  }
+
+  /** Shows the stroke in progress; null discards it. */
+  function setLiveStroke(stroke) {
+    if (stroke === layers.getPageLayer().getLiveStroke()) return;
+    layers.setLiveStroke(stroke);
+    publishPage();
+  }
+
+  /** `viewport` is the visible `{ x, y, width, height }` in page units, and its `pixelsPerUnit`. */
+  function setViewport(viewport) {
+    layers.setViewport(viewport);
+    publishPage();
+  }
+
+  /** Returns the page's `#rrggbb` colour at a position in page units. */
+  function readColour({ x, y }) {
+    const pixelsPerUnit = layers.getPixelsPerUnit();
+    const toPixel = (value) =>
+      Math.floor(clamp(value * pixelsPerUnit, 0, PAGE_SIZE * pixelsPerUnit - 1));
+    const image = renderImage(SINGLE_PIXEL, (canvas) => {
+      canvas.translate(-toPixel(x), -toPixel(y));
+      canvas.scale(pixelsPerUnit, pixelsPerUnit);
+      drawPage(canvas);
+    });
+    const [r, g, b] = image.readPixels(0, 0, SINGLE_PIXEL);
+    image.dispose();
+    return colord({ r, g, b }).toHex();
+  }
+
+  /** Returns the committed strokes as an image that the caller disposes; null while they render. */
+  function snapshotStrokeLayer() {
+    const pageLayer = layers.getPageLayer();
+    if (!pageLayer.isComplete()) return null;
+    return pageLayer.createImage({ width: STROKE_LAYER_SIZE, height: STROKE_LAYER_SIZE });
+  }
+
+  function dispose() {
+    clearTimeout(sliceTimer);
+    layers.dispose();
+    publisher.dispose();
+  }
+
+  return {
+    setDrawing,
+    setLiveStroke,
+    setViewport,
+    readColour,
+    snapshotStrokeLayer,
+    isRendering: layers.hasPendingWork,
+    dispose,
+  };
+}

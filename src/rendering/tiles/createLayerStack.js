@@ -1,0 +1,143 @@
+/**
+ * The tile layers behind the Canvas. The page layer covers the page at export resolution; a detail
+ * layer covers the viewport when the screen shows more pixels than that. Either can have a
+ * replacement that renders unseen and is swapped in once complete.
+ */
+import { ClipOp } from '@shopify/react-native-skia';
+import { PAGE_SIZE } from '../../drawing/constants';
+import { STROKE_LAYER_SIZE } from '../constants';
+import { containsRect, hasOverlap, intersectRects, PAGE_RECT } from '../geometry/rects';
+import { createTileLayer } from './createTileLayer';
+import { limitUndoMemory } from './limitUndoMemory';
+
+const PAGE_AREA = { pageRect: PAGE_RECT, pixelsPerUnit: STROKE_LAYER_SIZE / PAGE_SIZE };
+/** The page layer still looks sharp when enlarged this much, as it is on a large phone. */
+const MAX_PAGE_MAGNIFICATION = 1.2;
+const MAX_UNDO_BYTE_COUNT = 48_000_000;
+/** Shading a wider nib would take more than a frame, so the page layer shows it until it ends. */
+const MAX_LIVE_DETAIL_SIZE_PX = 400;
+
+export function createLayerStack() {
+  const displayed = { page: createTileLayer(PAGE_AREA), detail: null };
+  const replacements = { page: null, detail: null };
+  let strokes = [];
+
+  const getLayers = () =>
+    [displayed.page, displayed.detail, replacements.page, replacements.detail].filter(Boolean);
+
+  function setLayer(layers, role, layer) {
+    layers[role]?.dispose();
+    layers[role] = layer;
+  }
+
+  function startReplacement(role, area) {
+    setLayer(replacements, role, createTileLayer(area));
+    replacements[role].setStrokes(strokes);
+  }
+
+  function setStrokes(nextStrokes) {
+    strokes = nextStrokes;
+    for (const layer of getLayers()) layer.setStrokes(strokes);
+  }
+
+  /** Shows a cached image of the strokes. It has no undo checkpoints, so a replacement makes them. */
+  function loadImage(strokeLayer) {
+    displayed.page.loadImage(strokeLayer);
+    startReplacement('page', PAGE_AREA);
+  }
+
+  function setLiveStroke(stroke) {
+    const { detail } = displayed;
+    if (stroke && detail && stroke.size * detail.pixelsPerUnit > MAX_LIVE_DETAIL_SIZE_PX) {
+      if (replacements.detail) detail.dispose();
+      else replacements.detail = detail;
+      displayed.detail = null;
+    }
+    displayed.page.setLiveStroke(stroke);
+    displayed.detail?.setLiveStroke(stroke);
+  }
+
+  function setViewport({ pixelsPerUnit, ...visibleRect }) {
+    const isMagnified = pixelsPerUnit > PAGE_AREA.pixelsPerUnit * MAX_PAGE_MAGNIFICATION;
+    if (!isMagnified || !hasOverlap(visibleRect, PAGE_RECT)) {
+      setLayer(displayed, 'detail', null);
+      setLayer(replacements, 'detail', null);
+      return;
+    }
+    const pageRect = intersectRects(visibleRect, PAGE_RECT);
+    const coversViewport = (layer) =>
+      layer?.pixelsPerUnit === pixelsPerUnit && containsRect(layer.pageRect, pageRect);
+    if (coversViewport(displayed.detail)) {
+      setLayer(replacements, 'detail', null);
+    } else if (!coversViewport(replacements.detail)) {
+      startReplacement('detail', { pageRect, pixelsPerUnit });
+    }
+  }
+
+  const getIncompleteLayers = () =>
+    [displayed.detail, displayed.page].filter((layer) => layer && !layer.isComplete());
+
+  /** Replacements wait while a stroke is in progress. */
+  const getReplacementRole = () =>
+    displayed.page.getLiveStroke()
+      ? undefined
+      : ['detail', 'page'].find((role) => replacements[role]);
+
+  function limitMemory() {
+    limitUndoMemory(
+      getLayers().flatMap((layer) => layer.tiles),
+      MAX_UNDO_BYTE_COUNT,
+    );
+  }
+
+  /** Renders the strokes that the displayed layers lack. Returns whether there were any. */
+  function renderDisplayedLayers(deadlineMs) {
+    const layers = getIncompleteLayers();
+    for (const layer of layers) layer.renderUntil(deadlineMs);
+    limitMemory();
+    return layers.length > 0;
+  }
+
+  /** Advances one replacement. Returns whether it is now displayed. */
+  function renderReplacement(deadlineMs) {
+    const role = getReplacementRole();
+    if (!role) return false;
+    replacements[role].renderUntil(deadlineMs);
+    limitMemory();
+    if (!replacements[role].isComplete()) return false;
+    setLayer(displayed, role, replacements[role]);
+    replacements[role] = null;
+    return true;
+  }
+
+  function drawClipped(canvas, layer, clipOp) {
+    canvas.save();
+    canvas.clipRect(displayed.detail.pageRect, clipOp, false);
+    layer.draw(canvas);
+    canvas.restore();
+  }
+
+  function draw(canvas) {
+    const { page, detail } = displayed;
+    if (!detail) {
+      page.draw(canvas);
+      return;
+    }
+    drawClipped(canvas, detail, ClipOp.Intersect);
+    if (!containsRect(detail.pageRect, PAGE_RECT)) drawClipped(canvas, page, ClipOp.Difference);
+  }
+
+  return {
+    getPageLayer: () => displayed.page,
+    getPixelsPerUnit: () => (displayed.detail ?? displayed.page).pixelsPerUnit,
+    setStrokes,
+    loadImage,
+    setLiveStroke,
+    setViewport,
+    hasPendingWork: () => getIncompleteLayers().length > 0 || Boolean(getReplacementRole()),
+    renderDisplayedLayers,
+    renderReplacement,
+    draw,
+    dispose: () => getLayers().forEach((layer) => layer.dispose()),
+  };
+}
