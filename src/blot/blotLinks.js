@@ -1,0 +1,2 @@
+/** The `blotling://` links that open a blot. */
+export const TODAY_LINK = 'blotling://today';
