@@ -1,5 +1,6 @@
 /** The `fileStorage` service, on expo-file-system. Paths are relative to a root directory. */
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { forEachTimeSliced } from '../storage/forEachTimeSliced';
 
 function createDirectoryStorage(rootDirectory) {
@@ -14,10 +15,10 @@ function createDirectoryStorage(rootDirectory) {
     return exists ? { byteCount: size, modifiedAt: modificationTime } : null;
   }
 
-  // `info` is one native call, whereas `list` constructs a native object for every file.
+  // `Directory.list` blocks the JavaScript thread and constructs a native object for every file.
   async function listFileNames(directoryPath) {
     const directory = new Directory(rootDirectory, directoryPath);
-    return directory.exists ? directory.info().files : [];
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   }
 
   return {

@@ -74,17 +74,19 @@ export function createDrawingFiles(documents) {
     return file;
   }
 
-  /** Returns a Map of drawing id to `fileTag`, which is null when a write needs recovery. */
-  async function listFileTags() {
-    const fileTags = new Map();
-    for (const file of await documents.listFiles(DRAWINGS_DIRECTORY)) {
-      const drawingId = parseDrawingFileName(file.fileName.replace(TEMPORARY_SUFFIX, ''));
-      if (!drawingId) continue;
-      const needsRecovery = file.fileName.endsWith(TEMPORARY_SUFFIX) || fileTags.has(drawingId);
-      fileTags.set(drawingId, needsRecovery ? null : getFileTag(file));
-    }
-    return fileTags;
+  /** Returns a Set that also has the ids with only a temporary file. Reads no file's metadata. */
+  async function listDrawingIds() {
+    const fileNames = await documents.listFileNames(DRAWINGS_DIRECTORY);
+    const drawingIds = fileNames.map((name) =>
+      parseDrawingFileName(name.replace(TEMPORARY_SUFFIX, '')),
+    );
+    return new Set(drawingIds.filter(Boolean));
   }
 
-  return { readFile, writeFile, listFileTags };
+  async function readFileTag(drawingId) {
+    const fileInfo = await documents.getFileInfo(getDrawingPath(drawingId));
+    return fileInfo && getFileTag(fileInfo);
+  }
+
+  return { readFile, writeFile, listDrawingIds, readFileTag };
 }

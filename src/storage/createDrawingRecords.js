@@ -71,23 +71,22 @@ export function createDrawingRecords({ documents, summaryIndex }) {
       await indexDrawing(await drawingFiles.writeFile(drawing));
     },
 
-    /** Returns the ids written since the stored index, or null when there is no valid index. */
+    /** Loads the stored index. Returns the ids written, added or removed since it was stored. */
     async loadIndex() {
-      const journalIds = await indexFile.readJournal();
-      const summaries = await indexFile.readSummaries();
-      summaries?.forEach(summaryIndex.setSummary);
+      const [journalIds, summaries, fileIds] = await Promise.all([
+        indexFile.readJournal(),
+        indexFile.readSummaries(),
+        drawingFiles.listDrawingIds(),
+      ]);
+      summaries.forEach(summaryIndex.setSummary);
       isIndexFileStale = journalIds.length > 0;
-      return summaries && journalIds;
+      const addedIds = [...fileIds].filter((id) => !summaryIndex.getSummary(id));
+      const removedIds = summaries.map(({ id }) => id).filter((id) => !fileIds.has(id));
+      return [...new Set([...journalIds, ...addedIds, ...removedIds])];
     },
 
-    /** Returns the ids whose file was added, changed or removed behind the index. */
-    async findStaleIds() {
-      const fileTags = await drawingFiles.listFileTags();
-      const changedIds = [...fileTags.keys()].filter(
-        (id) => fileTags.get(id) !== summaryIndex.getSummary(id)?.fileTag,
-      );
-      const removedSummaries = summaryIndex.getAllSummaries().filter(({ id }) => !fileTags.has(id));
-      return changedIds.concat(removedSummaries.map(({ id }) => id));
+    async isSummaryStale({ id, fileTag }) {
+      return (await drawingFiles.readFileTag(id)) !== fileTag;
     },
 
     async writeIndex() {

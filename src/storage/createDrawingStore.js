@@ -1,7 +1,7 @@
 /** The observable library of drawings: the only reader and writer of their files. */
 import { Mutex } from 'async-mutex';
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { DrawingError } from '../drawing/DrawingError';
 import { hasUnsavedChanges } from '../drawing/hasUnsavedChanges';
 import {
@@ -16,6 +16,8 @@ import { createDrawingRecords } from './createDrawingRecords';
 import { createSummaryIndex } from './createSummaryIndex';
 import { forEachTimeSliced } from './forEachTimeSliced';
 
+/** A kill during a long index rebuild repeats at most this many reads. */
+const DRAWINGS_PER_CHECKPOINT = 250;
 const DELETED_FIELDS = { deleted: true, title: '', strokes: [] };
 
 export function createDrawingStore({ fileStorage, createUuid }) {
@@ -48,25 +50,29 @@ export function createDrawingStore({ fileStorage, createUuid }) {
     return (...args) => mutex.runExclusive(() => operation(...args).finally(() => publishState()));
   }
 
-  async function reindexDrawings(drawingIds) {
-    await forEachTimeSliced(drawingIds, (drawingId, completedCount) => {
-      setState({ loadProgress: { completedCount, totalCount: drawingIds.length } });
-      return mutex.runExclusive(() => records.readRecord(drawingId));
+  const reindexDrawing = withLock(records.readRecord);
+  const writeIndex = withLock(records.writeIndex);
+
+  /** Reads the index, and only the drawings that it lacks or that were saved after it. */
+  async function loadLibrary() {
+    const staleIds = await mutex.runExclusive(records.loadIndex);
+    await forEachTimeSliced(staleIds, async (drawingId, index) => {
+      setState({ loadProgress: { completedCount: index, totalCount: staleIds.length } });
+      await mutex.runExclusive(() => records.readRecord(drawingId));
+      if ((index + 1) % DRAWINGS_PER_CHECKPOINT === 0) await mutex.runExclusive(records.writeIndex);
     });
+    await writeIndex();
     publishState({ status: 'ready', loadProgress: null });
   }
 
   /**
-   * With a stored index, `status` is 'ready' once its journal is applied. The promise resolves
-   * later, when the index has also been compared with every file's size and modification time.
+   * Rereads files that changed outside the app, as after a restored backup. This reads every
+   * file's metadata, so it runs after launch.
    */
-  async function loadLibrary() {
-    if (getState().status === 'loading') {
-      const journalIds = await mutex.runExclusive(records.loadIndex);
-      if (journalIds) await reindexDrawings(journalIds);
-    }
-    await reindexDrawings(await records.findStaleIds());
-    await mutex.runExclusive(records.writeIndex);
+  async function verifyIndex() {
+    await forEachTimeSliced(summaryIndex.getAllSummaries(), async (summary) => {
+      if (await records.isSummaryStale(summary)) await reindexDrawing(summary.id);
+    });
   }
 
   /** Returns undefined when there is no record, and throws when its file is unreadable. */
@@ -152,6 +158,8 @@ export function createDrawingStore({ fileStorage, createUuid }) {
     getInitialState,
     subscribe,
     loadLibrary,
+    verifyIndex,
+    writeIndex,
     // Unlike `summaries`, these two include deleted, empty and superseded records.
     getSummary: summaryIndex.getSummary,
     getAllSummaries: summaryIndex.getAllSummaries,
@@ -161,9 +169,5 @@ export function createDrawingStore({ fileStorage, createUuid }) {
     deleteDrawing: withLock(deleteDrawing),
     mergeRemoteDrawing: withLock(mergeRemoteDrawing),
     markSynced: withLock(markSynced),
-    writeIndex: withLock(async () => {
-      // A partly rebuilt index would pass for a complete one at the next launch.
-      if (getState().status === 'ready') await records.writeIndex();
-    }),
   };
 }

@@ -19,9 +19,9 @@ const indexSchema = v.object({
 export function createIndexFile(documents) {
   const journalIds = new Set();
 
-  /** Returns null when the index is missing or invalid. */
+  /** Returns no summaries when the index is missing or invalid. */
   async function readSummaries() {
-    return (await readCacheFile(documents, INDEX_PATH, indexSchema))?.summaries ?? null;
+    return (await readCacheFile(documents, INDEX_PATH, indexSchema))?.summaries ?? [];
   }
 
   async function readJournal() {

@@ -1,6 +1,6 @@
 /** Iterates over a long list without holding the JavaScript thread for a whole frame. */
 
-const TIME_SLICE_MS = 6;
+const TIME_SLICE_MS = 4;
 
 /** Awaits `visitItem(item, index)` for each item in order, yielding between time slices. */
 export async function forEachTimeSliced(items, visitItem) {

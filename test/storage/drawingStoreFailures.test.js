@@ -1,0 +1,147 @@
+import { createFakeFileStorage } from '../../dev/fakeFileStorage';
+import { MAX_FILE_BYTE_COUNT } from '../../src/drawing/drawingFormat';
+import { createKillableFileStorage } from '../support/createKillableFileStorage';
+import {
+  appendStroke,
+  createFileStorageWithDrawings,
+  getDrawingPath,
+  getListedIds,
+  loadDrawingStore,
+} from '../support/drawingStoreFixtures';
+import { createDrawingFixture, TEST_DATE } from '../support/fixtures';
+
+beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
+afterEach(() => jest.useRealTimers());
+
+describe('a kill during a save and the index write after it', () => {
+  // Journal entry 0-1, temporary file 2-3, move 4-5, index 6-9, journal removal 10.
+  const KILL_STEPS = Array.from({ length: 12 }, (_, step) => step);
+  const FIRST_STEP_WITHOUT_OLD_FILE = 5;
+  const FIRST_STEP_WITH_WHOLE_TEMPORARY_FILE = 4;
+
+  async function saveAndRestart({ fileStorage, drawing, killStep }) {
+    const killable = createKillableFileStorage(fileStorage);
+    const store = await loadDrawingStore(killable);
+    const killed = killable.killAfterSteps(killStep);
+    await Promise.race([killed, store.saveDrawing(drawing).then(store.writeIndex)]);
+    return loadDrawingStore(fileStorage);
+  }
+
+  test.each(KILL_STEPS)('after %i steps leaves the old or the new version', async (killStep) => {
+    const oldVersion = createDrawingFixture();
+    const newVersion = appendStroke(oldVersion);
+    const fileStorage = await createFileStorageWithDrawings([oldVersion]);
+
+    const store = await saveAndRestart({ fileStorage, drawing: newVersion, killStep });
+
+    const { strokes } = killStep < FIRST_STEP_WITHOUT_OLD_FILE ? oldVersion : newVersion;
+    expect(store.getState()).toMatchObject({
+      summaries: [{ strokeCount: strokes.length }],
+      unreadableFiles: [],
+    });
+    expect((await store.readDrawing(oldVersion.id)).strokes).toEqual(strokes);
+  });
+
+  test.each(KILL_STEPS)('after %i steps leaves a new drawing whole or absent', async (killStep) => {
+    const drawing = createDrawingFixture({ revisionIds: [] });
+    const fileStorage = createFakeFileStorage();
+
+    const store = await saveAndRestart({ fileStorage, drawing, killStep });
+
+    const expectedIds = killStep < FIRST_STEP_WITH_WHOLE_TEMPORARY_FILE ? [] : [drawing.id];
+    expect(getListedIds(store)).toEqual(expectedIds);
+    expect(await fileStorage.documents.listFileNames('drawings')).toHaveLength(expectedIds.length);
+  });
+});
+
+describe('a full disk', () => {
+  async function loadStoreOnFullDisk() {
+    const drawing = createDrawingFixture();
+    const fileStorage = await createFileStorageWithDrawings([drawing]);
+    fileStorage.setDiskFull(true);
+    return { store: await loadDrawingStore(fileStorage), fileStorage, drawing };
+  }
+
+  test('does not prevent a launch', async () => {
+    const { store, drawing } = await loadStoreOnFullDisk();
+
+    expect(store.getState()).toMatchObject({ status: 'ready', summaries: [{ id: drawing.id }] });
+  });
+
+  test('rejects a save and leaves the last good file intact', async () => {
+    const fileStorage = createFakeFileStorage();
+    const store = await loadDrawingStore(fileStorage);
+    const saved = await store.saveDrawing(createDrawingFixture());
+    fileStorage.setDiskFull(true);
+
+    await expect(store.saveDrawing(appendStroke(saved))).rejects.toThrow('ENOSPC');
+
+    const restartedStore = await loadDrawingStore(fileStorage);
+    expect(await restartedStore.readDrawing(saved.id)).toEqual(saved);
+  });
+
+  test('allows the retry once there is space, without a conflict copy', async () => {
+    const { store, fileStorage, drawing } = await loadStoreOnFullDisk();
+    await expect(store.saveDrawing(appendStroke(drawing))).rejects.toThrow('ENOSPC');
+    fileStorage.setDiskFull(false);
+
+    await store.saveDrawing(appendStroke(drawing));
+
+    expect(store.getState().summaries).toMatchObject([{ id: drawing.id, strokeCount: 2 }]);
+  });
+});
+
+describe.each([
+  ['a truncated', 'damaged', (text) => text.slice(0, -20)],
+  ['an empty', 'damaged', () => ''],
+  ['an oversized', 'oversized', (text) => text.padEnd(MAX_FILE_BYTE_COUNT + 1)],
+  ['a newer', 'newerFormat', (text) => text.replace('"formatVersion":1', '"formatVersion":2')],
+])('%s file', (_description, errorCode, corruptText) => {
+  async function loadStoreWithInvalidFile() {
+    const [validDrawing, invalidDrawing] = [createDrawingFixture(), createDrawingFixture()];
+    const fileStorage = await createFileStorageWithDrawings([validDrawing]);
+    const text = corruptText(JSON.stringify(invalidDrawing));
+    await fileStorage.documents.writeFile(getDrawingPath(invalidDrawing), text);
+    const store = await loadDrawingStore(fileStorage);
+    return { store, fileStorage, validDrawing, invalidDrawing, text };
+  }
+
+  test(`is reported by name as ${errorCode}`, async () => {
+    const { store, invalidDrawing } = await loadStoreWithInvalidFile();
+
+    const fileName = `${invalidDrawing.id}.json`;
+    expect(store.getState().unreadableFiles).toEqual([{ fileName, errorCode }]);
+    await expect(store.readDrawing(invalidDrawing.id)).rejects.toMatchObject({ code: errorCode });
+  });
+
+  test('blocks no other drawing', async () => {
+    const { store, validDrawing } = await loadStoreWithInvalidFile();
+
+    expect(getListedIds(store)).toEqual([validDrawing.id]);
+    expect(await store.readDrawing(validDrawing.id)).toEqual(validDrawing);
+  });
+
+  test('is untouched by a save, which is kept as a conflict copy', async () => {
+    const { store, fileStorage, invalidDrawing, text } = await loadStoreWithInvalidFile();
+
+    await store.saveDrawing(appendStroke(invalidDrawing));
+
+    expect(await fileStorage.documents.readText(getDrawingPath(invalidDrawing))).toBe(text);
+    expect(store.getState().summaries).toContainEqual(
+      expect.objectContaining({ syncState: 'conflict', strokeCount: 2 }),
+    );
+  });
+});
+
+test('a drawing is listed again once a failed read succeeds', async () => {
+  const drawing = createDrawingFixture();
+  const fileStorage = await createFileStorageWithDrawings([drawing]);
+  await loadDrawingStore(fileStorage);
+  const store = await loadDrawingStore(fileStorage);
+  jest.spyOn(fileStorage.documents, 'readText').mockRejectedValueOnce(new Error('EIO'));
+  await expect(store.readDrawing(drawing.id)).rejects.toMatchObject({ code: 'damaged' });
+
+  await store.readDrawing(drawing.id);
+
+  expect(store.getState()).toMatchObject({ summaries: [{ id: drawing.id }], unreadableFiles: [] });
+});
