@@ -32,6 +32,7 @@ export function createSyncEngine({ network, ...dependencies }) {
   let isStarted = false;
   let isConnected = true;
   let isPassRequested = false;
+  let isPassCancelled = false;
   let runningPasses = null;
   let failureCount = 0;
   let timeoutId;
@@ -47,7 +48,7 @@ export function createSyncEngine({ network, ...dependencies }) {
 
     const { isComplete, skippedFiles } = await syncPass.runPass({
       location,
-      isCancelled: () => !isStarted || !isConnected,
+      isCancelled: () => isPassCancelled || !isStarted || !isConnected,
       onProgress: (progress) => setStatus('syncing', { progress }),
     });
     failureCount = 0;
@@ -66,6 +67,7 @@ export function createSyncEngine({ network, ...dependencies }) {
     clearTimeout(timeoutId);
     do {
       isPassRequested = false;
+      isPassCancelled = false;
       await attemptPass().catch(handlePassError);
     } while (isPassRequested && isStarted);
     runningPasses = null;
@@ -80,6 +82,14 @@ export function createSyncEngine({ network, ...dependencies }) {
     isPassRequested = true;
     runningPasses ??= runRequestedPasses();
     await runningPasses;
+  }
+
+  /** Abandons a pass in progress and the backoff, after the user has acted on the status. */
+  function restartSync() {
+    isPassCancelled = true;
+    failureCount = 0;
+    setStatus('syncing');
+    return requestSync();
   }
 
   function handleLibraryChange({ status, lastEdit }, previousState) {
@@ -117,5 +127,5 @@ export function createSyncEngine({ network, ...dependencies }) {
     };
   }
 
-  return { getState, getInitialState, subscribe, start, requestSync };
+  return { getState, getInitialState, subscribe, start, requestSync, restartSync };
 }

@@ -1,0 +1,88 @@
+/** Files by name in one Android document tree, where a file is addressed by an opaque URI. */
+import { Directory, File, FileMode } from 'expo-file-system';
+import { documentMetadataModule } from '../../modules/document-metadata';
+import { MAX_FILE_BYTE_COUNT } from '../drawing/drawingFormat';
+
+/**
+ * How long a listing is proof that a name is absent. Android has no lookup by name, and a listing
+ * for each new file would make a first upload quadratic.
+ */
+export const LISTING_MAX_AGE_MS = 5_000;
+
+function getVersionTag({ modifiedAt, byteCount }) {
+  return `${modifiedAt}-${byteCount}`;
+}
+
+export function openDocumentTree(treeUri) {
+  let documentsByName = new Map();
+  let listedAtMs = -Infinity;
+
+  async function refreshListing() {
+    const documents = await documentMetadataModule.listDocuments(treeUri);
+    documentsByName = new Map();
+    // Some providers allow duplicate names. The newest counts, as if it had replaced the others.
+    for (const metadata of documents) {
+      const isOlder = metadata.modifiedAt < documentsByName.get(metadata.name)?.modifiedAt;
+      if (!isOlder) documentsByName.set(metadata.name, metadata);
+    }
+    listedAtMs = Date.now();
+  }
+
+  async function findDocumentUri(fileName) {
+    const isListingRecent = Math.abs(Date.now() - listedAtMs) < LISTING_MAX_AGE_MS;
+    if (!documentsByName.has(fileName) && !isListingRecent) await refreshListing();
+    return documentsByName.get(fileName)?.uri;
+  }
+
+  async function createDocument(fileName) {
+    const mimeType = fileName.endsWith('.png') ? 'image/png' : 'application/json';
+    const file = new Directory(treeUri).createFile(fileName, mimeType);
+    const metadata = await documentMetadataModule.getDocument(file.uri);
+    // A provider picks another name when a file with this one has arrived since the listing.
+    if (metadata.name !== fileName) {
+      listedAtMs = -Infinity;
+      file.delete();
+      throw new Error(`fileName ${fileName} was created as ${metadata.name}`);
+    }
+    documentsByName.set(fileName, metadata);
+    return metadata.uri;
+  }
+
+  async function listFiles() {
+    await refreshListing();
+    return [...documentsByName.values()].map((metadata) => ({
+      fileName: metadata.name,
+      versionTag: getVersionTag(metadata),
+      modifiedAt: metadata.modifiedAt,
+    }));
+  }
+
+  async function readFile(fileName) {
+    const uri = await findDocumentUri(fileName);
+    if (!uri) return null;
+    // Metadata first: if the file changes in between, the older tag causes another read.
+    const metadata = await documentMetadataModule.getDocument(uri);
+    const content = metadata.byteCount > MAX_FILE_BYTE_COUNT ? null : await new File(uri).text();
+    return { content, versionTag: getVersionTag(metadata) };
+  }
+
+  async function writeFile(fileName, content) {
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+    const uri = (await findDocumentUri(fileName)) ?? (await createDocument(fileName));
+    // `File.write` opens with mode "w", which may leave the tail of longer content in place.
+    const handle = new File(uri).open(FileMode.Truncate);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
+  }
+
+  async function removeFile(fileName) {
+    const uri = await findDocumentUri(fileName);
+    if (uri) new File(uri).delete();
+    documentsByName.delete(fileName);
+  }
+
+  return { listFiles, readFile, writeFile, removeFile };
+}
