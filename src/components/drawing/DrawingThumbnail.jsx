@@ -1,0 +1,41 @@
+/** A drawing's thumbnail on a square of paper. The control around it carries the label. */
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { Image, StyleSheet, View } from 'react-native';
+import { useColours, useThemedStyles } from '../../context/ColoursContext';
+import { useThumbnailUri } from '../../hooks/useThumbnailUri';
+import { SIZE } from '../../theme';
+
+export function DrawingThumbnail({ summary, style }) {
+  const colours = useColours();
+  const styles = useThemedStyles(createStyles);
+  const { uri, hasFailed, handleImageError } = useThumbnailUri(summary);
+  return (
+    <View style={[styles.paper, style]}>
+      {uri && (
+        <Image
+          // A recycled list row would show its previous drawing until the new one is decoded.
+          key={summary.id}
+          testID="drawing-thumbnail"
+          source={{ uri }}
+          fadeDuration={0}
+          accessibilityIgnoresInvertColors
+          onError={handleImageError}
+          style={styles.image}
+        />
+      )}
+      {hasFailed && <ImageOff size={SIZE.icon} strokeWidth={1.5} color={colours.onPaper} />}
+    </View>
+  );
+}
+
+const createStyles = (colours) =>
+  StyleSheet.create({
+    paper: {
+      aspectRatio: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      backgroundColor: colours.paper,
+    },
+    image: { width: '100%', height: '100%' },
+  });

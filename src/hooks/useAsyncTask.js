@@ -1,0 +1,44 @@
+/** Runs cancellable work for a component and reports its progress and outcome. */
+import { useEffect, useEffectEvent, useState } from 'react';
+
+/** Progress is rounded to this many steps, which bounds the renders that a task causes. */
+const PROGRESS_STEP_COUNT = 20;
+
+/**
+ * Calls `runTask({ signal, onProgress })` whenever the string `taskKey` changes; null runs nothing.
+ * Returns the current key's `{ value, error, progress }`, each undefined until known, and
+ * `retryTask`.
+ */
+export function useAsyncTask(taskKey, runTask) {
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [outcome, setOutcome] = useState({});
+  const startTask = useEffectEvent(runTask);
+
+  useEffect(() => {
+    if (taskKey === null) return undefined;
+    const controller = new AbortController();
+    let lastProgress;
+
+    function report(fields) {
+      if (!controller.signal.aborted) setOutcome({ taskKey, ...fields });
+    }
+
+    function handleProgress(fraction) {
+      const progress = Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
+      if (progress !== lastProgress) report({ progress });
+      lastProgress = progress;
+    }
+
+    startTask({ signal: controller.signal, onProgress: handleProgress }).then(
+      (value) => report({ value }),
+      (error) => report({ error }),
+    );
+    return () => {
+      controller.abort();
+      setOutcome({});
+    };
+  }, [taskKey, attemptCount]);
+
+  const { value, error, progress } = outcome.taskKey === taskKey ? outcome : {};
+  return { value, error, progress, retryTask: () => setAttemptCount((count) => count + 1) };
+}

@@ -1,0 +1,136 @@
+/** A drawing's thumbnail and stroke layer: read from their caches, or rendered when those miss. */
+import { Mutex } from 'async-mutex';
+import { PAGE_SIZE } from '../drawing/constants';
+import { createSummary } from '../drawing/createSummary';
+import { renderImage } from '../rendering/renderImage';
+import { renderPage } from '../rendering/renderPage';
+import { renderStrokeLayer } from '../rendering/renderStrokeLayer';
+import { createStrokeLayerCache } from './images/createStrokeLayerCache';
+import { createThumbnailCache } from './images/createThumbnailCache';
+import { decodePng } from './images/pngFiles';
+import { yieldToEventLoop } from './images/yieldToEventLoop';
+
+/** In pixels: two for each point of Today's card on a phone. */
+export const THUMBNAIL_SIZE = 640;
+
+function renderThumbnail(page, strokeLayer) {
+  return renderImage({ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }, (canvas) => {
+    canvas.scale(THUMBNAIL_SIZE / PAGE_SIZE, THUMBNAIL_SIZE / PAGE_SIZE);
+    renderPage(canvas, { page, strokeLayer });
+  });
+}
+
+/**
+ * The caller disposes every image that it receives. An aborted `signal` rejects the request with
+ * an 'AbortError', and an unreadable drawing with the store's error.
+ */
+export function createDrawingImages({ fileStorage, drawingStore }) {
+  const thumbnailCache = createThumbnailCache(fileStorage.documents);
+  const layerCache = createStrokeLayerCache(fileStorage.cache);
+  // One render of each kind runs at a time; a second request for an image then finds it cached.
+  const thumbnailMutex = new Mutex();
+  const layerMutex = new Mutex();
+
+  function isDeleted(drawingId) {
+    return drawingStore.getSummary(drawingId)?.deleted ?? true;
+  }
+
+  // The pass at startup finishes a removal that a kill interrupted.
+  drawingStore.subscribe((state, previousState) => {
+    const hasDeletion =
+      state.summaries !== previousState.summaries &&
+      previousState.summaries.some(({ id }) => isDeleted(id));
+    if (hasDeletion || state.status !== previousState.status) {
+      thumbnailCache.removeThumbnails(isDeleted);
+      layerCache.removeLayers(isDeleted);
+    }
+  });
+
+  /** The stored drawing can be newer than the caller's summary, so its own summary is returned. */
+  async function renderStoredStrokes(drawingId, options) {
+    const drawing = await drawingStore.readDrawing(drawingId);
+    await yieldToEventLoop(options.signal);
+    const strokeLayer = await renderStrokeLayer(drawing.strokes, options);
+    return { summary: createSummary(drawing), strokeLayer };
+  }
+
+  function loadStrokeLayer(requestedSummary, options = {}) {
+    return layerMutex.runExclusive(async () => {
+      const cachedLayer = await layerCache.readLayer(requestedSummary);
+      if (cachedLayer) return cachedLayer;
+      const { summary, strokeLayer } = await renderStoredStrokes(requestedSummary.id, options);
+      if (!isDeleted(summary.id)) await layerCache.writeLayer(summary, strokeLayer);
+      return strokeLayer;
+    });
+  }
+
+  async function rebuildThumbnail(requestedSummary, signal) {
+    await yieldToEventLoop(signal);
+    const cachedLayer = await layerCache.readLayer(requestedSummary);
+    const { summary, strokeLayer } = cachedLayer
+      ? { summary: requestedSummary, strokeLayer: cachedLayer }
+      : await renderStoredStrokes(requestedSummary.id, { pixelSize: THUMBNAIL_SIZE, signal });
+    const thumbnail = renderThumbnail(summary, strokeLayer);
+    strokeLayer.dispose();
+    await yieldToEventLoop();
+    if (!isDeleted(summary.id)) await thumbnailCache.writeBytes(summary, thumbnail.encodeToBytes());
+    return thumbnail;
+  }
+
+  async function readThumbnail(summary) {
+    const bytes = await thumbnailCache.readBytes(summary);
+    return bytes && decodePng(bytes);
+  }
+
+  async function loadThumbnail(summary, { signal } = {}) {
+    return (
+      (await readThumbnail(summary)) ??
+      thumbnailMutex.runExclusive(
+        async () => (await readThumbnail(summary)) ?? rebuildThumbnail(summary, signal),
+      )
+    );
+  }
+
+  /** Resolves to a data URI when the file cannot be written. */
+  async function loadThumbnailUri(summary, options) {
+    const thumbnail = await loadThumbnail(summary, options);
+    const uri =
+      thumbnailCache.getUri(summary) ?? `data:image/png;base64,${thumbnail.encodeToBase64()}`;
+    thumbnail.dispose();
+    return uri;
+  }
+
+  /** Reads `strokeLayer` before it returns, and skips images that are already current. */
+  async function storeImages(drawing, strokeLayer) {
+    const summary = createSummary(drawing);
+    if (isDeleted(summary.id)) return;
+    const writes = [layerCache.writeLayer(summary, strokeLayer)];
+    if (!thumbnailCache.getUri(summary)) {
+      const thumbnail = renderThumbnail(summary, strokeLayer);
+      writes.push(thumbnailCache.writeBytes(summary, thumbnail.encodeToBytes()));
+      thumbnail.dispose();
+    }
+    await Promise.all(writes);
+  }
+
+  return {
+    loadThumbnails: thumbnailCache.loadKeys,
+    /** Calls its listener after a thumbnail is written or removed. */
+    subscribe: thumbnailCache.subscribe,
+    // These three never render: they return null unless the cached image is current.
+    getThumbnailUri: thumbnailCache.getUri,
+    readThumbnailBytes: thumbnailCache.readBytes,
+    readCachedStrokeLayer: layerCache.readLayer,
+    loadThumbnail,
+    loadThumbnailUri,
+    loadStrokeLayer,
+    storeImages,
+    removeThumbnail: (drawingId) => thumbnailCache.removeThumbnails((id) => id === drawingId),
+    createBlankThumbnailBytes() {
+      const image = renderImage({ width: 1, height: 1 }, () => {});
+      const bytes = image.encodeToBytes();
+      image.dispose();
+      return bytes;
+    },
+  };
+}

@@ -1,0 +1,77 @@
+/**
+ * Thumbnails at each drawing's `thumbnailPath`. The page that a thumbnail shows is recorded in the
+ * name of an empty key file, so one directory listing at startup tells which ones are current.
+ */
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { getThumbnailPath } from '../../drawing/createDrawing';
+import { writeFileAtomically } from '../atomicFiles';
+import { formatEntryName, getPageKey, parseEntryName } from './imageKeys';
+import { readPngFile, tryCacheUpdate } from './pngFiles';
+
+const KEY_DIRECTORY_PATH = 'index/thumbnails';
+
+function getKeyPath(drawingId, pageKey) {
+  return `${KEY_DIRECTORY_PATH}/${formatEntryName(drawingId, pageKey)}`;
+}
+
+export function createThumbnailCache(documents) {
+  const mutex = new Mutex();
+  const pageKeys = new Map();
+  const { setState, subscribe } = createStore(() => ({ changedDrawingId: null }));
+
+  function isCurrent(summary) {
+    return pageKeys.get(summary.id) === getPageKey(summary);
+  }
+
+  // The key goes first and returns last, so a kill never leaves it beside another page's image.
+  async function removeKey(drawingId) {
+    if (!pageKeys.has(drawingId)) return;
+    await documents.removeFile(getKeyPath(drawingId, pageKeys.get(drawingId)));
+    pageKeys.delete(drawingId);
+  }
+
+  function updateFiles(operation) {
+    return tryCacheUpdate(() => mutex.runExclusive(operation));
+  }
+
+  return {
+    subscribe,
+
+    loadKeys: () =>
+      updateFiles(async () => {
+        for (const fileName of await documents.listFileNames(KEY_DIRECTORY_PATH)) {
+          const { drawingId, key } = parseEntryName(fileName);
+          pageKeys.set(drawingId, key);
+        }
+      }),
+
+    getUri(summary) {
+      if (!isCurrent(summary)) return null;
+      return documents.getFileUri(getThumbnailPath(summary.id), getPageKey(summary));
+    },
+
+    readBytes: (summary) =>
+      mutex.runExclusive(() =>
+        isCurrent(summary) ? readPngFile(documents, getThumbnailPath(summary.id)) : null,
+      ),
+
+    writeBytes: (summary, bytes) =>
+      updateFiles(async () => {
+        await removeKey(summary.id);
+        await writeFileAtomically(documents, getThumbnailPath(summary.id), bytes);
+        await documents.writeFile(getKeyPath(summary.id, getPageKey(summary)), '');
+        pageKeys.set(summary.id, getPageKey(summary));
+        setState({ changedDrawingId: summary.id });
+      }),
+
+    removeThumbnails: (matchesDrawingId) =>
+      updateFiles(async () => {
+        for (const drawingId of [...pageKeys.keys()].filter(matchesDrawingId)) {
+          await documents.removeFile(getThumbnailPath(drawingId));
+          await removeKey(drawingId);
+          setState({ changedDrawingId: drawingId });
+        }
+      }),
+  };
+}
