@@ -8,7 +8,7 @@ import { getDayKey } from '../calendar/getDayKey';
 import { useRuntime } from '../context/RuntimeContext';
 import { useDisplayToast } from '../context/ToastsContext';
 import { findLatestDrawing } from '../drawing/findLatestDrawing';
-import { useDrawingSummaries } from './useDrawingSummaries';
+import { useDeferredSummaries } from './useDeferredSummaries';
 import { useSetting } from './useSetting';
 import { useToday } from './useToday';
 import { useUnlockGuard } from './useUnlockGuard';
@@ -28,7 +28,7 @@ export function useOpenBlot() {
   const navigation = useNavigation();
   const displayToast = useDisplayToast();
   const { drawingStore } = useRuntime();
-  const summaries = useDrawingSummaries();
+  const summaries = useDeferredSummaries();
   const { todayNumber } = useToday();
   const { isLocked, runWhenUnlocked } = useUnlockGuard();
   const [, setLastOpenedBlot] = useSetting('lastOpenedBlot');

@@ -1,11 +1,10 @@
 /** The active palette's swatches under the page. It scrolls sideways when they do not fit. */
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { BASE_COLOURS } from '../../colour/baseColours';
 import { usePalettes } from '../../hooks/usePalettes';
 import { SIZE } from '../../theme';
 import { SwatchGrid } from './SwatchGrid';
-
-const MIN_COLUMN_COUNT = 6;
 
 /** The last `colour` from outside the palette stays available as the first swatch. */
 export function ColourRow({ colour, onColourChange, rowCount = 2 }) {
@@ -27,7 +26,7 @@ export function ColourRow({ colour, onColourChange, rowCount = 2 }) {
       <SwatchGrid
         label="Colours"
         colours={colours}
-        columnCount={Math.max(MIN_COLUMN_COUNT, Math.ceil(colours.length / rowCount))}
+        columnCount={Math.ceil(Math.max(colours.length, BASE_COLOURS.length) / rowCount)}
         selectedColour={colour}
         onSelect={onColourChange}
       />

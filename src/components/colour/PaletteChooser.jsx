@@ -3,7 +3,6 @@ import Blend from 'lucide-react-native/icons/blend';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getAddColourError } from '../../colour/paletteRules';
 import { usePalettes } from '../../hooks/usePalettes';
 import { useUnlockGuard } from '../../hooks/useUnlockGuard';
 import { SIZE, SPACING } from '../../theme';
@@ -16,16 +15,11 @@ import { PaletteTabs } from './PaletteTabs';
 import { WrappingSwatchGrid } from './WrappingSwatchGrid';
 
 export function PaletteChooser({ colour, onColourChange, onEyedropperPress }) {
-  const { ownPalettes, activePalette, createPalette, addColour } = usePalettes();
+  const { ownPalettes, activePalette, createPalette } = usePalettes();
   const { isLocked, runWhenUnlocked } = useUnlockGuard();
   const [dialogName, setDialogName] = useState(null);
   const openDialog = (name) => runWhenUnlocked(() => setDialogName(name));
   const closeDialog = () => setDialogName(null);
-
-  function handleColourAdd(addedColour) {
-    addColour(activePalette.id, addedColour);
-    onColourChange(addedColour);
-  }
 
   return (
     <View style={styles.chooser}>
@@ -37,7 +31,11 @@ export function PaletteChooser({ colour, onColourChange, onEyedropperPress }) {
         onSelect={onColourChange}
       >
         {ownPalettes.includes(activePalette) && (
-          <AddColourButton palette={activePalette} onPress={() => openDialog('addColour')} />
+          <AddColourButton
+            palette={activePalette}
+            initialColour={colour}
+            onAdded={onColourChange}
+          />
         )}
       </WrappingSwatchGrid>
       <View style={styles.actions}>
@@ -65,15 +63,6 @@ export function PaletteChooser({ colour, onColourChange, onEyedropperPress }) {
           initialColour={colour}
           confirmLabel="Use colour"
           onConfirm={onColourChange}
-          onClose={closeDialog}
-        />
-      )}
-      {dialogName === 'addColour' && (
-        <ColourPickerDialog
-          initialColour={colour}
-          confirmLabel="Add colour"
-          getColourError={(addedColour) => getAddColourError(activePalette, addedColour)}
-          onConfirm={handleColourAdd}
           onClose={closeDialog}
         />
       )}
