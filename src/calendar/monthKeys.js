@@ -19,3 +19,8 @@ export function getYearMonthKeys(monthKey) {
     addMonths(monthKey, index - monthIndex),
   );
 }
+
+export function clampMonthKey(monthKey, { firstMonthKey, lastMonthKey }) {
+  if (monthKey < firstMonthKey) return firstMonthKey;
+  return monthKey > lastMonthKey ? lastMonthKey : monthKey;
+}

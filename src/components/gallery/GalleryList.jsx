@@ -1,0 +1,45 @@
+/** The virtualised list of drawings: rows on a phone, a grid of tiles on a tablet. */
+import { FlashList } from '@shopify/flash-list';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { SIZE } from '../../theme';
+import { GalleryItem } from './GalleryItem';
+import { UnreadableFileList } from './UnreadableFileList';
+
+const MIN_TILE_SCREEN_SIDE = 600;
+const MIN_TILE_WIDTH = 230;
+const MIN_ROW_WIDTH = 330;
+
+export function GalleryList({ summaries, onOpen, onDeleteRequest }) {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useScreenLayout();
+  const isTile = Math.min(width, height) >= MIN_TILE_SCREEN_SIDE;
+  const listWidth = Math.min(width, SIZE.wideContentMaxWidth);
+  const columnCount = Math.max(
+    1,
+    Math.floor(listWidth / (isTile ? MIN_TILE_WIDTH : MIN_ROW_WIDTH)),
+  );
+  return (
+    <FlashList
+      testID="gallery-list"
+      data={summaries}
+      numColumns={columnCount}
+      keyExtractor={(summary) => summary.id}
+      renderItem={({ item }) => (
+        <GalleryItem
+          summary={item}
+          isTile={isTile}
+          onOpen={onOpen}
+          onDeleteRequest={onDeleteRequest}
+        />
+      )}
+      ListHeaderComponent={UnreadableFileList}
+      // By default the list holds its position, which would hide a new drawing above the first row.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: SIZE.screenPadding - SIZE.cardGap / 2,
+        paddingBottom: insets.bottom + SIZE.screenPadding,
+      }}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+/** The default tool and the left-handed layout. */
+import Hand from 'lucide-react-native/icons/hand';
+import PenTool from 'lucide-react-native/icons/pen-tool';
+import { StyleSheet, View } from 'react-native';
+import { TOOLS } from '../../drawing/tools';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { useSetting } from '../../hooks/useSetting';
+import { SPACING } from '../../theme';
+import { ToolGrid } from '../canvas/ToolGrid';
+import { Row, RowGroup, SwitchRow } from '../shared';
+
+const DEFAULT_TOOL_OPTIONS = TOOLS.filter((tool) => tool !== 'eraser');
+
+export function DrawingSection() {
+  const { isNarrow, hasLargeText } = useScreenLayout();
+  const [defaultTool, setDefaultTool] = useSetting('defaultTool');
+  const [leftHanded, setLeftHanded] = useSetting('leftHanded');
+  return (
+    <RowGroup title="Drawing">
+      <View>
+        <Row icon={PenTool} label="Default tool" description="In your hand when a page opens" />
+        <View style={styles.tools}>
+          <ToolGrid
+            tools={DEFAULT_TOOL_OPTIONS}
+            selectedTool={defaultTool}
+            onSelect={setDefaultTool}
+            columnCount={isNarrow || hasLargeText ? 3 : 4}
+          />
+        </View>
+      </View>
+      <SwitchRow
+        icon={Hand}
+        iconTone="blue"
+        label="Left-handed layout"
+        description="Moves the tools to the other side"
+        isOn={leftHanded}
+        onChange={setLeftHanded}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
+});
