@@ -1,0 +1,2 @@
+/** The former name of useDrawingSummaries. */
+export { useDrawingSummaries as useDeferredSummaries } from './useDrawingSummaries';
