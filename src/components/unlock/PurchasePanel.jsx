@@ -1,14 +1,13 @@
 /** The store's price, "Buy" and "Restore", and the result of the last attempt. */
 import { Platform, StyleSheet, View } from 'react-native';
 import { usePrice } from '../../hooks/usePrice';
-import { usePurchase } from '../../hooks/usePurchase';
-import { SPACING } from '../../theme';
+import { SIZE, SPACING } from '../../theme';
 import { AppText, Button, Notice } from '../shared';
 
 // Google Play's Family Library does not include in-app purchases.
 const TERMS = Platform.select({
-  ios: 'Pay once. Shared with your family through Family Sharing.',
-  default: 'Pay once. Yours on every device with your Google account.',
+  ios: 'For your iPhone and iPad, and for your family with Family Sharing.',
+  default: 'For every Android device on your Google account.',
 });
 
 function Price() {
@@ -19,8 +18,9 @@ function Price() {
   );
 }
 
-export function PurchasePanel() {
-  const { activeRequest, notice, buyForever, restorePurchases } = usePurchase();
+/** `purchase` is the result of `usePurchase`. */
+export function PurchasePanel({ purchase }) {
+  const { activeRequest, notice, buyForever, restorePurchases } = purchase;
   return (
     <View style={styles.panel}>
       {notice && <Notice message={notice.message} tone={notice.tone} />}
@@ -52,7 +52,7 @@ export function PurchasePanel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.md },
+  panel: { width: '100%', maxWidth: SIZE.sheetMaxWidth, alignSelf: 'center', gap: SPACING.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   terms: { flexGrow: 1, flexBasis: '50%' },
   restoreButton: { flexGrow: 1 },
