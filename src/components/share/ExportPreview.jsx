@@ -1,0 +1,52 @@
+/** The exported file, fitted into an area whose size does not change with the format. */
+import { Image, StyleSheet, View } from 'react-native';
+import { useThemedStyles } from '../../context/ColoursContext';
+import { RADIUS, SPACING } from '../../theme';
+import { AppText, Button, ProgressView } from '../shared';
+
+/** `preview` comes from useExport; `maxWidth` and `height` are in points. */
+export function ExportPreview({ preview, maxWidth, height, onRetry }) {
+  const styles = useThemedStyles(createStyles);
+  const { uri, aspectRatio, progress, hasFailed } = preview;
+  const width = Math.min(maxWidth, height * aspectRatio);
+
+  if (hasFailed) {
+    return (
+      <View style={[styles.area, { minHeight: height }]}>
+        <AppText role="alert" tone="secondaryText" isCentred>
+          {"Couldn't make the image. Your device may be full."}
+        </AppText>
+        <Button label="Try again" variant="secondary" onPress={onRetry} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.area, { height }]}>
+      <View style={[styles.paper, { width, height: width / aspectRatio }]}>
+        {uri ? (
+          <Image
+            accessible
+            role="img"
+            aria-label="Preview"
+            accessibilityIgnoresInvertColors
+            source={{ uri }}
+            style={styles.image}
+          />
+        ) : (
+          <ProgressView label="Preparing…" fraction={progress} tone="onPaper" />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colours) =>
+  StyleSheet.create({
+    area: { alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+    paper: {
+      borderRadius: RADIUS.small,
+      backgroundColor: colours.paper,
+      boxShadow: '0 1px 6px rgba(0, 0, 0, 0.2)',
+    },
+    image: { flex: 1, borderRadius: RADIUS.small },
+  });

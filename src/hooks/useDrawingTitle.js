@@ -1,0 +1,58 @@
+/** A drawing's title as typed. It is saved after a pause, and on every way out of the screen. */
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useRuntime } from '../context/RuntimeContext';
+import { useDisplayToast } from '../context/ToastsContext';
+import { limitTitle } from '../drawing/titles';
+
+/** Each save is a revision that sync uploads, so keystrokes are batched. */
+const SAVE_DELAY_MS = 1500;
+const SAVE_ERROR_MESSAGE = "Couldn't save the title. Your device may be full.";
+
+export function useDrawingTitle({ id, title: storedTitle }) {
+  const { drawingStore, lifecycleStore } = useRuntime();
+  const displayToast = useDisplayToast();
+  const [draft, setDraft] = useState(null);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const typedText = useRef('');
+  const isDirty = useRef(false);
+
+  const saveTitle = useCallback(async () => {
+    if (!isDirty.current) return;
+    isDirty.current = false;
+    const title = typedText.current.trim();
+    try {
+      await drawingStore.updateDrawing(id, { title });
+      // A draft that ends in a space stays, or the space would vanish between two words.
+      setDraft((currentDraft) => (currentDraft === title ? null : currentDraft));
+      setHasSaveFailed(false);
+    } catch (error) {
+      if (error.code === 'missing') return;
+      isDirty.current = true;
+      setHasSaveFailed(true);
+      displayToast(SAVE_ERROR_MESSAGE, 'error');
+    }
+  }, [drawingStore, displayToast, id]);
+
+  useEffect(() => {
+    if (draft === null) return undefined;
+    const timeoutId = setTimeout(saveTitle, SAVE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [draft, saveTitle]);
+
+  useEffect(
+    () => lifecycleStore.subscribe(({ isForeground }) => !isForeground && saveTitle()),
+    [lifecycleStore, saveTitle],
+  );
+
+  // The cleanup runs both when another screen covers this one and when it unmounts.
+  useFocusEffect(useCallback(() => saveTitle, [saveTitle]));
+
+  function setTitle(text) {
+    typedText.current = limitTitle(text);
+    isDirty.current = true;
+    setDraft(typedText.current);
+  }
+
+  return { title: draft ?? storedTitle, hasSaveFailed, setTitle, saveTitle };
+}

@@ -1,0 +1,20 @@
+/** Lends a paint to one drawing call. */
+import { BlurStyle, PaintStyle, Skia, StrokeCap } from '@shopify/react-native-skia';
+
+/** Calls `drawWithPaint(paint)`. The paint fills unless it has a `strokeWidth`. */
+export function drawShape({ colour, strokeWidth, blurSigma }, drawWithPaint) {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(colour));
+  if (strokeWidth) {
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeWidth(strokeWidth);
+    paint.setStrokeCap(StrokeCap.Round);
+  }
+  if (blurSigma) {
+    const maskFilter = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true);
+    paint.setMaskFilter(maskFilter);
+    maskFilter.dispose();
+  }
+  drawWithPaint(paint);
+  paint.dispose();
+}

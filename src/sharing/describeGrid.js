@@ -1,0 +1,38 @@
+/** Selects the drawings, layout and caption of a week or month grid. */
+import { formatDayKey } from '../calendar/dayKeys';
+import { groupDrawingsByDay } from '../calendar/groupDrawingsByDay';
+import { getMonthLayout, getWeekLayout } from '../rendering/share/gridLayouts';
+
+function formatWeek(cells) {
+  const firstKey = cells[0].dayKey;
+  const lastKey = cells[cells.length - 1].dayKey;
+  const formatEnds = (pattern) => [firstKey, lastKey].map((key) => formatDayKey(key, pattern));
+  const [firstMonth, lastMonth] = formatEnds('MMMM');
+  return {
+    heading:
+      firstMonth === lastMonth
+        ? `${formatEnds('D').join('–')} ${lastMonth}`
+        : formatEnds('D MMM').join(' – '),
+    years: [...new Set(formatEnds('YYYY'))].join('–'),
+  };
+}
+
+function formatMonth(dayKey) {
+  return { heading: formatDayKey(dayKey, 'MMMM'), years: formatDayKey(dayKey, 'YYYY') };
+}
+
+function formatDetail(years, drawnDayCount) {
+  if (drawnDayCount === 0) return years;
+  return `${years}  ·  ${drawnDayCount} ${drawnDayCount === 1 ? 'day' : 'days'} drawn`;
+}
+
+/** `kind` is 'week' or 'month', and `dayKey` any day in it. `summaries` is the whole library. */
+export function describeGrid({ kind, dayKey }, summaries) {
+  const layout = kind === 'week' ? getWeekLayout(dayKey) : getMonthLayout(dayKey);
+  const dayKeys = new Set(layout.cells.map((cell) => cell.dayKey));
+  const drawingsByDay = groupDrawingsByDay(summaries.filter((entry) => dayKeys.has(entry.dayKey)));
+  const summariesByDay = new Map([...drawingsByDay].map(([key, [summary]]) => [key, summary]));
+  const { heading, years } = kind === 'week' ? formatWeek(layout.cells) : formatMonth(dayKey);
+  const caption = { heading, detail: formatDetail(years, summariesByDay.size) };
+  return { layout, caption, summariesByDay };
+}
