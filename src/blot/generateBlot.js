@@ -32,7 +32,7 @@ function generateCandidate(family, random) {
   const droplets = family.addFeatures(context);
 
   const inkContours = extractContours(field);
-  const inkBounds = findEnclosingCircle(inkContours.flat());
+  const inkBounds = findEnclosingCircle(inkContours);
   return fitToPage([...inkContours, ...createDropletContours(context, droplets, inkBounds)]);
 }
 
@@ -44,6 +44,6 @@ export function generateBlot(seed) {
   const family = selectFamily(seed);
   for (let attempt = 0; ; attempt++) {
     const contours = generateCandidate(family, createRandom(`shape:${seed}:${attempt}`));
-    if (isAcceptableShape(contours)) return { contours, family: family.name };
+    if (isAcceptableShape(contours, family.minEdgeLength)) return { contours, family: family.name };
   }
 }

@@ -16,25 +16,26 @@ import {
 } from '../geometry/vectors';
 import { createSkeleton } from '../stages/createSkeleton';
 
-const SKELETON = { radius: 370, nodeCount: [2, 4], branchCount: [1, 3] };
+const SKELETON = { radius: 345, nodeCount: [2, 3], branchCount: [1, 2] };
 const TRUNK = {
-  count: [5, 8],
-  minSpacing: 70,
+  count: [7, 10],
+  minSpacing: 62,
   longCount: 3,
   longLength: [220, 330],
   shortLength: [70, 220],
-  radius: [7, 12],
+  radius: [6.5, 11],
   /** 0 follows the flow; 1 radiates from the centre. */
-  fanRatio: [0.35, 0.6],
+  fanRatio: [0.3, 0.52],
   baseRadiusRatio: 2.6,
   baseFilletWidth: 10,
 };
 const RIVULET = {
-  stepLength: 14,
-  tipRadius: 2.9,
+  stepLength: 12,
+  tipRadius: 2.7,
   /** Fraction of the gap to the target radius that each step closes. */
-  taperRate: 0.42,
-  turnDeviationDeg: 19,
+  taperRate: 0.38,
+  radiusVariationRatio: [0.65, 1.4],
+  turnDeviationDeg: 27,
   turnRetention: 0.55,
   steeringRatio: 0.18,
   clearance: 7,
@@ -42,15 +43,15 @@ const RIVULET = {
   uncheckedStepCount: 2,
 };
 const FORK = {
-  probability: 0.26,
-  firstStep: 3,
+  probability: 0.27,
+  firstStep: 4,
   maxDepth: 2,
   angleDeg: [32, 58],
   lengthRatio: [0.45, 0.85],
   minLength: 34,
   radiusRatio: 0.8,
 };
-const BEAD = { extraRadius: [1.5, 8], lengthRatio: 1.8 };
+const BEAD = { extraRadius: [2, 9], lengthRatio: 1.8 };
 
 function isBlocked(field, tip, direction) {
   const probeRadius = tip.radius + RIVULET.clearance;
@@ -89,7 +90,9 @@ function addRivulet(context, { start, course, radius, length, depth }) {
     direction = interpolateDirection(direction, course, RIVULET.steeringRatio);
     if (step > RIVULET.uncheckedStepCount && isBlocked(field, tip, direction)) break;
 
-    const targetRadius = interpolateLinear(radius, RIVULET.tipRadius, step / stepCount);
+    const targetRadius =
+      interpolateLinear(radius, RIVULET.tipRadius, step / stepCount) *
+      random.nextFloat(RIVULET.radiusVariationRatio);
     const nextTip = createCircle(
       movePoint(tip, direction, RIVULET.stepLength),
       interpolateLinear(tip.radius, targetRadius, RIVULET.taperRate),
@@ -137,6 +140,7 @@ function addFeatures(context) {
 
 export const blown = {
   name: 'blown',
+  minEdgeLength: 5700,
   createSkeleton: (random, axis) => createSkeleton(random, { ...SKELETON, axis }),
   addFeatures,
 };

@@ -61,6 +61,7 @@ function addFeatures(context) {
 
 export const dripped = {
   name: 'dripped',
+  minEdgeLength: 5100,
   createSkeleton: (random, axis) => createSkeleton(random, { ...SKELETON, axis }),
   addFeatures,
 };

@@ -1,6 +1,7 @@
 /**
  * The seven ways in which ink meets the page. A family has:
  * - `name`;
+ * - `minEdgeLength`, in page units: a candidate with a shorter edge has too few features;
  * - `createSkeleton(random, axis)`, which returns the curves of the body;
  * - `addFeatures(context)`, which stamps into `context.field` and returns droplets.
  */

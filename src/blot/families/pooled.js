@@ -7,7 +7,7 @@ import { stampCurve } from '../geometry/stampCurve';
 import { ANY_ANGLE_DEG, getDirectionAtAngle, movePoint } from '../geometry/vectors';
 import { createSkeleton } from '../stages/createSkeleton';
 
-const SKELETON = { radius: 440, nodeCount: [2, 5], branchCount: [4, 6] };
+const SKELETON = { radius: 440, nodeCount: [2, 5], branchCount: [5, 7] };
 const SIDE_POOL = {
   count: [1, 3],
   minSpacing: 140,
@@ -66,6 +66,7 @@ function addFeatures(context) {
 
 export const pooled = {
   name: 'pooled',
+  minEdgeLength: 4400,
   createSkeleton: (random, axis) => createSkeleton(random, { ...SKELETON, axis }),
   addFeatures,
 };

@@ -25,11 +25,12 @@ const BAND = {
   edgeShorteningRatio: 0.4,
 };
 const STREAK = {
-  spacing: [10, 17],
-  stepLength: 20,
+  spacing: [9, 18],
+  stepLength: 24,
   radii: [11, 7.2, 5.2, 3.9, 2.9, 1.4],
-  radiusNoise: { wavelength: 48, amplitude: 1.7 },
-  lengthRatio: [0.7, 1.1],
+  radiusNoise: { wavelength: 48, amplitude: 2.1 },
+  lengthRatio: [0.62, 1.1],
+  widthRatio: [0.7, 1.25],
 };
 /** Where a streak's start is searched for, along the band's direction from its origin. */
 const START_SEARCH = { firstOffset: 60, lastOffset: -130, stepLength: 8, minDepth: 9 };
@@ -43,19 +44,18 @@ function findBodyOffset(field, point, direction) {
   return null;
 }
 
-function createStreak({ random, sampleNoise }, { start, direction, maxLength, bendDeg }) {
-  const fullLength = limitLength(start, direction, maxLength);
-  const lengthRatio = random.nextFloat(STREAK.lengthRatio);
-  const length = fullLength * lengthRatio;
+function createStreak({ random, sampleNoise }, { start, direction, maxLength, getBendDeg }) {
+  const length = limitLength(start, direction, maxLength) * random.nextFloat(STREAK.lengthRatio);
+  const widthRatio = random.nextFloat(STREAK.widthRatio);
   const { wavelength, amplitude } = STREAK.radiusNoise;
   return createCurve({
     start,
     direction,
     length,
     stepLength: STREAK.stepLength,
-    getHeadingDeg: (progress) => bendDeg(progress * length),
+    getHeadingDeg: (progress) => getBendDeg(progress * length),
     getRadius: (progress) =>
-      sampleProfile(STREAK.radii, progress) +
+      widthRatio * sampleProfile(STREAK.radii, progress) +
       amplitude * sampleNoise((progress * length) / wavelength, start.x + start.y),
   });
 }
@@ -79,7 +79,7 @@ function createBand(context, origin, bendDeg) {
         start: movePoint(baselinePoint, direction, bodyOffset),
         direction,
         maxLength: length * (1 - BAND.edgeShorteningRatio * side * side),
-        bendDeg: (distance) => ((bendDeg + fanDeg * side) * (distance + bodyOffset)) / length,
+        getBendDeg: (distance) => ((bendDeg + fanDeg * side) * (distance + bodyOffset)) / length,
       }),
     );
   }
@@ -105,6 +105,7 @@ function addFeatures(context) {
 
 export const smeared = {
   name: 'smeared',
+  minEdgeLength: 6500,
   createSkeleton: (random, axis) => createSkeleton(random, { ...SKELETON, axis }),
   addFeatures,
 };

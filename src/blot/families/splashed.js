@@ -5,22 +5,22 @@ import { selectOrigins } from '../features/selectOrigins';
 import { getDirectionBetween, interpolateDirection, movePoint, ORIGIN } from '../geometry/vectors';
 import { createSkeleton } from '../stages/createSkeleton';
 
-const SKELETON = { radius: 380, nodeCount: [2, 4], branchCount: [1, 3] };
+const SKELETON = { radius: 405, nodeCount: [2, 3], branchCount: [1, 3] };
 /** Distance of the impact behind the centre: near gives a burst, far gives a one-sided fan. */
 const IMPACT_OFFSET = [60, 460];
 const JET = {
-  count: [16, 26],
+  count: [14, 24],
   minSpacing: 26,
   /** 0 points away from the impact; 1 follows the outline's normal. */
   normalRatio: 0.25,
   longCount: 4,
-  longLength: [130, 250],
+  longLength: [110, 220],
   shortLength: [22, 170],
   bendDeviationDeg: 16,
   minBaseRadius: 11,
   baseRadiusPerLength: [0.08, 0.15],
   neckRadius: 2.8,
-  beadRadius: [3.6, 12],
+  beadRadius: [4.2, 13],
 };
 const TIP_DROPLETS = { count: [0, 3], radiusRatio: 0.85, elongation: [1.2, 2] };
 const SPRAY = { count: 3, spreadDeg: 22, distance: [40, 250], maxRadius: 9, elongation: [1, 2.3] };
@@ -68,6 +68,7 @@ function addFeatures(context) {
 
 export const splashed = {
   name: 'splashed',
+  minEdgeLength: 5100,
   createSkeleton: (random, axis) => createSkeleton(random, { ...SKELETON, axis }),
   addFeatures,
 };

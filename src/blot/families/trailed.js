@@ -8,7 +8,7 @@ import { stampCurve } from '../geometry/stampCurve';
 import { getDirectionBetween, getDistance, movePoint, ORIGIN } from '../geometry/vectors';
 import { createSkeleton } from '../stages/createSkeleton';
 
-const SKELETON = { radius: 390, nodeCount: [2, 4], branchCount: [1, 3] };
+const SKELETON = { radius: 385, nodeCount: [2, 3], branchCount: [1, 3] };
 
 /** `headingsDeg` runs from base to tip. */
 const THREAD_SHAPES = {
@@ -111,6 +111,7 @@ function addFeatures(context) {
 
 export const trailed = {
   name: 'trailed',
+  minEdgeLength: 5300,
   createSkeleton: (random, axis) => createSkeleton(random, { ...SKELETON, axis }),
   addFeatures,
 };

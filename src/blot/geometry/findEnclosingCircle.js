@@ -1,4 +1,4 @@
-/** Approximates the smallest circle around a set of points (Badoiu and Clarkson's iteration). */
+/** Approximates the smallest circle around contours or curves (Badoiu and Clarkson's iteration). */
 import { getDistance, interpolateLinear, ORIGIN } from './vectors';
 
 const ITERATION_COUNT = 30;
@@ -19,8 +19,9 @@ function findFarthestPoint(points, { x, y }) {
   return farthestPoint;
 }
 
-/** The centre is estimated from a sample of `points`; the radius encloses all of them. */
-export function findEnclosingCircle(points) {
+/** The centre is estimated from a sample of the points; the radius encloses all of them. */
+export function findEnclosingCircle(polylines) {
+  const points = [].concat(...polylines);
   const stride = Math.ceil(points.length / MAX_SAMPLE_COUNT);
   const samples = points.filter((_, index) => index % stride === 0);
   let centre = ORIGIN;

@@ -16,9 +16,9 @@ const INLET = {
 };
 const HOLE = {
   count: [1, 4],
-  maxAttemptCount: 24,
+  maxAttemptCount: 12,
   depth: [32, 85],
-  radius: [7, 27],
+  radius: [8, 30],
   lengthRatio: [0.6, 2.8],
   endRadiusRatio: [0.35, 0.85],
   bendDeviationDeg: 130,
@@ -60,18 +60,30 @@ function addHole({ field, random }, { centre, direction, radius }) {
   subtractCurve(field, curve, HOLE.filletWidth);
 }
 
-function addHoles(context) {
-  const { field, outline, random } = context;
-  const holeCount = random.nextInteger(HOLE.count);
-  const centres = [];
-  for (let attempt = 0; attempt < HOLE.maxAttemptCount && centres.length < holeCount; attempt++) {
+/** Returns `{ centre, direction }` with ink all around a hole of `radius`, or null. */
+function findHolePosition({ field, outline, random }, radius, otherCentres) {
+  for (let attempt = 0; attempt < HOLE.maxAttemptCount; attempt++) {
     const origin = random.nextElement(outline);
     const centre = movePoint(origin, origin.normal, -random.nextFloat(HOLE.depth));
-    const radius = random.nextSkewed(HOLE.radius);
-    const isEnclosed = readDistance(field, centre) >= radius + HOLE.minWallWidth;
-    if (isEnclosed && centres.every((other) => getDistance(other, centre) >= HOLE.minSpacing)) {
-      addHole(context, { centre, direction: rotateDirection(origin.normal, 90), radius });
-      centres.push(centre);
+    if (
+      readDistance(field, centre) >= radius + HOLE.minWallWidth &&
+      otherCentres.every((other) => getDistance(other, centre) >= HOLE.minSpacing)
+    ) {
+      return { centre, direction: rotateDirection(origin.normal, 90) };
+    }
+  }
+  return null;
+}
+
+function addHoles(context) {
+  const holeCount = context.random.nextInteger(HOLE.count);
+  const centres = [];
+  for (let index = 0; index < holeCount; index++) {
+    const radius = context.random.nextSkewed(HOLE.radius);
+    const position = findHolePosition(context, radius, centres);
+    if (position) {
+      addHole(context, { ...position, radius });
+      centres.push(position.centre);
     }
   }
 }

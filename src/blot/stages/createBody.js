@@ -11,8 +11,8 @@ const UPSAMPLE_FACTOR = 3;
 const FILLET_WIDTH = 16;
 
 // Stronger noise at these wavelengths makes the outline look like a coastline.
-const BROAD_NOISE = { wavelength: 70, amplitude: 10 };
-const FINE_NOISE = { wavelength: 29, amplitude: 3 };
+const BROAD_NOISE = { wavelength: 70, amplitude: 9 };
+const FINE_NOISE = { wavelength: 29, amplitude: 2.5 };
 
 function traceOutline(field) {
   const contour = traceContours(field).reduce((longest, next) =>

@@ -12,13 +12,13 @@ import {
 const BRANCH_SHAPES = {
   curled: {
     length: [210, 340],
-    radiusRatios: [1.1, 0.7, 0.52, 0.42, 0.3, 0.14],
+    radiusRatios: [1.1, 0.7, 0.52, 0.42, 0.3, 0.22],
     headingsDeg: [0, -20, 0, 50, 120, 200],
     pairProbability: 0,
   },
   pointed: {
     length: [110, 200],
-    radiusRatios: [1.25, 0.85, 0.45, 0.1],
+    radiusRatios: [1.25, 0.85, 0.45, 0.18],
     headingsDeg: [0, 0, 22, 55],
     pairProbability: 0.45,
   },
@@ -48,7 +48,7 @@ const BASE_RADIUS_GAIN = 0.12;
 /** Distance of the base from the node's centre, relative to the node's radius. */
 const BASE_OFFSET_RATIO = 0.68;
 const BEND_RATIO = [0.5, 1.2];
-const STEP_LENGTH = 28;
+const STEP_LENGTH = 20;
 const ROOT_PROBABILITY = 0.35;
 const PAIR_ANGLE_DEG = [42, 62];
 const PAIR_LENGTH_RATIO = [0.75, 1];

@@ -27,6 +27,9 @@ const CONNECTOR = {
   waistDeviation: 55,
 };
 
+/** Edge noise would break a thinner curve into specks. */
+const MIN_CURVE_RADIUS = 10;
+
 function createMass(random, node) {
   const axis = rotateDirection(node.direction, random.nextDeviation(MASS.axisDeviationDeg));
   const wideEnd = movePoint(node, axis, -node.radius * random.nextFloat(MASS.wideEndOffsetRatio));
@@ -66,14 +69,14 @@ function createConnector(random, node) {
 
 function fitCurves(curves, targetRadius) {
   const circles = curves.flat();
-  const centre = findEnclosingCircle(circles);
+  const centre = findEnclosingCircle(curves);
   const reach = Math.max(...circles.map((circle) => getDistance(centre, circle) + circle.radius));
   const scale = targetRadius / reach;
   return curves.map((curve) =>
     curve.map(({ x, y, radius }) => ({
       x: (x - centre.x) * scale,
       y: (y - centre.y) * scale,
-      radius: radius * scale,
+      radius: Math.max(MIN_CURVE_RADIUS, radius * scale),
     })),
   );
 }

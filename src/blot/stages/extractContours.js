@@ -1,11 +1,13 @@
 /** Converts the finished distance field into smooth polygons with few vertices. */
-import simplify from 'simplify-js';
 import { traceContours } from '../geometry/traceContours';
 
-/** A contour with fewer vertices surrounds at most three samples and is a grid artefact. */
-const MIN_VERTEX_COUNT = 10;
+/** A contour with fewer vertices surrounds only a few samples and is a grid artefact. */
+const MIN_TRACED_VERTEX_COUNT = 12;
+/** A contour that simplifies to fewer vertices is a sliver. */
+const MIN_SIMPLIFIED_VERTEX_COUNT = 7;
 const NEIGHBOUR_WEIGHT = 0.25;
-const SIMPLIFY_TOLERANCE = 0.16;
+/** In square units. */
+const MIN_TRIANGLE_AREA = 0.45;
 
 function smoothContour(contour) {
   const vertexCount = contour.length;
@@ -19,8 +21,26 @@ function smoothContour(contour) {
   });
 }
 
+/**
+ * Drops each vertex that is almost in line with the last kept vertex and the next one. One pass
+ * costs a fraction of Douglas-Peucker on Hermes.
+ */
+function simplifyContour(contour) {
+  let anchor = contour[0];
+  return contour.filter((vertex, index) => {
+    const next = contour[(index + 1) % contour.length];
+    const area =
+      ((vertex.x - anchor.x) * (next.y - anchor.y) - (vertex.y - anchor.y) * (next.x - anchor.x)) /
+      2;
+    const isKept = index === 0 || area > MIN_TRIANGLE_AREA || area < -MIN_TRIANGLE_AREA;
+    if (isKept) anchor = vertex;
+    return isKept;
+  });
+}
+
 export function extractContours(field) {
   return traceContours(field)
-    .filter((contour) => contour.length >= MIN_VERTEX_COUNT)
-    .map((contour) => simplify(smoothContour(contour), SIMPLIFY_TOLERANCE, true));
+    .filter((contour) => contour.length >= MIN_TRACED_VERTEX_COUNT)
+    .map((contour) => simplifyContour(smoothContour(contour)))
+    .filter((contour) => contour.length >= MIN_SIMPLIFIED_VERTEX_COUNT);
 }

@@ -9,7 +9,7 @@ const STEPS_PER_PAGE_UNIT = 16;
 const { floor } = Math;
 
 export function fitToPage(contours) {
-  const bounds = findEnclosingCircle(contours.flat());
+  const bounds = findEnclosingCircle(contours);
   const stepsPerFieldUnit = (FITTED_RADIUS / bounds.radius) * STEPS_PER_PAGE_UNIT;
   return contours.map((contour) =>
     contour.map(({ x, y }) => ({

@@ -1,13 +1,13 @@
 /** Feathers some stretches of the edge, as where ink soaks along paper fibres. */
 import { offsetEdge } from '../geometry/distanceField';
 
-const BAND_WIDTH = 4.5;
+const BAND_WIDTH = 5.5;
 /** Size of the alternating smooth and rough stretches. */
 const MASK_WAVELENGTH = 150;
-const MASK_BIAS = [-0.3, 0.2];
+const MASK_BIAS = [-0.2, 0.25];
 const MASK_CONTRAST = 2.2;
-const RIPPLE = { wavelength: 11, amplitude: 1.5 };
-const FIBRE = { wavelength: 4.3, amplitude: 1.3 };
+const RIPPLE = { wavelength: 12, amplitude: 2.3 };
+const FIBRE = { wavelength: 4.7, amplitude: 2.1 };
 /** Rough stretches mostly gain ink, so that thin lines stay connected. */
 const SPREAD = 0.9;
 

@@ -4,38 +4,43 @@ import {
   BlurStyle,
   FilterMode,
   MipmapMode,
+  PaintStyle,
   Skia,
   TileMode,
 } from '@shopify/react-native-skia';
 import { createRandom } from '../../blot/random/createRandom';
-import { PAGE_SIZE } from '../../drawing/constants';
+import { PAGE_CENTRE, PAGE_SIZE } from '../../drawing/constants';
 import { renderImage } from '../renderImage';
 import { getInkTexture } from './loadBlotAssets';
 
 /** The map holds only gradients, so it can be far coarser than the screen. In pixels. */
 const POOLING_MAP_SIZE = 500;
-/** Drying ink carries pigment outwards, so the edge and thin features are darkest. */
-const EDGE_COLOUR = '#000000';
-/** Blurred white copies of the blot: a narrow rim, then a gradual thinning. In page units. */
-const POOLING_LAYERS = [
-  { blurSigma: 2.6, opacity: 0.62 },
-  { blurSigma: 17, opacity: 1 },
-];
+// Drying ink carries pigment outwards: the interior thins and a dark rim forms. In page units.
+const BASE_COLOUR = '#383838';
+const INTERIOR = { colour: '#ffffff', blurSigma: 15 };
+const RIM = { colour: '#000000a0', blurSigma: 2.4, width: 5 };
+
+function createBlurPaint({ colour, blurSigma }) {
+  const paint = Skia.Paint();
+  const blur = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true);
+  paint.setColor(Skia.Color(colour));
+  paint.setMaskFilter(blur);
+  blur.dispose();
+  return paint;
+}
 
 function drawPoolingMap(canvas, path) {
-  canvas.clear(Skia.Color(EDGE_COLOUR));
-  canvas.scale(POOLING_MAP_SIZE / PAGE_SIZE, POOLING_MAP_SIZE / PAGE_SIZE);
+  const interiorPaint = createBlurPaint(INTERIOR);
+  const rimPaint = createBlurPaint(RIM);
+  rimPaint.setStyle(PaintStyle.Stroke);
+  rimPaint.setStrokeWidth(RIM.width);
 
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color('#ffffff'));
-  for (const { blurSigma, opacity } of POOLING_LAYERS) {
-    const blur = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true);
-    paint.setMaskFilter(blur);
-    paint.setAlphaf(opacity);
-    canvas.drawPath(path, paint);
-    blur.dispose();
-  }
-  paint.dispose();
+  canvas.clear(Skia.Color(BASE_COLOUR));
+  canvas.scale(POOLING_MAP_SIZE / PAGE_SIZE, POOLING_MAP_SIZE / PAGE_SIZE);
+  canvas.drawPath(path, interiorPaint);
+  canvas.drawPath(path, rimPaint);
+  interiorPaint.dispose();
+  rimPaint.dispose();
 }
 
 function createPoolingShader(path) {
@@ -56,16 +61,18 @@ function createPoolingShader(path) {
   return shader;
 }
 
-/** Each seed shows another part of the tiling texture, at another angle. */
+/** Each seed shows another part of the texture, at another angle. */
 function createTextureShader(seed) {
   const texture = getInkTexture();
   const random = createRandom(`texture:${seed}`);
+  const centreRange = [PAGE_CENTRE, texture.width() - PAGE_CENTRE];
   const matrix = Skia.Matrix();
+  matrix.translate(PAGE_CENTRE, PAGE_CENTRE);
   matrix.rotate(random.nextFloat([0, 2 * Math.PI]));
-  matrix.translate(random.nextFloat([0, texture.width()]), random.nextFloat([0, texture.height()]));
+  matrix.translate(-random.nextFloat(centreRange), -random.nextFloat(centreRange));
   const shader = texture.makeShaderOptions(
-    TileMode.Repeat,
-    TileMode.Repeat,
+    TileMode.Clamp,
+    TileMode.Clamp,
     FilterMode.Linear,
     MipmapMode.Nearest,
     matrix,
