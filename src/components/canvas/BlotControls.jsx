@@ -1,0 +1,100 @@
+/** The buttons that turn, flip, restyle and reorder the blot. */
+import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-horizontal';
+import FlipVertical from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
+import Droplet from 'lucide-react-native/icons/droplet';
+import LayersArrowDown from 'lucide-react-native/icons/layers-arrow-down';
+import LayersArrowUp from 'lucide-react-native/icons/layers-arrow-up';
+import RefreshCcwDot from 'lucide-react-native/icons/refresh-ccw-dot';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { StyleSheet } from 'react-native';
+import { useColours, useThemedStyles } from '../../context/ColoursContext';
+import {
+  applyHorizontalFlip,
+  applyRotation,
+  applyVerticalFlip,
+  toggleBlotLayer,
+} from '../../drawing/edits';
+import { useDrawingValue } from '../../hooks/useCanvasState';
+import { RADIUS, SIZE } from '../../theme';
+import { Card, SpringPressable } from '../shared';
+import { ToolbarText } from './ToolbarText';
+
+const ROTATION_STEP_DEG = 90;
+
+function BlotButton({ icon: Icon, caption, label = caption, columnCount, isSelected, onPress }) {
+  const colours = useColours();
+  const styles = useThemedStyles(createStyles);
+  // Rounded down, or floating-point error can wrap the last column.
+  const flexBasis = `${Math.floor(100 / columnCount)}%`;
+  return (
+    <SpringPressable
+      label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.button, { flexBasis }, isSelected && styles.selectedButton]}
+    >
+      <Icon size={SIZE.icon} color={isSelected ? colours.onAccent : colours.text} />
+      <ToolbarText tone={isSelected ? 'onAccent' : 'secondaryText'}>{caption}</ToolbarText>
+    </SpringPressable>
+  );
+}
+
+export function BlotControls({ editor, canvasMode, columnCount }) {
+  const styles = useThemedStyles(createStyles);
+  const isAbove = useDrawingValue(editor, (drawing) => drawing.blotLayer === 'above');
+  const buttons = [
+    {
+      icon: RotateCw,
+      caption: 'Turn',
+      onPress: () => editor.applyEdit((drawing) => applyRotation(drawing, ROTATION_STEP_DEG)),
+    },
+    {
+      icon: RefreshCcwDot,
+      caption: 'Free turn',
+      isSelected: canvasMode.isRotating,
+      onPress: canvasMode.toggleRotation,
+    },
+    {
+      icon: FlipHorizontal,
+      caption: 'Flip across',
+      onPress: () => editor.applyEdit(applyHorizontalFlip),
+    },
+    {
+      icon: FlipVertical,
+      caption: 'Flip down',
+      onPress: () => editor.applyEdit(applyVerticalFlip),
+    },
+    {
+      icon: Droplet,
+      caption: 'Style',
+      label: 'Blot style',
+      onPress: () => canvasMode.setMode('blotStyle'),
+    },
+    {
+      icon: isAbove ? LayersArrowUp : LayersArrowDown,
+      caption: isAbove ? 'Above' : 'Below',
+      label: isAbove ? 'Blot above the drawing' : 'Blot below the drawing',
+      onPress: () => editor.applyEdit(toggleBlotLayer),
+    },
+  ];
+  return (
+    <Card role="toolbar" aria-label="Blot" style={styles.card}>
+      {buttons.map((button, index) => (
+        <BlotButton key={index} columnCount={columnCount} {...button} />
+      ))}
+    </Card>
+  );
+}
+
+const createStyles = (colours) =>
+  StyleSheet.create({
+    card: { flexDirection: 'row', flexWrap: 'wrap', padding: 0, borderRadius: RADIUS.control },
+    button: {
+      flexGrow: 1,
+      minHeight: SIZE.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.control,
+    },
+    selectedButton: { backgroundColor: colours.accent },
+  });

@@ -1,0 +1,36 @@
+/** Places the top bar, the page (its children) and the toolbar as `layout` says. */
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useThemedStyles } from '../../context/ColoursContext';
+
+export function CanvasFrame({ layout, topBar, toolbar, children }) {
+  const styles = useThemedStyles(createStyles);
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const railDirection = layout.isLeftHanded ? 'row-reverse' : 'row';
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+      ]}
+    >
+      {!layout.hasWideRail && topBar}
+      <View
+        testID="canvas-body"
+        style={[styles.fill, { flexDirection: layout.hasRail ? railDirection : 'column' }]}
+      >
+        {children}
+        <View style={styles.fill}>
+          {layout.hasWideRail && topBar}
+          {toolbar}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colours) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colours.background },
+    fill: { flex: 1 },
+  });

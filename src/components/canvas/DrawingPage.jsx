@@ -1,0 +1,83 @@
+/** The page: its picture under the zoom transform, and the input that draws on it. */
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
+import Minimize from 'lucide-react-native/icons/minimize';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+import { useThemedStyles } from '../../context/ColoursContext';
+import { getPageTransform, toPagePoint } from '../../drawing/viewport';
+import { usePageInput } from '../../hooks/usePageInput';
+import { usePageViewport } from '../../hooks/usePageViewport';
+import { useStylus } from '../../hooks/useStylus';
+import { SPACING } from '../../theme';
+import { EyedropperOverlay } from '../colour/EyedropperOverlay';
+import { IconButton } from '../shared';
+import { RotationGuide } from './RotationGuide';
+
+/** `eyedropper` is `{ onPick, onCancel }` while a colour is being picked from the page. */
+export function DrawingPage({
+  session,
+  picture,
+  viewSize,
+  brushStyle,
+  isRotating,
+  isSheetOpen,
+  eyedropper,
+  children,
+}) {
+  const styles = useThemedStyles(createStyles);
+  const stylus = useStylus();
+  const pageViewport = usePageViewport(session, viewSize);
+  const input = usePageInput({ session, pageViewport, viewSize, brushStyle, isRotating });
+  const { viewport, zoom, resetViewport } = pageViewport;
+  const pageTransform = useDerivedValue(() => getPageTransform(viewport.get(), viewSize));
+
+  // In a tall view the page moves to the top, clear of the sheet.
+  const offsetY = isSheetOpen ? Math.min(0, (viewSize.width - viewSize.height) / 2) : 0;
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(offsetY) }],
+  }));
+
+  return (
+    <View style={[styles.view, viewSize]}>
+      <stylus.InputView onInput={input.handleStylusInput}>
+        <GestureDetector gesture={input.fingerGesture}>
+          <View accessible role="img" aria-label="Drawing page">
+            <Animated.View style={[styles.picture, offsetStyle]}>
+              <Canvas colorSpace="srgb" style={viewSize}>
+                <Group transform={pageTransform}>
+                  <Picture picture={picture} />
+                  {isRotating && <RotationGuide />}
+                </Group>
+              </Canvas>
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </stylus.InputView>
+      {children}
+      {zoom > 1 && (
+        <IconButton
+          icon={Minimize}
+          label="Reset zoom"
+          onPress={resetViewport}
+          style={styles.resetButton}
+        />
+      )}
+      {eyedropper && (
+        <EyedropperOverlay
+          picture={picture}
+          toPagePoint={(viewPoint) => toPagePoint(viewPoint, viewport.get(), viewSize)}
+          readColour={session.readColour}
+          {...eyedropper}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = (colours) =>
+  StyleSheet.create({
+    view: { overflow: 'hidden', backgroundColor: colours.deepBackground },
+    picture: { pointerEvents: 'none' },
+    resetButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  });

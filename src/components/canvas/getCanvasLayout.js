@@ -1,0 +1,90 @@
+/** Divides the safe area between the top bar, the page and the toolbar. All lengths are in dp. */
+import { clamp } from '../../drawing/interpolation';
+
+export const TOP_BAR_HEIGHT = 52;
+/** Toolbar captions grow this far with the text size; the sheets repeat them at full size. */
+export const MAX_TOOLBAR_FONT_SCALE = 1.3;
+
+const MIN_TABLET_WIDTH = 700;
+/** Three swatches. */
+const NARROW_RAIL_WIDTH = 148;
+/** The top bar's buttons and a number. */
+const MIN_WIDE_RAIL_WIDTH = 320;
+const MAX_WIDE_RAIL_WIDTH = 400;
+/** A shorter sheet would show little more than its title. */
+const MIN_SHEET_HEIGHT = 260;
+
+// In descending order of `minHeight`. Without `toolColumnCount` the tools scroll in one row.
+const TOOLBAR_LAYOUTS = [
+  {
+    minHeight: 620,
+    blotColumnCount: 6,
+    toolColumnCount: 2,
+    toolHeight: 60,
+    colourRowCount: 2,
+    hasSliderRow: false,
+  },
+  {
+    minHeight: 350,
+    blotColumnCount: 6,
+    toolColumnCount: 4,
+    toolHeight: 42,
+    colourRowCount: 2,
+    hasSliderRow: true,
+  },
+  {
+    minHeight: 304,
+    blotColumnCount: 6,
+    toolColumnCount: 4,
+    toolHeight: 34,
+    colourRowCount: 2,
+    hasSliderRow: true,
+  },
+  { minHeight: 196, blotColumnCount: 6, toolHeight: 32, colourRowCount: 1, hasSliderRow: true },
+];
+const SHORTEST_TOOLBAR = TOOLBAR_LAYOUTS[TOOLBAR_LAYOUTS.length - 1];
+const NARROW_RAIL_TOOLBAR = {
+  blotColumnCount: 2,
+  toolColumnCount: 1,
+  toolHeight: 38,
+  colourRowCount: 4,
+  hasSliderRow: false,
+  isNarrow: true,
+};
+
+function getToolbarLayout(height) {
+  return TOOLBAR_LAYOUTS.find(({ minHeight }) => height >= minHeight) ?? SHORTEST_TOOLBAR;
+}
+
+// The top bar joins the rail, which leaves the whole height to the page.
+function getLandscapeLayout(width, height) {
+  const railWidth = clamp(width - height, MIN_WIDE_RAIL_WIDTH, MAX_WIDE_RAIL_WIDTH);
+  return {
+    viewSize: { width: width - railWidth, height },
+    toolbar: getToolbarLayout(height - TOP_BAR_HEIGHT),
+    hasRail: true,
+    hasWideRail: true,
+    sheetHeight: height,
+  };
+}
+
+function getPortraitLayout(width, height) {
+  const bodyHeight = height - TOP_BAR_HEIGHT;
+  const hasRail = width >= MIN_TABLET_WIDTH;
+  const viewSize = hasRail
+    ? { width: width - NARROW_RAIL_WIDTH, height: bodyHeight }
+    : { width, height: Math.min(width, bodyHeight - SHORTEST_TOOLBAR.minHeight) };
+  const heightBelowPage = bodyHeight - Math.min(viewSize.width, viewSize.height);
+  return {
+    viewSize,
+    toolbar: hasRail ? NARROW_RAIL_TOOLBAR : getToolbarLayout(heightBelowPage),
+    hasRail,
+    hasWideRail: false,
+    sheetHeight: Math.max(heightBelowPage, MIN_SHEET_HEIGHT),
+  };
+}
+
+/** The page is the largest square in `viewSize`, and fills it when zoomed. */
+export function getCanvasLayout({ width, height, isWide }) {
+  return isWide ? getLandscapeLayout(width, height) : getPortraitLayout(width, height);
+}

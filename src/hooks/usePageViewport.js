@@ -1,0 +1,43 @@
+/** The page's zoom and pan: live on the UI thread, and settled in React when a pinch ends. */
+import { useEffect, useState } from 'react';
+import { PixelRatio } from 'react-native';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { FITTED_VIEWPORT, applyPinch, getDpPerPageUnit, getVisibleRect } from '../drawing/viewport';
+
+const RESET_DURATION_MS = 200;
+
+/** `viewport` is a shared value. `updatePinch` and `finishPinch` are worklets. */
+export function usePageViewport(session, viewSize) {
+  const viewport = useSharedValue(FITTED_VIEWPORT);
+  const pinchStartViewport = useSharedValue(FITTED_VIEWPORT);
+  const [settledViewport, setSettledViewport] = useState(FITTED_VIEWPORT);
+
+  useEffect(() => {
+    session.setViewport({
+      ...getVisibleRect(settledViewport, viewSize),
+      pixelsPerUnit: getDpPerPageUnit(settledViewport, viewSize) * PixelRatio.get(),
+    });
+  }, [session, settledViewport, viewSize]);
+
+  function updatePinch(pinch) {
+    'worklet';
+    viewport.set(applyPinch(pinchStartViewport.get(), pinch, viewSize));
+  }
+
+  function finishPinch() {
+    'worklet';
+    // A copy, because the reset animation writes into the object that `viewport` holds.
+    const finalViewport = { ...viewport.get() };
+    pinchStartViewport.set(finalViewport);
+    scheduleOnRN(setSettledViewport, finalViewport);
+  }
+
+  function resetViewport() {
+    viewport.set(withTiming({ ...FITTED_VIEWPORT }, { duration: RESET_DURATION_MS }));
+    pinchStartViewport.set(FITTED_VIEWPORT);
+    setSettledViewport(FITTED_VIEWPORT);
+  }
+
+  return { viewport, zoom: settledViewport.zoom, updatePinch, finishPinch, resetViewport };
+}
