@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { forEachTimeSliced } from '../storage/forEachTimeSliced';
 
-function createDirectoryStorage(rootDirectory) {
+export function createDirectoryStorage(rootDirectory) {
   const getFile = (path) => new File(rootDirectory, path);
 
   function createParentDirectory(file) {

@@ -20,8 +20,9 @@ export function planSync({ remoteFiles, remoteIndex, drawingStore, hasThumbnail 
   const outgoing = new Map();
 
   function hasLocalWork(summary, entry) {
-    if (!listedIds.has(summary.id)) return true;
-    if (incoming.has(summary.id) || entry.errorCode) return false;
+    if (incoming.has(summary.id)) return false;
+    if (!entry || !listedIds.has(summary.id)) return true;
+    if (entry.errorCode) return false;
     return (
       summary.headRevisionId !== entry.headRevisionId ||
       summary.syncState === 'local' ||
@@ -32,8 +33,9 @@ export function planSync({ remoteFiles, remoteIndex, drawingStore, hasThumbnail 
   const unreadableNames = drawingStore.getState().unreadableFiles.map((file) => file.fileName);
   for (const { fileName, versionTag, modifiedAt } of remoteFiles) {
     const drawingId = parseDrawingFileName(fileName);
-    if (!drawingId || unreadableNames.includes(fileName)) continue;
+    if (!drawingId) continue;
     listedIds.add(drawingId);
+    if (unreadableNames.includes(fileName)) continue;
     const entry = remoteIndex.getEntry(drawingId);
     const isMissingLocally = !entry?.errorCode && !drawingStore.getSummary(drawingId);
     if (versionTag !== entry?.versionTag || isMissingLocally) incoming.set(drawingId, modifiedAt);

@@ -65,14 +65,14 @@ test("a repeated autosave reads nothing and writes only that drawing's file", as
 test('a repeated autosave does not read the points of strokes that are already saved', async () => {
   const store = await loadDrawingStore();
   const drawing = createDrawingFixture();
-  const getPoints = jest.fn().mockReturnValue(drawing.strokes[0].points);
-  Object.defineProperty(drawing.strokes[0], 'points', { get: getPoints });
+  const getX = jest.fn(() => 100);
+  Object.defineProperty(drawing.strokes[0].points[0], 'x', { get: getX });
   const saved = await store.saveDrawing(drawing);
-  getPoints.mockClear();
+  getX.mockClear();
 
   await store.saveDrawing(appendStroke(saved));
 
-  expect(getPoints).not.toHaveBeenCalled();
+  expect(getX).not.toHaveBeenCalled();
 });
 
 test('writeIndex writes nothing when no drawing changed', async () => {

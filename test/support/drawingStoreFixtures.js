@@ -17,8 +17,11 @@ export async function createFileStorageWithDrawings(drawings) {
 }
 
 /** A second call with the same `fileStorage` is a restart. */
-export async function loadDrawingStore(fileStorage = createFakeFileStorage()) {
-  const drawingStore = createDrawingStore({ fileStorage, createUuid: randomUUID });
+export async function loadDrawingStore(
+  fileStorage = createFakeFileStorage(),
+  createUuid = randomUUID,
+) {
+  const drawingStore = createDrawingStore({ fileStorage, createUuid });
   await drawingStore.loadLibrary();
   return drawingStore;
 }
