@@ -1,17 +1,53 @@
 /**
- * Writes the repeating noise tiles that the brush shaders sample. Saved drawings are rendered from
+ * Writes the repeating noise tiles that the brushes use. Saved drawings are rendered from
  * them, so changing a value here changes how every drawing looks.
  * Usage: npm run script dev/scripts/writeBrushTextures.js
  */
 import { writeFileSync } from 'node:fs';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { createRandom } from '../../src/blot/random/createRandom';
-import { getFraction } from '../../src/drawing/interpolation';
+import { clamp, getFraction } from '../../src/drawing/interpolation';
+import { MEAN_WASH_GRAIN } from '../../src/rendering/brushes/watercolour';
 
 const OUTPUT_DIRECTORY = 'assets/textures';
 const TEXTURE_SIZE = 512;
 const TEXEL_COUNT = TEXTURE_SIZE * TEXTURE_SIZE;
 const BYTES_PER_TEXEL = 4;
+
+// An octave is [sigmaX, sigmaY, weight], with the sigmas in texels.
+const FINE_GRAIN_OCTAVES = [
+  [0.6, 0.6, 0.6],
+  [1, 1.6, 1],
+  [3, 4, 0.3],
+];
+const COARSE_GRAIN_OCTAVES = [
+  [0.7, 0.7, 0.55],
+  [1.6, 2.8, 1],
+  [5, 7, 0.25],
+];
+const WASH_GRAIN_OCTAVES = [
+  [0.7, 0.7, 0.42],
+  [2.5, 2.5, 0.2],
+  [30, 30, 1],
+];
+const WAVINESS_OCTAVES = [
+  [2.5, 2.5, 0.3],
+  [10, 10, 1],
+];
+const WETNESS_OCTAVES = [
+  [1, 1, 0.14],
+  [4, 4, 0.22],
+  [22, 22, 1],
+];
+
+// The wash's three signals must fit in 0-1 together.
+const WASH_GRAIN_AMPLITUDE = 0.16;
+const WAVINESS_AMPLITUDE = 0.18;
+const MAX_DRYNESS = 0.5;
+// In standard deviations.
+const NOISE_LIMIT = 2.2;
+const WET_THRESHOLD = 1.5;
+const DRY_THRESHOLD = -0.7;
 
 /** Spreads values evenly over 0-1, so that a threshold at `t` covers the fraction `t` of the paper. */
 function equalizeValues(values) {
@@ -22,71 +58,6 @@ function equalizeValues(values) {
   });
   return ranks;
 }
-
-/** Maps `min` to 0 and `max` to 1; both are in standard deviations. */
-const createRangeMapper = (min, max) => (values) =>
-  values.map((value) => getFraction(min, max, value));
-
-// One entry for each of red, green and blue. An octave is [sigmaX, sigmaY, weight], in texels.
-const CHANNELS_BY_TEXTURE = {
-  paperGrain: [
-    {
-      name: 'fine grain',
-      octaves: [
-        [0.7, 1, 1],
-        [1.8, 2.4, 0.4],
-        [6, 6, 0.12],
-      ],
-      mapValues: equalizeValues,
-    },
-    {
-      name: 'coarse grain',
-      octaves: [
-        [0.8, 0.8, 0.5],
-        [1.5, 2.6, 1],
-        [5, 6, 0.28],
-      ],
-      mapValues: equalizeValues,
-    },
-    {
-      name: 'granulation',
-      octaves: [
-        [1, 1, 0.7],
-        [2.2, 2.2, 1],
-        [5, 5, 0.55],
-      ],
-      mapValues: createRangeMapper(-2.6, 2.6),
-    },
-  ],
-  washNoise: [
-    {
-      name: 'outline',
-      octaves: [
-        [2.5, 2.5, 0.3],
-        [9, 9, 1],
-      ],
-      mapValues: createRangeMapper(-2.8, 2.8),
-    },
-    {
-      name: 'density',
-      octaves: [
-        [3, 3, 0.16],
-        [9, 9, 0.4],
-        [28, 28, 1],
-      ],
-      mapValues: createRangeMapper(-2.2, 2.2),
-    },
-    {
-      name: 'wetness',
-      octaves: [
-        [1.5, 1.5, 0.14],
-        [4, 4, 0.25],
-        [15, 15, 1],
-      ],
-      mapValues: createRangeMapper(0.1, 1.7),
-    },
-  ],
-};
 
 /** Applies a wrapping Gaussian blur to each row and transposes, so two calls blur both axes. */
 function blurAndTranspose(values, sigma) {
@@ -112,8 +83,8 @@ function standardizeValues(values) {
 }
 
 // Blurred white noise has no lattice, which value noise shows at high zoom.
-function createChannel({ name, octaves, mapValues }) {
-  const random = createRandom(name);
+function createNoise(octaves) {
+  const random = createRandom(octaves.join());
   const sums = new Float64Array(TEXEL_COUNT);
   for (const [sigmaX, sigmaY, weight] of octaves) {
     const whiteNoise = sums.map(() => random.nextFraction());
@@ -122,12 +93,32 @@ function createChannel({ name, octaves, mapValues }) {
       sums[index] += value * weight;
     });
   }
-  return mapValues(standardizeValues(sums));
+  return standardizeValues(sums);
+}
+
+function createGrainChannels(octaves) {
+  const grain = equalizeValues(createNoise(octaves));
+  return [grain, grain, grain];
+}
+
+/** Blue is the grain. A brush adds red minus blue to coverage, and green minus blue to deposit. */
+function createWashChannels() {
+  const limitNoise = (value) => clamp(value / NOISE_LIMIT, -1, 1);
+  const blue = createNoise(WASH_GRAIN_OCTAVES).map(
+    (value) => MEAN_WASH_GRAIN + WASH_GRAIN_AMPLITUDE * limitNoise(value),
+  );
+  const red = createNoise(WAVINESS_OCTAVES).map(
+    (value, index) => blue[index] + WAVINESS_AMPLITUDE * limitNoise(value),
+  );
+  const green = createNoise(WETNESS_OCTAVES).map(
+    (value, index) => blue[index] - MAX_DRYNESS * getFraction(WET_THRESHOLD, DRY_THRESHOLD, value),
+  );
+  return [red, green, blue];
 }
 
 function encodeTexture(channels) {
   const bytes = new Uint8Array(TEXEL_COUNT * BYTES_PER_TEXEL).fill(255);
-  channels.map(createChannel).forEach((values, channelIndex) => {
+  channels.forEach((values, channelIndex) => {
     values.forEach((value, index) => {
       bytes[index * BYTES_PER_TEXEL + channelIndex] = Math.round(value * 255);
     });
@@ -143,7 +134,12 @@ function encodeTexture(channels) {
 }
 
 export function main() {
-  for (const [name, channels] of Object.entries(CHANNELS_BY_TEXTURE)) {
+  const channelsByName = {
+    fineGrain: createGrainChannels(FINE_GRAIN_OCTAVES),
+    coarseGrain: createGrainChannels(COARSE_GRAIN_OCTAVES),
+    wash: createWashChannels(),
+  };
+  for (const [name, channels] of Object.entries(channelsByName)) {
     const filePath = `${OUTPUT_DIRECTORY}/${name}.png`;
     writeFileSync(filePath, encodeTexture(channels));
     console.log(`Wrote ${filePath}`);

@@ -6,9 +6,11 @@ import { clamp } from '../drawing/interpolation';
 import { SLICE_DURATION_MS, STROKE_LAYER_SIZE } from './constants';
 import { createPicturePublisher } from './createPicturePublisher';
 import { renderImage } from './renderImage';
-import { composePage } from './renderPage';
+import { getBlotKey } from './tiles/createCompositeCache';
 import { createLayerStack } from './tiles/createLayerStack';
 
+/** A blot that has not changed for this long is no longer being dragged, and is worth caching. */
+const BLOT_DEBOUNCE_MS = 150;
 const PROGRESS_STEP_COUNT = 20;
 const SINGLE_PIXEL = {
   width: 1,
@@ -30,7 +32,7 @@ export function createCanvasRenderer({ onPicture, onProgress }) {
   let reportedProgress = null;
 
   function drawPage(canvas) {
-    composePage(canvas, page, () => layers.draw(canvas));
+    layers.drawPage(canvas, page);
   }
 
   function reportProgress() {
@@ -58,9 +60,15 @@ export function createCanvasRenderer({ onPicture, onProgress }) {
     sliceTimer = null;
     const deadlineMs = performance.now() + SLICE_DURATION_MS;
     const hasChanged =
-      layers.renderDisplayedLayers(deadlineMs) || layers.renderReplacement(deadlineMs);
+      layers.renderDisplayedLayers(deadlineMs) || layers.renderIdleWork(page, deadlineMs);
     if (hasChanged) publishPage();
     else scheduleSlice();
+  }
+
+  function invalidateBlot() {
+    layers.clearComposites();
+    clearTimeout(sliceTimer);
+    sliceTimer = setTimeout(renderSlice, BLOT_DEBOUNCE_MS);
   }
 
   /**
@@ -70,6 +78,7 @@ export function createCanvasRenderer({ onPicture, onProgress }) {
   function setDrawing(drawing, { strokeLayer } = {}) {
     layers.setStrokes(drawing.strokes);
     if (strokeLayer && !page) layers.loadImage(strokeLayer);
+    if (page && getBlotKey(page) !== getBlotKey(drawing)) invalidateBlot();
     page = drawing;
     layers.renderDisplayedLayers(performance.now() + SLICE_DURATION_MS);
     publishPage();

@@ -1,7 +1,7 @@
 /** Loads what rendering needs before the first page is drawn. */
 import { loadBlotAssets } from './blot/loadBlotAssets';
-import { loadBrushShaders } from './brushShaders';
+import { loadBrushTextures } from './brushTextures';
 
 export async function loadRenderingAssets() {
-  await Promise.all([loadBlotAssets(), loadBrushShaders()]);
+  await Promise.all([loadBlotAssets(), loadBrushTextures()]);
 }

@@ -4,32 +4,33 @@ import { PAPER_COLOUR } from '../drawing/constants';
 import { renderBlot } from './blot/renderBlot';
 import { PAGE_RECT } from './geometry/rects';
 
-/** Draws the paper, then the blot and `drawStrokeLayer()` in the page's order, in page units. */
-export function composePage(canvas, page, drawStrokeLayer) {
-  canvas.save();
-  canvas.clipRect(PAGE_RECT, ClipOp.Intersect, false);
+/** Fills the clip with paper, then draws the blot and the strokes in the page's order. */
+export function composePage(canvas, page, { drawBlot, drawStrokes }) {
   canvas.drawColor(Skia.Color(PAPER_COLOUR));
   if (page.blotLayer === 'above') {
-    drawStrokeLayer();
-    renderBlot(canvas, page);
+    drawStrokes();
+    drawBlot();
   } else {
-    renderBlot(canvas, page);
-    drawStrokeLayer();
+    drawBlot();
+    drawStrokes();
   }
-  canvas.restore();
 }
 
-/** `strokeLayer` is an image of any size that covers the page, or null for the bare blot. */
+function drawStrokeLayer(canvas, image) {
+  const sourceRect = { x: 0, y: 0, width: image.width(), height: image.height() };
+  canvas.drawImageRectOptions(image, sourceRect, PAGE_RECT, FilterMode.Linear, MipmapMode.Linear);
+}
+
+/**
+ * Draws in page units. `strokeLayer` is an image of any size that covers the page, or null for the
+ * bare blot.
+ */
 export function renderPage(canvas, { page, strokeLayer }) {
-  composePage(canvas, page, () => {
-    if (!strokeLayer) return;
-    const sourceRect = { x: 0, y: 0, width: strokeLayer.width(), height: strokeLayer.height() };
-    canvas.drawImageRectOptions(
-      strokeLayer,
-      sourceRect,
-      PAGE_RECT,
-      FilterMode.Linear,
-      MipmapMode.Linear,
-    );
+  canvas.save();
+  canvas.clipRect(PAGE_RECT, ClipOp.Intersect, false);
+  composePage(canvas, page, {
+    drawBlot: () => renderBlot(canvas, page),
+    drawStrokes: () => strokeLayer && drawStrokeLayer(canvas, strokeLayer),
   });
+  canvas.restore();
 }

@@ -1,17 +1,21 @@
 /** Crayon: opaque wax on the paper's coarse grain. Pressure fills it in; tilt rubs wide and open. */
 import { BlendMode } from '@shopify/react-native-skia';
 import { interpolate } from '../../drawing/interpolation';
-import { getSpeedFraction, getTiltFraction } from './responses';
+import { createGrainRamp, getSpeedFraction, getTiltFraction } from './responses';
 
 // Widths are fractions of the stroke's size.
 const LIGHT_WIDTH = 0.85;
 const HEAVY_WIDTH = 1.2;
 const TILTED_WIDTH_SCALE = 1.9;
 /** A fraction of the radius. */
-const SOFTNESS = 0.6;
+const SOFTNESS = 0.45;
 const LIGHT_FLOW = 0.36;
 const TILTED_FLOW = 0.62;
-const FAST_FLOW = 0.88;
+const FAST_FLOW = 0.92;
+
+const WAX_FLAKES = { weight: 0.52, gain: 12, grainDepth: 0.82 };
+const THICK_WAX = { weight: 0.28, gain: 2.2, grainDepth: 0.82 };
+const THIN_WAX = { weight: 0.2, gain: 3, grainDepth: 0.4 };
 
 function getNib({ pressure, tilt, speed }, size) {
   const tiltFraction = getTiltFraction(tilt);
@@ -27,20 +31,8 @@ function getNib({ pressure, tilt, speed }, size) {
   };
 }
 
-const shaderSource = `
-  // The deposit at which wax reaches the deepest grain.
-  const float GRAIN_DEPTH = 0.88;
-  const float GRAIN_GAIN = 7;
-  // Wax is this opaque where it barely touches, and thickens from there.
-  const float THIN_ALPHA = 0.72;
-  const float THICKENING_GAIN = 2.2;
-  const float SMEAR_ALPHA = 0.16;
+function getRamps() {
+  return [WAX_FLAKES, THICK_WAX, THIN_WAX].map(createGrainRamp);
+}
 
-  float getAlpha(float coverage, float deposit, float2 position) {
-    float thickness = deposit - getPaperGrain(position).g * GRAIN_DEPTH;
-    float wax = mix(THIN_ALPHA, 1, saturate(thickness * THICKENING_GAIN));
-    return mix(deposit * SMEAR_ALPHA, wax, saturate(thickness * GRAIN_GAIN));
-  }
-`;
-
-export const crayon = { getNib, shaderSource, blendMode: BlendMode.SrcOver };
+export const crayon = { getNib, getRamps, texture: 'coarseGrain', blendMode: BlendMode.SrcOver };

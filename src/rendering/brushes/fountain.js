@@ -11,7 +11,8 @@ const LIGHT_THICKNESS = 0.1;
 const HEAVY_THICKNESS = 0.2;
 /** In page units; keeps the finest hairline visible. */
 const MIN_RADIUS = 0.3;
-const FAST_FLOW = 0.35;
+/** The ink's alpha in a flick. */
+const DRY_ALPHA = 0.74;
 
 function getNib({ pressure, speed }, size) {
   const thickness = size * interpolate(LIGHT_THICKNESS, HEAVY_THICKNESS, pressure);
@@ -19,16 +20,15 @@ function getNib({ pressure, speed }, size) {
     axis: NIB_AXIS,
     halfLength: (size * interpolate(LIGHT_LENGTH, HEAVY_LENGTH, pressure)) / 2,
     radius: Math.max(MIN_RADIUS, thickness / 2),
-    flow: interpolate(1, FAST_FLOW, getSpeedFraction(speed)),
+    flow: 1 - getSpeedFraction(speed),
   };
 }
 
-const shaderSource = `
-  const float DRY_ALPHA = 0.68;
+function getRamps() {
+  return [
+    { weight: DRY_ALPHA, coverage: 1 },
+    { weight: 1 - DRY_ALPHA, deposit: 1 },
+  ];
+}
 
-  float getAlpha(float coverage, float deposit, float2 position) {
-    return mix(deposit, coverage, DRY_ALPHA);
-  }
-`;
-
-export const fountain = { getNib, shaderSource, blendMode: BlendMode.SrcOver };
+export const fountain = { getNib, getRamps, blendMode: BlendMode.SrcOver };

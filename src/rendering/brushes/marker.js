@@ -1,7 +1,7 @@
 /** Marker: a felt chisel of translucent dye. Tilt lays it flat; speed lets the paper show. */
 import { BlendMode } from '@shopify/react-native-skia';
 import { interpolate } from '../../drawing/interpolation';
-import { getNibAxis, getSpeedFraction, getTiltFraction } from './responses';
+import { createOutlineRamp, getNibAxis, getSpeedFraction, getTiltFraction } from './responses';
 
 const NIB_AXIS = getNibAxis(60);
 // Lengths are fractions of the stroke's size.
@@ -13,6 +13,13 @@ const CORNER_RADIUS = 0.07;
 const SOFTNESS = 0.1;
 const LIGHT_FLOW = 0.7;
 const FAST_FLOW = 0.5;
+
+const RIM_ALPHA = 0.9;
+const INTERIOR_ALPHA = 0.8;
+/** How far the dye spreads along paper fibres, as a fraction of the nib's edge. */
+const FEATHERING = 0.14;
+const FIBRE_CONTRAST = 0.5;
+const FIBRE_DEPTH = 0.3;
 
 function getNib({ pressure, tilt, speed }, size) {
   const tiltFraction = getTiltFraction(tilt);
@@ -26,21 +33,23 @@ function getNib({ pressure, tilt, speed }, size) {
   };
 }
 
-const shaderSource = `
-  const float DRY_ALPHA = 0.6;
-  const float WET_ALPHA = 0.84;
-  const float FIBRE_CONTRAST = 0.3;
-  const float RIM_ALPHA = 0.16;
-  // How far the dye creeps along paper fibres, as a fraction of the nib's edge.
-  const float FEATHERING = 0.16;
+function getRamps(sizePx) {
+  const outline = createOutlineRamp({
+    weight: RIM_ALPHA,
+    level: 0.5,
+    softnessPx: sizePx * SOFTNESS,
+    roughness: FEATHERING,
+  });
+  const interior = { weight: INTERIOR_ALPHA - RIM_ALPHA, coverage: 2, offset: -1 };
+  // Coverage minus deposit is the missing flow: the less dye, the more fibres stay pale.
+  const paleFibres = {
+    weight: -FIBRE_CONTRAST,
+    coverage: 1,
+    deposit: -1,
+    grain: FIBRE_DEPTH,
+    offset: -FIBRE_DEPTH,
+  };
+  return [outline, interior, paleFibres];
+}
 
-  float getAlpha(float coverage, float deposit, float2 position) {
-    float fibre = getPaperGrain(position).r - 0.5;
-    float flow = deposit / coverage;
-    float dye = mix(DRY_ALPHA + fibre * FIBRE_CONTRAST, WET_ALPHA, flow);
-    float shape = getEdgeAlpha(coverage + fibre * FEATHERING, size * ${SOFTNESS});
-    return shape * (dye + RIM_ALPHA * (1 - coverage));
-  }
-`;
-
-export const marker = { getNib, shaderSource, blendMode: BlendMode.Multiply };
+export const marker = { getNib, getRamps, texture: 'fineGrain', blendMode: BlendMode.Multiply };

@@ -1,7 +1,7 @@
 /** Pencil: graphite on the paper's fine grain. Pressure darkens it; tilt shades wide and light. */
 import { BlendMode } from '@shopify/react-native-skia';
 import { interpolate } from '../../drawing/interpolation';
-import { getSpeedFraction, getTiltFraction } from './responses';
+import { createGrainRamp, getSpeedFraction, getTiltFraction } from './responses';
 
 // Widths are fractions of the stroke's size.
 const LIGHT_WIDTH = 0.6;
@@ -10,11 +10,15 @@ const HEAVY_WIDTH = 1.15;
 const SIDE_WIDTH = 4.5;
 const MAX_SIDE_WIDTH = 60;
 // Softness is a fraction of the radius.
-const UPRIGHT_SOFTNESS = 0.8;
+const UPRIGHT_SOFTNESS = 0.6;
 const TILTED_SOFTNESS = 1.3;
 const LIGHT_FLOW = 0.3;
 const TILTED_FLOW = 0.5;
-const FAST_FLOW = 0.88;
+const FAST_FLOW = 0.92;
+
+const DARK_SPECKS = { weight: 0.36, gain: 3.5, grainDepth: 0.95 };
+const MID_TONE = { weight: 0.42, gain: 2.2, grainDepth: 0.45 };
+const SMEAR = { weight: 0.2, deposit: 1 };
 
 function getNib({ pressure, tilt, speed }, size) {
   const tiltFraction = getTiltFraction(tilt);
@@ -30,18 +34,8 @@ function getNib({ pressure, tilt, speed }, size) {
   };
 }
 
-const shaderSource = `
-  // The deposit at which graphite reaches the deepest grain.
-  const float GRAIN_DEPTH = 0.75;
-  const float GRAIN_GAIN = 1.7;
-  // The share of the tone that is an even smear instead of grain.
-  const float SMEAR = 0.35;
-  const float MAX_ALPHA = 0.96;
+function getRamps() {
+  return [createGrainRamp(DARK_SPECKS), createGrainRamp(MID_TONE), SMEAR];
+}
 
-  float getAlpha(float coverage, float deposit, float2 position) {
-    float depth = getPaperGrain(position).r * GRAIN_DEPTH;
-    return MAX_ALPHA * mix(saturate((deposit - depth) * GRAIN_GAIN), deposit, SMEAR);
-  }
-`;
-
-export const pencil = { getNib, shaderSource, blendMode: BlendMode.SrcOver };
+export const pencil = { getNib, getRamps, texture: 'fineGrain', blendMode: BlendMode.SrcOver };

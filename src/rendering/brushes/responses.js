@@ -1,5 +1,5 @@
-/** Input ranges and shader code that several brushes share. */
-import { getFraction } from '../../drawing/interpolation';
+/** Input ranges and ramps that several brushes share. */
+import { clamp, getFraction } from '../../drawing/interpolation';
 
 /** A writing grip leans up to about this far, and must not count as shading. */
 const WRITING_TILT_DEG = 35;
@@ -7,6 +7,10 @@ const SHADING_TILT_DEG = 68;
 
 const SLOW_UNITS_PER_MS = 0.1;
 const FAST_UNITS_PER_MS = 2.2;
+
+/** A shallower outline would let texture show outside the nib; a steeper one, the 8-bit mask. */
+const MIN_OUTLINE_GAIN = 1.5;
+const MAX_OUTLINE_GAIN = 40;
 
 /** Returns 0 for a writing grip or a finger, rising to 1 for a stylus on its side. */
 export function getTiltFraction(tilt) {
@@ -24,8 +28,25 @@ export function getNibAxis(angleDeg) {
   return { x: Math.cos(angle), y: -Math.sin(angle) };
 }
 
-export const SOLID_SHADER_SOURCE = `
-  float getAlpha(float coverage, float deposit, float2 position) {
-    return coverage;
-  }
-`;
+export function getSolidRamps() {
+  return [{ weight: 1, coverage: 1 }];
+}
+
+/**
+ * Returns the ramp that sharpens a nib edge `softnessPx` wide into an antialiased outline where
+ * coverage equals `level`. Grain moves the outline by `roughness` of the edge's width.
+ */
+export function createOutlineRamp({ weight, level, softnessPx, roughness = 0 }) {
+  const gain = clamp(softnessPx, MIN_OUTLINE_GAIN, MAX_OUTLINE_GAIN);
+  return {
+    weight,
+    coverage: gain,
+    grain: gain * roughness,
+    offset: 0.5 - gain * (level + roughness / 2),
+  };
+}
+
+/** Returns the ramp of a dry medium: it covers the grain that is shallower than its deposit. */
+export function createGrainRamp({ weight, gain, grainDepth }) {
+  return { weight, deposit: gain, grain: -gain * grainDepth };
+}

@@ -4,15 +4,26 @@
  */
 import { BlendMode } from '@shopify/react-native-skia';
 import { interpolate } from '../../drawing/interpolation';
-import { getSpeedFraction, getTiltFraction } from './responses';
+import { createOutlineRamp, getSpeedFraction, getTiltFraction } from './responses';
 
 // Widths are fractions of the stroke's size.
-const LIGHT_WIDTH = 0.5;
-const HEAVY_WIDTH = 1.35;
-const SOFTNESS = 0.5;
-const TILTED_WIDTH_SCALE = 1.35;
-const LIGHT_FLOW = 0.8;
-const FAST_FLOW = 0.7;
+const LIGHT_WIDTH = 0.4;
+const HEAVY_WIDTH = 1.15;
+const SOFTNESS = 0.3;
+const TILTED_WIDTH_SCALE = 1.5;
+const LIGHT_FLOW = 0.5;
+const HEAVY_FLOW = 0.8;
+const FAST_FLOW = 0.75;
+
+/** The coverage at the wash's outline: the bleed lies outside it and the rim inside. */
+const OUTLINE_LEVEL = 0.68;
+const OUTLINE_ROUGHNESS = 0.2;
+const RIM_ALPHA = 0.6;
+const INTERIOR_ALPHA = 0.28;
+const BLEED_ALPHA = 0.62;
+/** Alpha lost for each unit by which the grain exceeds its mean. */
+const GRANULATION = 1.2;
+export const MEAN_WASH_GRAIN = 0.66;
 
 function getNib({ pressure, tilt, speed }, size) {
   const width =
@@ -22,35 +33,30 @@ function getNib({ pressure, tilt, speed }, size) {
   return {
     radius: width / 2,
     softness: size * SOFTNESS,
-    flow: interpolate(LIGHT_FLOW, 1, pressure) * interpolate(1, FAST_FLOW, getSpeedFraction(speed)),
+    flow:
+      interpolate(LIGHT_FLOW, HEAVY_FLOW, pressure) *
+      interpolate(1, FAST_FLOW, getSpeedFraction(speed)),
   };
 }
 
-const shaderSource = `
-  // Distances are fractions of the nib's edge, whose middle (0.5) is the outline of the wash.
-  const float OUTLINE_WAVINESS = 0.34;
-  const float OUTLINE_ROUGHNESS = 0.05;
-  const float RIM_WIDTH = 0.07;
-  const float PALE_ALPHA = 0.26;
-  const float DENSE_ALPHA = 0.66;
-  const float RIM_ALPHA = 0.36;
-  const float GRANULATION = 0.24;
-  const float BLEED_ALPHA = 0.36;
+// The wash texture also displaces coverage, which makes the outline wavy, and lowers the deposit
+// where the paper is dry, which confines the bleed to patches.
+function getRamps(sizePx) {
+  const wash = createOutlineRamp({
+    weight: RIM_ALPHA,
+    level: OUTLINE_LEVEL,
+    softnessPx: sizePx * SOFTNESS,
+    roughness: OUTLINE_ROUGHNESS,
+  });
+  const rimSlope = (RIM_ALPHA - INTERIOR_ALPHA) / (1 - OUTLINE_LEVEL);
+  const dilution = {
+    weight: -1,
+    coverage: rimSlope,
+    grain: GRANULATION,
+    offset: -rimSlope * OUTLINE_LEVEL - GRANULATION * MEAN_WASH_GRAIN,
+  };
+  const bleed = { weight: BLEED_ALPHA, deposit: 1 };
+  return [wash, dilution, bleed];
+}
 
-  float getAlpha(float coverage, float deposit, float2 position) {
-    float grain = getPaperGrain(position).b - 0.5;
-    float3 noise = getWashNoise(position);
-    float wetness = noise.b;
-    float level = coverage + (noise.r - 0.5) * OUTLINE_WAVINESS + grain * OUTLINE_ROUGHNESS;
-
-    // Pigment collects at a dry outline, and escapes across a wet one.
-    float rim = RIM_WIDTH / (RIM_WIDTH + abs(level - 0.5));
-    float wash = mix(PALE_ALPHA, DENSE_ALPHA, noise.g) + RIM_ALPHA * rim * (1 - wetness);
-    float bleed = BLEED_ALPHA * saturate(2 * coverage * (1 + grain) + wetness - 1) * sqrt(wetness);
-
-    float pigment = mix(bleed, wash, getEdgeAlpha(level, size * ${SOFTNESS}));
-    return pigment * (deposit / coverage) * (1 + grain * GRANULATION);
-  }
-`;
-
-export const watercolour = { getNib, shaderSource, blendMode: BlendMode.Multiply };
+export const watercolour = { getNib, getRamps, texture: 'wash', blendMode: BlendMode.Multiply };

@@ -1,4 +1,4 @@
-/** Splits a stroke into chunks: short runs of points that become one mesh each. */
+/** Splits a stroke into chunks: short spans of points that become one mesh each. */
 import { getDistance } from '../../drawing/interpolation';
 import { BRUSHES } from '../brushes';
 import { expandRect, getBoundingRect } from './rects';
@@ -10,25 +10,30 @@ const MAX_BEND_RATIO = 0.25;
 
 const chunksByStroke = new WeakMap();
 
-/** Returns the page rectangle that the stroke can mark between two of its points. */
-export function getStrokeBounds({ tool, size, points }, startIndex, endIndex) {
-  const run = points.slice(startIndex, endIndex + 1);
+/**
+ * Returns the span of a stroke between two point indices: those indices, its `points`, the `extent`
+ * that the mark can reach from their polyline, and the `bounds` of the mark, all in page units.
+ */
+export function createSpan({ tool, size, points: strokePoints }, startIndex, endIndex) {
+  const points = strokePoints.slice(startIndex, endIndex + 1);
   let maxLength = 0;
   let maxPressure = 0;
   let maxTilt = 0;
-  run.forEach((point, index) => {
-    maxLength = Math.max(maxLength, getDistance(point, run[index + 1] ?? point));
+  points.forEach((point, index) => {
+    maxLength = Math.max(maxLength, getDistance(point, points[index + 1] ?? point));
     maxPressure = Math.max(maxPressure, point.pressure);
     maxTilt = Math.max(maxTilt, point.tilt);
   });
   const nib = BRUSHES[tool].getNib({ pressure: maxPressure, tilt: maxTilt, speed: 0 }, size, 1);
   const { radius, softness = 0, halfLength = 0, halfWidth = 0 } = nib;
-  const extent = Math.hypot(halfLength, halfWidth) + radius + softness / 2;
-  return expandRect(getBoundingRect(run), extent + maxLength * MAX_BEND_RATIO);
+  const extent =
+    Math.hypot(halfLength, halfWidth) + radius + softness / 2 + maxLength * MAX_BEND_RATIO;
+  const bounds = expandRect(getBoundingRect(points), extent);
+  return { startIndex, endIndex, points, extent, bounds };
 }
 
 /**
- * Returns `{ startIndex, endIndex, bounds }` for every chunk from `firstChunkIndex` on. A chunk
+ * Returns the span of every chunk from `firstChunkIndex` on. A chunk
  * repeats the last segment of the one before it, so that it contains the joint between them.
  */
 export function splitIntoChunks(stroke, firstChunkIndex) {
@@ -38,7 +43,7 @@ export function splitIntoChunks(stroke, firstChunkIndex) {
   for (let chunkIndex = firstChunkIndex; chunkIndex < chunkCount; chunkIndex++) {
     const startIndex = Math.max(0, chunkIndex * SEGMENTS_PER_CHUNK - 1);
     const endIndex = Math.min(lastIndex, (chunkIndex + 1) * SEGMENTS_PER_CHUNK);
-    chunks.push({ startIndex, endIndex, bounds: getStrokeBounds(stroke, startIndex, endIndex) });
+    chunks.push(createSpan(stroke, startIndex, endIndex));
   }
   return chunks;
 }

@@ -2,6 +2,8 @@
 import { clamp, getDistance, interpolate } from '../../drawing/interpolation';
 
 const FULL_TURN = 2 * Math.PI;
+/** A soft edge hides an error of this fraction of its width. */
+const SOFT_EDGE_TOLERANCE = 0.02;
 
 /** Returns the orientation whose two sides are tangent to the nibs at both ends of a step. */
 function getStepOrientation(start, end) {
@@ -19,7 +21,8 @@ function addTurn(sections, stamp, from, to, tolerance) {
   const turn = headingDelta - FULL_TURN * Math.round(headingDelta / FULL_TURN);
   const arcAngle = Math.abs(turn) + Math.abs(to.spread - from.spread);
   const { radius, softness = 0, halfLength = 0 } = stamp.nib;
-  const maxStepAngle = Math.sqrt((8 * tolerance) / (halfLength + radius + softness / 2));
+  const arcTolerance = Math.max(tolerance, softness * SOFT_EDGE_TOLERANCE);
+  const maxStepAngle = Math.sqrt((8 * arcTolerance) / (halfLength + radius + softness / 2));
   // A turn of less than one step needs only its middle section.
   const stepCount = Math.floor(arcAngle / Math.min(maxStepAngle, Math.PI / 4));
   const sectionCount = stepCount === 0 ? 1 : stepCount + 2;

@@ -13,7 +13,7 @@ import { limitUndoMemory } from './limitUndoMemory';
 const PAGE_AREA = { pageRect: PAGE_RECT, pixelsPerUnit: STROKE_LAYER_SIZE / PAGE_SIZE };
 /** The page layer still looks sharp when enlarged this much, as it is on a large phone. */
 const MAX_PAGE_MAGNIFICATION = 1.2;
-const MAX_UNDO_BYTE_COUNT = 48_000_000;
+const MAX_UNDO_BYTE_COUNT = 32_000_000;
 /** Shading a wider nib would take more than a frame, so the page layer shows it until it ends. */
 const MAX_LIVE_DETAIL_SIZE_PX = 400;
 
@@ -77,11 +77,14 @@ export function createLayerStack() {
   const getIncompleteLayers = () =>
     [displayed.detail, displayed.page].filter((layer) => layer && !layer.isComplete());
 
-  /** Replacements wait while a stroke is in progress. */
-  const getReplacementRole = () =>
-    displayed.page.getLiveStroke()
-      ? undefined
-      : ['detail', 'page'].find((role) => replacements[role]);
+  const getReplacementRole = () => ['detail', 'page'].find((role) => replacements[role]);
+  const getTopLayer = () => displayed.detail ?? displayed.page;
+
+  /** Caches and replacements wait while a stroke is in progress. */
+  function hasIdleWork() {
+    if (displayed.page.getLiveStroke()) return false;
+    return Boolean(getReplacementRole()) || !getTopLayer().composites.isReady();
+  }
 
   function limitMemory() {
     limitUndoMemory(
@@ -98,10 +101,7 @@ export function createLayerStack() {
     return layers.length > 0;
   }
 
-  /** Advances one replacement. Returns whether it is now displayed. */
-  function renderReplacement(deadlineMs) {
-    const role = getReplacementRole();
-    if (!role) return false;
+  function renderReplacement(role, deadlineMs) {
     replacements[role].renderUntil(deadlineMs);
     limitMemory();
     if (!replacements[role].isComplete()) return false;
@@ -110,34 +110,42 @@ export function createLayerStack() {
     return true;
   }
 
-  function drawClipped(canvas, layer, clipOp) {
-    canvas.save();
-    canvas.clipRect(displayed.detail.pageRect, clipOp, false);
-    layer.draw(canvas);
-    canvas.restore();
+  /** Sharpness comes first, then cheap frames, then undo. Returns whether the display changed. */
+  function renderIdleWork(page, deadlineMs) {
+    if (!hasIdleWork()) return false;
+    const { composites } = getTopLayer();
+    if (replacements.detail || composites.isReady())
+      return renderReplacement(getReplacementRole(), deadlineMs);
+    composites.renderUntil(page, deadlineMs);
+    return composites.isReady();
   }
 
-  function draw(canvas) {
-    const { page, detail } = displayed;
-    if (!detail) {
-      page.draw(canvas);
-      return;
+  function drawPage(canvas, page) {
+    const topLayer = getTopLayer();
+    const layers = containsRect(topLayer.pageRect, PAGE_RECT)
+      ? [topLayer]
+      : [displayed.page, topLayer];
+    for (const layer of layers) {
+      canvas.save();
+      canvas.clipRect(layer.pageRect, ClipOp.Intersect, false);
+      if (layer !== topLayer) canvas.clipRect(topLayer.pageRect, ClipOp.Difference, false);
+      layer.drawPage(canvas, page);
+      canvas.restore();
     }
-    drawClipped(canvas, detail, ClipOp.Intersect);
-    if (!containsRect(detail.pageRect, PAGE_RECT)) drawClipped(canvas, page, ClipOp.Difference);
   }
 
   return {
     getPageLayer: () => displayed.page,
-    getPixelsPerUnit: () => (displayed.detail ?? displayed.page).pixelsPerUnit,
+    getPixelsPerUnit: () => getTopLayer().pixelsPerUnit,
     setStrokes,
     loadImage,
     setLiveStroke,
     setViewport,
-    hasPendingWork: () => getIncompleteLayers().length > 0 || Boolean(getReplacementRole()),
+    hasPendingWork: () => getIncompleteLayers().length > 0 || hasIdleWork(),
     renderDisplayedLayers,
-    renderReplacement,
-    draw,
+    renderIdleWork,
+    clearComposites: () => getLayers().forEach((layer) => layer.composites.clear()),
+    drawPage,
     dispose: () => getLayers().forEach((layer) => layer.dispose()),
   };
 }

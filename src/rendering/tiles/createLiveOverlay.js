@@ -2,8 +2,7 @@
  * Shows a stroke in progress over a layer's tiles. Chunks that can no longer move are kept in a
  * coverage mask, so an update costs the same however long the stroke is.
  */
-import { uniteRects } from '../geometry/rects';
-import { getFirstAffectedIndex, getStrokeBounds, splitIntoChunks } from '../geometry/strokeChunks';
+import { createSpan, getFirstAffectedIndex, splitIntoChunks } from '../geometry/strokeChunks';
 import { createMeshCache } from './createMeshCache';
 
 const STYLE_FIELDS = ['tool', 'colour', 'size', 'opacity'];
@@ -17,10 +16,6 @@ export function countSharedPoints(first, second) {
   return count;
 }
 
-function getTailBounds(stroke, startIndex) {
-  return getStrokeBounds(stroke, startIndex, stroke.points.length - 1);
-}
-
 export function createLiveOverlay({ grid, painter }) {
   /** Maps a tile to `{ stableMask, image, backdropImage }`; the tile owns `backdropImage`. */
   const entriesByTile = new Map();
@@ -31,14 +26,13 @@ export function createLiveOverlay({ grid, painter }) {
 
   function getEntry(tile) {
     if (!entriesByTile.has(tile)) {
-      const backdropImage = tile.getDisplayedImage();
-      entriesByTile.set(tile, { stableMask: null, image: null, backdropImage });
+      entriesByTile.set(tile, { stableMask: null, image: null, backdropImage: null });
     }
     return entriesByTile.get(tile);
   }
 
   function addStableChunks(chunks, meshCache) {
-    for (const [tile, tileChunks] of grid.groupChunksByTile(chunks)) {
+    for (const [tile, tileChunks] of grid.groupSpansByTile(chunks)) {
       const entry = getEntry(tile);
       const mask = painter.renderMask(
         tile.rect,
@@ -52,9 +46,10 @@ export function createLiveOverlay({ grid, painter }) {
     stableEndIndex = chunks[chunks.length - 1]?.endIndex ?? stableEndIndex;
   }
 
-  function renderTiles(tiles, getDirtyRect, meshCache) {
-    const tailChunksByTile = grid.groupChunksByTile(tailChunks);
-    for (const tile of tiles) {
+  /** Shades the stroke again near the spans that `spansByTile` gives for each tile. */
+  function renderTiles(spansByTile, meshCache) {
+    const tailChunksByTile = grid.groupSpansByTile(tailChunks);
+    for (const [tile, spans] of spansByTile) {
       const entry = getEntry(tile);
       const meshes = (tailChunksByTile.get(tile) ?? []).map(meshCache.getMesh);
       const maskImage = painter.renderMask(tile.rect, entry.stableMask, meshes);
@@ -62,7 +57,7 @@ export function createLiveOverlay({ grid, painter }) {
       const image = painter.renderStroke(tile.rect, {
         stroke,
         maskImage,
-        dirtyRects: [getDirtyRect(tile)],
+        spans,
         backdropImage,
         previousImage: entry.image ?? backdropImage,
       });
@@ -90,9 +85,11 @@ export function createLiveOverlay({ grid, painter }) {
     if (sharedCount === pointCount && sharedCount === stroke.points.length) return;
     const affectedIndex = getFirstAffectedIndex(nextStroke, sharedCount);
     if (sharedCount === 0 || affectedIndex < stableEndIndex) clear();
-    const dirtyBounds = stroke
-      ? uniteRects(getTailBounds(stroke, affectedIndex), getTailBounds(nextStroke, affectedIndex))
-      : getTailBounds(nextStroke, 0);
+    const dirtySpans = stroke
+      ? [stroke, nextStroke].map((version) =>
+          createSpan(version, affectedIndex, version.points.length - 1),
+        )
+      : splitIntoChunks(nextStroke, 0);
     stroke = nextStroke;
 
     // The sampler may still replace the last point.
@@ -102,18 +99,26 @@ export function createLiveOverlay({ grid, painter }) {
     const meshCache = createMeshCache(stroke, grid.pixelsPerUnit);
     addStableChunks(chunks.filter(isStable), meshCache);
     tailChunks = chunks.filter((chunk) => !isStable(chunk));
-    renderTiles(grid.findTiles(dirtyBounds), () => grid.getDirtyRect(dirtyBounds), meshCache);
+    renderTiles(grid.groupSpansByTile(dirtySpans), meshCache);
     meshCache.dispose();
   }
 
   /** Redraws the stroke on the tiles whose committed pixels have changed under it. */
   function refreshBackdrops() {
-    const changedTiles = [...entriesByTile.keys()].filter(
-      (tile) => getEntry(tile).backdropImage !== tile.getDisplayedImage(),
+    const changedEntries = [...entriesByTile].filter(
+      ([tile, entry]) => entry.image && entry.backdropImage !== tile.getDisplayedImage(),
     );
-    if (changedTiles.length === 0) return;
+    if (changedEntries.length === 0) return;
+    for (const [, entry] of changedEntries) {
+      entry.image.dispose();
+      entry.image = null;
+    }
+    const spansByTile = [...grid.groupSpansByTile(splitIntoChunks(stroke, 0))];
     const meshCache = createMeshCache(stroke, grid.pixelsPerUnit);
-    renderTiles(changedTiles, (tile) => tile.rect, meshCache);
+    renderTiles(
+      spansByTile.filter(([tile]) => !getEntry(tile).image),
+      meshCache,
+    );
     meshCache.dispose();
   }
 
@@ -121,8 +126,10 @@ export function createLiveOverlay({ grid, painter }) {
   function commitStroke(tiles) {
     for (const tile of tiles) {
       const entry = getEntry(tile);
-      // A chunk's bounds can reach a tile that no update's dirty rectangle did.
-      tile.adoptImage(entry.image ?? painter.copyImage(tile.getDisplayedImage()));
+      // A chunk's bounds can reach a tile that the shorter dirty spans never did.
+      tile.adoptImage(
+        entry.image ?? painter.copyImage(tile.rect, tile.getDisplayedImage(), tile.rect),
+      );
       entry.image = null;
     }
     clear();

@@ -1,9 +1,8 @@
 /** Covers a rectangle of the page with tiles, and finds the tiles that a stroke crosses. */
+import { TILE_SIZE } from '../constants';
 import { expandRect, toPixelRect } from '../geometry/rects';
+import { EDGE_MARGIN_PX } from './createFootprintPath';
 import { createTile } from './createTile';
-import { TILE_SIZE } from './createTilePainter';
-
-const ANTIALIASING_MARGIN_PX = 1;
 
 /** `pageRect` and every `bounds` are in page units. */
 export function createTileGrid(pageRect, pixelsPerUnit) {
@@ -21,13 +20,8 @@ export function createTileGrid(pageRect, pixelsPerUnit) {
     }),
   );
 
-  /** Returns the pixels that drawing within `bounds` can change. */
-  function getDirtyRect(bounds) {
-    return expandRect(toPixelRect(bounds, pixelsPerUnit), ANTIALIASING_MARGIN_PX);
-  }
-
   function findTiles(bounds) {
-    const { x, y, width, height } = getDirtyRect(bounds);
+    const { x, y, width, height } = expandRect(toPixelRect(bounds, pixelsPerUnit), EDGE_MARGIN_PX);
     const firstColumn = Math.max(0, Math.floor((x - left) / TILE_SIZE));
     const firstRow = Math.max(0, Math.floor((y - top) / TILE_SIZE));
     const endColumn = Math.min(columnCount, Math.ceil((x + width - left) / TILE_SIZE));
@@ -41,17 +35,17 @@ export function createTileGrid(pageRect, pixelsPerUnit) {
     return foundTiles;
   }
 
-  /** Returns a Map from each tile that `chunks` cross to the chunks that cross it. */
-  function groupChunksByTile(chunks) {
-    const chunksByTile = new Map();
-    for (const chunk of chunks) {
-      for (const tile of findTiles(chunk.bounds)) {
-        if (!chunksByTile.has(tile)) chunksByTile.set(tile, []);
-        chunksByTile.get(tile).push(chunk);
+  /** Returns a Map from each tile that `spans` cross to the spans that cross it. */
+  function groupSpansByTile(spans) {
+    const spansByTile = new Map();
+    for (const span of spans) {
+      for (const tile of findTiles(span.bounds)) {
+        if (!spansByTile.has(tile)) spansByTile.set(tile, []);
+        spansByTile.get(tile).push(span);
       }
     }
-    return chunksByTile;
+    return spansByTile;
   }
 
-  return { tiles, pixelsPerUnit, getDirtyRect, findTiles, groupChunksByTile };
+  return { tiles, pixelsPerUnit, groupSpansByTile };
 }

@@ -1,13 +1,14 @@
 /** The strokes of a drawing on one rectangle of the page, at one resolution, held as tiles. */
-import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
+import { BlendMode } from '@shopify/react-native-skia';
+import { renderBlot } from '../blot/renderBlot';
 import { getStrokeChunks } from '../geometry/strokeChunks';
 import { renderImage } from '../renderImage';
+import { composePage } from '../renderPage';
+import { createCompositeCache } from './createCompositeCache';
 import { countSharedPoints, createLiveOverlay } from './createLiveOverlay';
 import { createTileGrid } from './createTileGrid';
-import { createTilePainter, TILE_SIZE } from './createTilePainter';
+import { createTilePainter } from './createTilePainter';
 import { getFirstPendingIndex, renderPendingStrokes } from './renderPendingStrokes';
-
-const TILE_IMAGE_RECT = { x: 0, y: 0, width: TILE_SIZE, height: TILE_SIZE };
 
 function countSharedStrokes(first, second) {
   const index = first.findIndex((stroke, strokeIndex) => stroke !== second[strokeIndex]);
@@ -17,8 +18,10 @@ function countSharedStrokes(first, second) {
 /** `pageRect` is in page units. */
 export function createTileLayer({ pageRect, pixelsPerUnit }) {
   const grid = createTileGrid(pageRect, pixelsPerUnit);
+  const { tiles } = grid;
   const painter = createTilePainter(pixelsPerUnit);
   const liveOverlay = createLiveOverlay({ grid, painter });
+  const composites = createCompositeCache({ grid, painter });
   let strokes = [];
   let renderingSteps = null;
 
@@ -28,11 +31,11 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
   }
 
   function addStroke(stroke, strokeIndex) {
-    const tiles = [...grid.groupChunksByTile(getStrokeChunks(stroke)).keys()];
-    for (const tile of tiles) tile.addStroke(strokeIndex);
+    const crossedTiles = [...grid.groupSpansByTile(getStrokeChunks(stroke)).keys()];
+    for (const tile of crossedTiles) tile.addStroke(strokeIndex);
     if (countSharedPoints(liveOverlay.getStroke(), stroke) > 0) {
       liveOverlay.setStroke(stroke);
-      liveOverlay.commitStroke(tiles);
+      liveOverlay.commitStroke(crossedTiles);
     }
   }
 
@@ -42,21 +45,21 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
     stopRendering();
     const sharedCount = countSharedStrokes(strokes, nextStrokes);
     strokes = nextStrokes;
-    for (const tile of grid.tiles) tile.removeStrokesFrom(sharedCount);
+    for (const tile of tiles) tile.removeStrokesFrom(sharedCount);
     liveOverlay.refreshBackdrops();
     for (let index = sharedCount; index < strokes.length; index++) addStroke(strokes[index], index);
   }
 
   /** Takes the pixels of all current strokes from `layerImage`, which has this layer's resolution. */
   function loadImage(layerImage) {
-    for (const tile of grid.tiles) {
+    for (const tile of tiles) {
       if (tile.getNextStrokeIndex() === Infinity) continue;
       tile.setCompleteImage(painter.cropImage(tile.rect, layerImage));
     }
   }
 
   function isComplete() {
-    return getFirstPendingIndex(grid.tiles) === Infinity;
+    return getFirstPendingIndex(tiles) === Infinity;
   }
 
   /** Renders pending strokes until none is left or `performance.now()` reaches `deadlineMs`. */
@@ -69,29 +72,30 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
     liveOverlay.refreshBackdrops();
   }
 
-  /** Draws the committed strokes and the live one, in page units. */
-  function draw(canvas) {
-    canvas.save();
-    canvas.scale(1 / pixelsPerUnit, 1 / pixelsPerUnit);
-    for (const tile of grid.tiles) {
-      const image = liveOverlay.getImage(tile) ?? tile.getDisplayedImage();
-      if (!image) continue;
-      // Without a paint the edges are not antialiased, so tiles meet with no seam at any zoom.
-      canvas.drawImageRectOptions(
-        image,
-        TILE_IMAGE_RECT,
-        tile.rect,
-        FilterMode.Linear,
-        MipmapMode.None,
-      );
+  const getStrokeImage = (tile) => liveOverlay.getImage(tile) ?? tile.getDisplayedImage();
+
+  /** Draws `page` with the committed strokes and the live one, in page units. */
+  function drawPage(canvas, page) {
+    if (composites.isReady()) {
+      const getImage = (tile) => composites.getImage(tile, page, getStrokeImage(tile));
+      painter.drawTiles(canvas, { tiles, getImage, blendMode: BlendMode.Src });
+    } else {
+      composePage(canvas, page, {
+        drawBlot: () => renderBlot(canvas, page),
+        drawStrokes: () =>
+          painter.drawTiles(canvas, {
+            tiles,
+            getImage: getStrokeImage,
+            blendMode: BlendMode.SrcOver,
+          }),
+      });
     }
-    canvas.restore();
   }
 
   /** Returns the committed strokes as one image of `size` pixels, which the caller disposes. */
   function createImage(size) {
     return renderImage(size, (canvas) => {
-      for (const tile of grid.tiles) {
+      for (const tile of tiles) {
         const image = tile.getRenderedImage();
         if (image) canvas.drawImage(image, tile.rect.x, tile.rect.y);
       }
@@ -101,22 +105,24 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
   function dispose() {
     stopRendering();
     liveOverlay.clear();
-    for (const tile of grid.tiles) tile.dispose();
+    composites.clear();
+    for (const tile of tiles) tile.dispose();
     painter.dispose();
   }
 
   return {
     pageRect,
     pixelsPerUnit,
-    tiles: grid.tiles,
+    tiles,
+    composites,
     setStrokes,
     loadImage,
     setLiveStroke: (stroke) => (stroke ? liveOverlay.setStroke(stroke) : liveOverlay.clear()),
     getLiveStroke: liveOverlay.getStroke,
     isComplete,
-    getProgress: () => Math.min(1, getFirstPendingIndex(grid.tiles) / strokes.length),
+    getProgress: () => Math.min(1, getFirstPendingIndex(tiles) / strokes.length),
     renderUntil,
-    draw,
+    drawPage,
     createImage,
     dispose,
   };

@@ -1,92 +1,140 @@
 /** Rasterizes strokes one tile at a time: meshes into a coverage mask, then the mask into colour. */
-import { BlendMode, ClipOp, Skia } from '@shopify/react-native-skia';
-import { createBrushPaint } from '../brushShaders';
+import { BlendMode, ClipOp, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import QuickLRU from 'quick-lru';
+import { BRUSHES } from '../brushes';
+import { drawBrushTexture } from '../brushTextures';
+import { TILE_SIZE } from '../constants';
 import { createSurface } from '../renderImage';
+import { createBrushPaint } from './createBrushPaint';
+import { createFootprintPath } from './createFootprintPath';
 
-/**
- * Side of a tile in pixels. A smaller tile is cheaper to copy, upload and redraw, but every frame
- * records one command for each tile.
- */
-export const TILE_SIZE = 180;
-
+const TILE_IMAGE_RECT = { x: 0, y: 0, width: TILE_SIZE, height: TILE_SIZE };
 const TRANSPARENT = Float32Array.of(0, 0, 0, 0);
+const EMPTY_MASK_COLOUR = Float32Array.of(0, 0, 0, 1);
+/** QuickLRU holds up to twice this: the three textures of a whole page layer, 14 MB. */
+const TEXTURE_CACHE_SIZE = 54;
+
+function createBlendPaint(blendMode, alpha) {
+  const paint = Skia.Paint();
+  // Without antialiasing, tiles meet with no seam at any zoom.
+  paint.setAntiAlias(false);
+  paint.setBlendMode(blendMode);
+  paint.setAlphaf(alpha);
+  return paint;
+}
 
 /**
- * Every method returns a new image that the caller disposes, and reads a null image as transparent.
- * Rectangles are in pixels from the page's top left corner.
+ * The caller disposes every image that a method returns. A null image is read as blank.
+ * `rect` is the tile's rectangle in pixels from the page's top left corner.
  */
 export function createTilePainter(pixelsPerUnit) {
   const surface = createSurface(TILE_SIZE, TILE_SIZE);
   const canvas = surface.getCanvas();
-  const copyPaint = Skia.Paint();
-  copyPaint.setBlendMode(BlendMode.Src);
+  const copyPaint = createBlendPaint(BlendMode.Src, 1);
   // Lighten keeps the larger value, so overlapping parts of one stroke never add up.
-  const meshPaint = Skia.Paint();
-  meshPaint.setBlendMode(BlendMode.Lighten);
+  const meshPaint = createBlendPaint(BlendMode.Lighten, 1);
+  const averagingPaint = createBlendPaint(BlendMode.SrcOver, 0.5);
+  const textureImages = new QuickLRU({
+    maxSize: TEXTURE_CACHE_SIZE,
+    onEviction: (key, image) => image.dispose(),
+  });
 
-  function replacePixels(image) {
-    if (image) canvas.drawImage(image, 0, 0, copyPaint);
-    else canvas.clear(TRANSPARENT);
-  }
-
-  function renderTile(initialImage, drawContent) {
-    replacePixels(initialImage);
+  /** `drawContent(canvas)` draws in page pixels, and must replace every pixel of the tile. */
+  function renderTile(rect, drawContent) {
     canvas.save();
-    drawContent();
+    canvas.translate(-rect.x, -rect.y);
+    drawContent(canvas);
     canvas.restore();
     return surface.makeImageSnapshot();
   }
 
-  function clipToRects(rects, tileRect) {
-    const builder = Skia.PathBuilder.Make();
-    for (const { x, y, width, height } of rects) {
-      builder.addRect({ x: x - tileRect.x, y: y - tileRect.y, width, height });
-    }
-    const path = builder.detach();
-    canvas.clipPath(path, ClipOp.Intersect, false);
-    path.dispose();
-    builder.dispose();
+  function replacePixels(rect, image, blankColour = TRANSPARENT) {
+    if (image) canvas.drawImage(image, rect.x, rect.y, copyPaint);
+    else canvas.clear(blankColour);
   }
 
-  function copyImage(image) {
-    replacePixels(image);
-    return surface.makeImageSnapshot();
+  /** Returns the part of `image`, whose top left corner is at `origin`, that lies under `rect`. */
+  function copyImage(rect, image, origin) {
+    return renderTile(rect, () => replacePixels(origin, image));
   }
 
-  /** Returns the part of `layerImage` that lies under `tileRect`. */
-  function cropImage(tileRect, layerImage) {
-    return renderTile(null, () =>
-      canvas.drawImage(layerImage, -tileRect.x, -tileRect.y, copyPaint),
-    );
+  /** `drawContent(canvas)` draws in page units on a transparent tile. */
+  function renderPageContent(rect, drawContent) {
+    return renderTile(rect, () => {
+      canvas.clear(TRANSPARENT);
+      canvas.scale(pixelsPerUnit, pixelsPerUnit);
+      drawContent(canvas);
+    });
   }
 
   /** Returns `maskImage` with `meshes` added. */
-  function renderMask(tileRect, maskImage, meshes) {
-    return renderTile(maskImage, () => {
-      canvas.translate(-tileRect.x, -tileRect.y);
+  function renderMask(rect, maskImage, meshes) {
+    return renderTile(rect, () => {
+      replacePixels(rect, maskImage, EMPTY_MASK_COLOUR);
       canvas.scale(pixelsPerUnit, pixelsPerUnit);
       // Dst selects the vertex colours and ignores the paint's.
       for (const mesh of meshes) canvas.drawVertices(mesh, BlendMode.Dst, meshPaint);
     });
   }
 
-  /**
-   * Inside `dirtyRects`, returns `stroke` shaded through `maskImage` over `backdropImage`. The other
-   * pixels come from `previousImage`.
-   */
-  function renderStroke(tileRect, { stroke, maskImage, dirtyRects, backdropImage, previousImage }) {
-    return renderTile(previousImage, () => {
-      clipToRects(dirtyRects, tileRect);
-      if (backdropImage !== previousImage) replacePixels(backdropImage);
-      const paint = createBrushPaint(stroke, { maskImage, maskOrigin: tileRect, pixelsPerUnit });
-      canvas.drawPaint(paint);
-      paint.dispose();
+  function addTexture(rect, maskImage, textureName) {
+    const key = `${textureName}:${rect.x}:${rect.y}`;
+    if (!textureImages.has(key)) {
+      textureImages.set(
+        key,
+        renderTile(rect, () => drawBrushTexture(canvas, textureName, rect, pixelsPerUnit)),
+      );
+    }
+    return renderTile(rect, () => {
+      replacePixels(rect, maskImage);
+      canvas.drawImage(textureImages.get(key), rect.x, rect.y, averagingPaint);
     });
   }
 
-  function dispose() {
-    for (const resource of [surface, copyPaint, meshPaint]) resource.dispose();
+  /**
+   * Near `spans`, returns `stroke` shaded through `maskImage` over `backdropImage`. The other
+   * pixels come from `previousImage`.
+   */
+  function renderStroke(rect, { stroke, spans, maskImage, backdropImage, previousImage }) {
+    const { texture } = BRUSHES[stroke.tool];
+    const texturedMask = texture ? addTexture(rect, maskImage, texture) : null;
+    const footprint = createFootprintPath(spans, pixelsPerUnit);
+    const paint = createBrushPaint(stroke, pixelsPerUnit);
+    const image = renderTile(rect, () => {
+      replacePixels(rect, previousImage);
+      canvas.clipPath(footprint, ClipOp.Intersect, false);
+      if (backdropImage !== previousImage) replacePixels(rect, backdropImage);
+      canvas.drawImage(texturedMask ?? maskImage, rect.x, rect.y, paint);
+    });
+    for (const resource of [texturedMask, footprint, paint]) resource?.dispose();
+    return image;
   }
 
-  return { copyImage, cropImage, renderMask, renderStroke, dispose };
+  /** Draws `getImage(tile)` for each tile on `targetCanvas`, which is in page units. */
+  function drawTiles(targetCanvas, { tiles, getImage, blendMode }) {
+    const paint = createBlendPaint(blendMode, 1);
+    targetCanvas.save();
+    targetCanvas.scale(1 / pixelsPerUnit, 1 / pixelsPerUnit);
+    for (const tile of tiles) {
+      const image = getImage(tile);
+      if (image)
+        targetCanvas.drawImageRectOptions(
+          image,
+          TILE_IMAGE_RECT,
+          tile.rect,
+          FilterMode.Linear,
+          MipmapMode.None,
+          paint,
+        );
+    }
+    targetCanvas.restore();
+    paint.dispose();
+  }
+
+  function dispose() {
+    for (const image of textureImages.values()) image.dispose();
+    for (const resource of [surface, copyPaint, meshPaint, averagingPaint]) resource.dispose();
+  }
+
+  return { renderTile, renderPageContent, copyImage, renderMask, renderStroke, drawTiles, dispose };
 }

@@ -1,5 +1,5 @@
 /** Bounds the memory of undo checkpoints. */
-import { TILE_SIZE } from './createTilePainter';
+import { TILE_SIZE } from '../constants';
 
 const TILE_BYTE_COUNT = TILE_SIZE * TILE_SIZE * 4;
 

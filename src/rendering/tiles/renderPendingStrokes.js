@@ -18,7 +18,7 @@ function* renderStrokeOnTile({ grid, painter }, tile, { stroke, chunks, meshCach
     const image = painter.renderStroke(tile.rect, {
       stroke,
       maskImage,
-      dirtyRects: chunks.map((chunk) => grid.getDirtyRect(chunk.bounds)),
+      spans: chunks,
       backdropImage: tile.getRenderedImage(),
       previousImage: tile.getRenderedImage(),
     });
@@ -39,7 +39,7 @@ export function* renderPendingStrokes({ grid, painter }, strokes) {
     const stroke = strokes[index];
     const meshCache = createMeshCache(stroke, grid.pixelsPerUnit);
     try {
-      for (const [tile, chunks] of grid.groupChunksByTile(getStrokeChunks(stroke))) {
+      for (const [tile, chunks] of grid.groupSpansByTile(getStrokeChunks(stroke))) {
         if (tile.getNextStrokeIndex() !== index) continue;
         yield* renderStrokeOnTile({ grid, painter }, tile, { stroke, chunks, meshCache });
       }
