@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_TWO_COLUMN_WIDTH = 560;
+const MIN_TABLET_SIDE = 600;
 const MIN_REGULAR_WIDTH = 360;
 const MIN_LARGE_FONT_SCALE = 1.3;
 
@@ -15,6 +16,7 @@ export function useScreenLayout() {
     width,
     height,
     isWide: width > height && width >= MIN_TWO_COLUMN_WIDTH,
+    isTablet: Math.min(width, height) >= MIN_TABLET_SIDE,
     isNarrow: width < MIN_REGULAR_WIDTH,
     hasLargeText: windowSize.fontScale >= MIN_LARGE_FONT_SCALE,
   };

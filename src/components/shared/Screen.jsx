@@ -1,4 +1,4 @@
-/** A screen's frame: safe areas, a fixed header, and a centred body that avoids the keyboard. */
+/** A screen's frame: safe areas, a fixed header and footer, and a body that avoids the keyboard. */
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../context/ColoursContext';
@@ -8,7 +8,13 @@ import { SIZE, SPACING } from '../../theme';
  * Set `isScrollable` to false when the body has its own list; that list then applies the
  * horizontal padding and the bottom inset.
  */
-export function Screen({ header, isScrollable = true, maxWidth = SIZE.contentMaxWidth, children }) {
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  maxWidth = SIZE.contentMaxWidth,
+  children,
+}) {
   const styles = useThemedStyles(createStyles);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const columnStyle = [styles.column, { maxWidth }];
@@ -19,7 +25,7 @@ export function Screen({ header, isScrollable = true, maxWidth = SIZE.contentMax
       enabled={Platform.OS === 'android'}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={[columnStyle, styles.header]}>{header}</View>
+      <View style={[columnStyle, styles.bar]}>{header}</View>
       {isScrollable ? (
         <ScrollView
           automaticallyAdjustKeyboardInsets
@@ -27,13 +33,18 @@ export function Screen({ header, isScrollable = true, maxWidth = SIZE.contentMax
           contentContainerStyle={[
             columnStyle,
             styles.scrollContent,
-            { paddingBottom: bottom + SIZE.screenPadding },
+            { paddingBottom: SIZE.screenPadding + (footer ? 0 : bottom) },
           ]}
         >
           {children}
         </ScrollView>
       ) : (
         <View style={[columnStyle, styles.fixedContent]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <View style={[columnStyle, styles.bar]}>{footer}</View>
+        </View>
       )}
     </KeyboardAvoidingView>
   );
@@ -43,7 +54,8 @@ const createStyles = (colours) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colours.background },
     column: { width: '100%', alignSelf: 'center' },
-    header: { paddingHorizontal: SIZE.screenPadding, paddingVertical: SPACING.md },
+    footer: { borderTopWidth: 1, borderTopColor: colours.border },
+    bar: { paddingHorizontal: SIZE.screenPadding, paddingVertical: SPACING.md },
     scrollContent: { flexGrow: 1, gap: SIZE.cardGap, paddingHorizontal: SIZE.screenPadding },
     fixedContent: { flex: 1 },
   });

@@ -14,12 +14,14 @@ const FADE_DURATION_MS = 150;
 
 /**
  * Render it after the screen's other content, in a parent that fills the screen. Content taller
- * than `maxHeight` scrolls. With `hasScrim` false the screen behind stays undimmed.
+ * than `maxHeight` scrolls. With `hasScrim` false the screen behind stays undimmed. `style`
+ * replaces the margins that centre the sheet.
  */
-export function Sheet({ title, maxHeight, hasScrim = true, onClose, children }) {
+export function Sheet({ title, maxHeight, hasScrim = true, style, onClose, children }) {
   const styles = useThemedStyles(createStyles);
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, (windowSize.width - SIZE.sheetMaxWidth) / 2);
   useBackButton(onClose);
   return (
     <Animated.View
@@ -43,7 +45,7 @@ export function Sheet({ title, maxHeight, hasScrim = true, onClose, children }) 
         topInset={insets.top + SPACING.md}
         maxDynamicContentSize={maxHeight}
         onClose={onClose}
-        style={{ marginHorizontal: Math.max(0, (windowSize.width - SIZE.sheetMaxWidth) / 2) }}
+        style={style ?? { marginHorizontal }}
         backgroundStyle={styles.background}
         handleIndicatorStyle={styles.handle}
       >

@@ -14,7 +14,16 @@ import { AppText, MAX_FONT_SCALE } from './AppText';
 const SHAKE_OFFSETS = [-8, 8, -5, 5, 0];
 const SHAKE_STEP_MS = 50;
 
-export function TextField({ label, errorMessage, style, onBlur, ...inputProps }) {
+/** `hint` shows while there is no error. A changed `submitCount` repeats the shake. */
+export function TextField({
+  label,
+  hint,
+  errorMessage,
+  submitCount,
+  style,
+  onBlur,
+  ...inputProps
+}) {
   const colours = useColours();
   const themeName = useThemeName();
   const styles = useThemedStyles(createStyles);
@@ -27,7 +36,7 @@ export function TextField({ label, errorMessage, style, onBlur, ...inputProps })
     AccessibilityInfo.announceForAccessibility(errorMessage);
     const steps = SHAKE_OFFSETS.map((offset) => withTiming(offset, { duration: SHAKE_STEP_MS }));
     shakeOffset.set(withSequence(...steps));
-  }, [errorMessage, shakeOffset]);
+  }, [errorMessage, submitCount, shakeOffset]);
 
   function handleBlur() {
     setIsFocused(false);
@@ -60,6 +69,11 @@ export function TextField({ label, errorMessage, style, onBlur, ...inputProps })
       {errorMessage && (
         <AppText role="alert" variant="small" tone="error">
           {errorMessage}
+        </AppText>
+      )}
+      {hint && !errorMessage && (
+        <AppText variant="small" tone="secondaryText">
+          {hint}
         </AppText>
       )}
     </View>

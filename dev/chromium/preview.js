@@ -1,0 +1,61 @@
+/** Drives the browser preview in Chromium. */
+import { chromium } from 'playwright-core';
+import which from 'which';
+import { PAGE_SIZE } from '../../src/drawing/constants';
+
+// The first request waits for Metro to bundle the app.
+const FIRST_LOAD_TIMEOUT_MS = 600_000;
+
+/** Uses the executable in CHROMIUM_PATH, or `chromium` on PATH. */
+export function launchChromium() {
+  return chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    // Skia needs WebGL, also on a machine without a GPU.
+    args: ['--enable-unsafe-swiftshader'],
+  });
+}
+
+/**
+ * Opens the app at `url` with empty storage. `contextOptions` are Playwright's. Resolves to the
+ * page and `errorMessages`, which collects its uncaught errors and console errors.
+ */
+export async function openPreview(browser, url, contextOptions) {
+  const page = await browser.newPage({ viewport: { width: 390, height: 844 }, ...contextOptions });
+  const errorMessages = [];
+  page.on('pageerror', (error) => errorMessages.push(error.stack));
+  page.on('console', (message) => message.type() === 'error' && errorMessages.push(message.text()));
+  await page.goto(url, { timeout: FIRST_LOAD_TIMEOUT_MS });
+  return { page, errorMessages };
+}
+
+export function clickControl(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true }).last().click();
+}
+
+/** Draws `points` (`{ x, y, pressure }` in page units) on the unzoomed page with a stylus. */
+export async function drawWithStylus(page, points) {
+  const bounds = await page.getByLabel('Drawing page', { exact: true }).boundingBox();
+  const pageLength = Math.min(bounds.width, bounds.height);
+  const session = await page.context().newCDPSession(page);
+  const dispatchEvent = (type, { x, y, pressure = 0.5 }) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      x: bounds.x + bounds.width / 2 + (x / PAGE_SIZE - 0.5) * pageLength,
+      y: bounds.y + bounds.height / 2 + (y / PAGE_SIZE - 0.5) * pageLength,
+      button: 'left',
+      buttons: type === 'mouseReleased' ? 0 : 1,
+      pointerType: 'pen',
+      force: pressure,
+    });
+  await dispatchEvent('mousePressed', points[0]);
+  for (const point of points.slice(1)) await dispatchEvent('mouseMoved', point);
+  await dispatchEvent('mouseReleased', points.at(-1));
+  await session.detach();
+}
+
+/** Gives the whole viewport to the app until the next reload. */
+export function hideDevPanel(page) {
+  return page.getByRole('button', { name: 'Dev panel' }).evaluate((bar) => {
+    bar.parentElement.style.display = 'none';
+  });
+}
