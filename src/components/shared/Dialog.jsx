@@ -1,5 +1,12 @@
 /** A centred modal card with a title. It is open while it is mounted. */
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../context/ColoursContext';
@@ -10,6 +17,13 @@ import { Card } from './Card';
 export function Dialog({ title, onClose, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+
+  // With the keyboard open, closing would discard typed text.
+  function handleScrimPress() {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -23,7 +37,11 @@ export function Dialog({ title, onClose, children }) {
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onClose} />
+            <Pressable
+              accessible={false}
+              style={StyleSheet.absoluteFill}
+              onPress={handleScrimPress}
+            />
             <Card
               onAccessibilityEscape={onClose}
               style={[styles.card, { marginTop: insets.top, marginBottom: insets.bottom }]}
