@@ -15,7 +15,9 @@ const directorySchema = v.object({
 function getErrorCode(error) {
   if (error.code === 'ERR_ACCESS_REVOKED') return 'signedOut';
   // expo-file-system passes the errno on only in the message.
-  return /ENOSPC|EDQUOT/.test(error.message) ? 'quotaExceeded' : 'unavailable';
+  return /ENOSPC|EDQUOT|No space left|Quota exceeded/.test(error.message)
+    ? 'quotaExceeded'
+    : 'unavailable';
 }
 
 export function createDirectoryCloudStorage({ preferenceStorage }) {

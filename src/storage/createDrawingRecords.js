@@ -43,9 +43,11 @@ export function createDrawingRecords({ documents, summaryIndex }) {
     return false;
   }
 
-  async function indexDrawing({ drawing, fileTag }) {
+  async function indexDrawing({ drawing, fileTag }, { isNewRevision = false } = {}) {
     const summary = createSummary(drawing);
-    summaryIndex.setSummary({ ...summary, fileTag, isSuperseded: await checkSuperseded(summary) });
+    // No other record can contain a new revision, so an autosave reads none of them.
+    const isSuperseded = !isNewRevision && (await checkSuperseded(summary));
+    summaryIndex.setSummary({ ...summary, fileTag, isSuperseded });
     for (const relatedSummary of summaryIndex.getRelatedSummaries(summary)) {
       if (isSupersededBy(relatedSummary, drawing)) {
         summaryIndex.setSummary({ ...relatedSummary, isSuperseded: true });
@@ -66,9 +68,9 @@ export function createDrawingRecords({ documents, summaryIndex }) {
       return file;
     },
 
-    async writeRecord(drawing) {
+    async writeRecord(drawing, options) {
       await indexFile.addToJournal(drawing.id);
-      await indexDrawing(await drawingFiles.writeFile(drawing));
+      await indexDrawing(await drawingFiles.writeFile(drawing), options);
     },
 
     /** Loads the stored index. Returns the ids written, added or removed since it was stored. */

@@ -111,7 +111,7 @@ export function createDrawingStore({ fileStorage, createUuid }) {
       ? { action: 'none', conflictCopy: createConflictCopy(revision) }
       : decideSyncAction(revision, storedDrawing);
     if (conflictCopy) await storeConflictCopy(conflictCopy);
-    if (action === 'upload') await records.writeRecord(revision);
+    if (action === 'upload') await records.writeRecord(revision, { isNewRevision: true });
     publishState({ lastEdit: { drawingId: drawing.id } });
     return revision;
   }
