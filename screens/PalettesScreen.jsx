@@ -28,7 +28,7 @@ export function PalettesScreen() {
     <Screen header={<TitleBar title="Palettes" />}>
       {isUnlocked ? (
         <>
-          <AppText tone="secondaryText">Choose the colours you have to hand as you draw.</AppText>
+          <AppText tone="secondaryText">Choose a palette to draw with.</AppText>
           <OwnPalettes />
           <AppText role="heading" variant="smallLabel" tone="secondaryText" style={styles.heading}>
             Themed inks

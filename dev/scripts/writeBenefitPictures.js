@@ -90,7 +90,7 @@ function drawBackCalendar(canvas, painters) {
     angleDeg: 15,
   });
   drawCard(canvas, painters.first, { x: 500, y: 460, size: 660 });
-  drawLabel(canvas, formatBlotLabel(painters.first.page), 440);
+  drawLabel(canvas, formatBlotLabel({ blotNumber: 1 }), 440);
 }
 
 function drawRandomBlots(canvas) {
@@ -150,7 +150,7 @@ function drawNoWatermark(canvas, painters) {
 const PICTURES = {
   'back-calendar': { background: '#2f4f9e', drawPicture: drawBackCalendar },
   'random-blots': { background: '#7b4a9b', drawPicture: drawRandomBlots },
-  'every-colour': { background: PAPER_COLOUR, drawPicture: drawEveryColour },
+  'every-colour': { background: '#e0a22e', drawPicture: drawEveryColour },
   'grid-share': { background: '#2f7d55', drawPicture: drawGridShare },
   'no-watermark': { background: '#c2513d', drawPicture: drawNoWatermark },
 };

@@ -1,9 +1,11 @@
 /** Names any colour, for a swatch's label. */
 import { colord } from 'colord';
+import { PAPER_COLOUR } from '../drawing/constants';
 import { BASE_COLOURS } from './baseColours';
 import { THEMED_INKS } from './themedInks';
 
 const BUILT_IN_NAMES = new Map([
+  [PAPER_COLOUR, 'Paper'],
   ...THEMED_INKS.flatMap(({ inks }) => Object.entries(inks).map(([name, hex]) => [hex, name])),
   ...BASE_COLOURS.map(({ name, hex }) => [hex, name]),
 ]);

@@ -181,4 +181,22 @@ export const THEMED_INKS = [
       Frost: '#c6d9ea',
     },
   },
+  {
+    id: 'portrait',
+    name: 'Portrait',
+    inks: {
+      'Raven black': '#1e1715',
+      'Deep umber': '#43291e',
+      Mahogany: '#683d29',
+      Chestnut: '#8d5838',
+      Bronze: '#b07a4f',
+      'Warm tan': '#cf9d70',
+      Auburn: '#9c3f24',
+      'Lip rose': '#bd5a60',
+      Blush: '#e79a8c',
+      'Silver grey': '#a5a2a6',
+      'Golden beige': '#e5bc91',
+      Porcelain: '#f2d3bd',
+    },
+  },
 ];

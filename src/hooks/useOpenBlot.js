@@ -8,7 +8,7 @@ import { getDayKey } from '../calendar/getDayKey';
 import { useRuntime } from '../context/RuntimeContext';
 import { useDisplayToast } from '../context/ToastsContext';
 import { findLatestDrawing } from '../drawing/findLatestDrawing';
-import { useDeferredSummaries } from './useDeferredSummaries';
+import { useDrawingSummaries } from './useDrawingSummaries';
 import { useSetting } from './useSetting';
 import { useToday } from './useToday';
 import { useUnlockGuard } from './useUnlockGuard';
@@ -28,7 +28,7 @@ export function useOpenBlot() {
   const navigation = useNavigation();
   const displayToast = useDisplayToast();
   const { drawingStore } = useRuntime();
-  const summaries = useDeferredSummaries();
+  const summaries = useDrawingSummaries();
   const { todayNumber } = useToday();
   const { isLocked, runWhenUnlocked } = useUnlockGuard();
   const [, setLastOpenedBlot] = useSetting('lastOpenedBlot');

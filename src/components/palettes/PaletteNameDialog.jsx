@@ -6,13 +6,13 @@ import { Dialog, DialogActions, TextField } from '../shared';
 
 export function PaletteNameDialog({ title, initialName = '', confirmLabel, onConfirm, onClose }) {
   const [name, setName] = useState(initialName);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const result = v.safeParse(paletteNameSchema, name);
   // A name that is too long is reported while typing; a missing one only on submit.
-  const isErrorVisible = !result.success && (isSubmitted || name.trim() !== '');
+  const isErrorVisible = !result.success && (submitCount > 0 || name.trim() !== '');
 
   function handleSubmit() {
-    setIsSubmitted(true);
+    setSubmitCount(submitCount + 1);
     if (!result.success) return;
     onConfirm(result.output);
     onClose();
@@ -24,6 +24,7 @@ export function PaletteNameDialog({ title, initialName = '', confirmLabel, onCon
         label="Palette name"
         value={name}
         errorMessage={isErrorVisible ? result.issues[0].message : null}
+        submitCount={submitCount}
         autoFocus
         returnKeyType="done"
         selectTextOnFocus

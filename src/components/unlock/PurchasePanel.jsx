@@ -7,7 +7,7 @@ import { AppText, Button, Notice } from '../shared';
 // Google Play's Family Library does not include in-app purchases.
 const TERMS = Platform.select({
   ios: 'For your iPhone and iPad, and for your family with Family Sharing.',
-  default: 'For every Android device on your Google account.',
+  default: 'For your Android phones and tablets, on one Google account.',
 });
 
 function Price() {
