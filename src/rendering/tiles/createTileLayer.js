@@ -54,7 +54,7 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
   function loadImage(layerImage) {
     for (const tile of tiles) {
       if (tile.getNextStrokeIndex() === Infinity) continue;
-      tile.setCompleteImage(painter.cropImage(tile.rect, layerImage));
+      tile.setCompleteImage(painter.copyImage(tile.rect, layerImage, { x: 0, y: 0 }));
     }
   }
 
