@@ -40,10 +40,8 @@ export function useDrawingTitle({ id, title: storedTitle }) {
     return () => clearTimeout(timeoutId);
   }, [draft, saveTitle]);
 
-  useEffect(
-    () => lifecycleStore.subscribe(({ isForeground }) => !isForeground && saveTitle()),
-    [lifecycleStore, saveTitle],
-  );
+  // Leaving the foreground saves; returning to it retries a save that failed.
+  useEffect(() => lifecycleStore.subscribe(saveTitle), [lifecycleStore, saveTitle]);
 
   // The cleanup runs both when another screen covers this one and when it unmounts.
   useFocusEffect(useCallback(() => saveTitle, [saveTitle]));

@@ -7,13 +7,13 @@ import { removeOldExports, writePreviewFile } from '../sharing/exportFiles';
 import { getExportFileName } from '../sharing/getExportFileName';
 import { getExportKey, renderExport } from '../sharing/renderExport';
 import { useAsyncTask } from './useAsyncTask';
-import { useDeferredSummaries } from './useDeferredSummaries';
+import { useDrawingSummaries } from './useDrawingSummaries';
 
 /** `getExport()` resolves to the previewed `{ fileName, bytes }`, once they are ready. */
 export function useExport({ subject, format, hasWatermark }) {
   const { services, drawingImages } = useRuntime();
   const { cache } = services.fileStorage;
-  const summaries = useDeferredSummaries();
+  const summaries = useDrawingSummaries();
   const grid = useMemo(
     () => (subject.kind === 'drawing' ? null : describeGrid(subject, summaries)),
     [subject, summaries],

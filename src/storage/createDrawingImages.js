@@ -46,30 +46,47 @@ export function createDrawingImages({ fileStorage, drawingStore }) {
     }
   });
 
-  /** The stored drawing can be newer than the caller's summary, so its own summary is returned. */
-  async function renderStoredStrokes(drawingId, options) {
-    const drawing = await drawingStore.readDrawing(drawingId);
-    await yieldToEventLoop(options.signal);
-    const strokeLayer = await renderStrokeLayer(drawing.strokes, options);
-    return { summary: createSummary(drawing), strokeLayer };
+  /** Reads `strokeLayer` before it returns, and skips images that are already current. */
+  async function storeImages(drawing, strokeLayer) {
+    const summary = createSummary(drawing);
+    if (isDeleted(summary.id)) return;
+    const writes = [layerCache.writeLayer(summary, strokeLayer)];
+    if (!thumbnailCache.getUri(summary)) {
+      const thumbnail = renderThumbnail(summary, strokeLayer);
+      writes.push(thumbnailCache.writeBytes(summary, thumbnail.encodeToBytes()));
+      thumbnail.dispose();
+    }
+    await Promise.all(writes);
   }
 
-  function loadStrokeLayer(requestedSummary, options = {}) {
+  async function renderStoredStrokes(drawingId, options) {
+    await yieldToEventLoop(options.signal);
+    const drawing = await drawingStore.readDrawing(drawingId);
+    return { drawing, strokeLayer: await renderStrokeLayer(drawing.strokes, options) };
+  }
+
+  function loadStrokeLayer(summary, options = {}) {
     return layerMutex.runExclusive(async () => {
-      const cachedLayer = await layerCache.readLayer(requestedSummary);
+      const cachedLayer = await layerCache.readLayer(summary);
       if (cachedLayer) return cachedLayer;
-      const { summary, strokeLayer } = await renderStoredStrokes(requestedSummary.id, options);
-      if (!isDeleted(summary.id)) await layerCache.writeLayer(summary, strokeLayer);
+      const { drawing, strokeLayer } = await renderStoredStrokes(summary.id, options);
+      await storeImages(drawing, strokeLayer);
       return strokeLayer;
     });
   }
 
+  /** The stored drawing can be newer than `summary`, so the layer comes with its own. */
+  async function loadThumbnailSource(summary, signal) {
+    const cachedLayer = await layerCache.readLayer(summary);
+    if (cachedLayer) return { summary, strokeLayer: cachedLayer };
+    const options = { pixelSize: THUMBNAIL_SIZE, signal };
+    const { drawing, strokeLayer } = await renderStoredStrokes(summary.id, options);
+    return { summary: createSummary(drawing), strokeLayer };
+  }
+
   async function rebuildThumbnail(requestedSummary, signal) {
     await yieldToEventLoop(signal);
-    const cachedLayer = await layerCache.readLayer(requestedSummary);
-    const { summary, strokeLayer } = cachedLayer
-      ? { summary: requestedSummary, strokeLayer: cachedLayer }
-      : await renderStoredStrokes(requestedSummary.id, { pixelSize: THUMBNAIL_SIZE, signal });
+    const { summary, strokeLayer } = await loadThumbnailSource(requestedSummary, signal);
     const thumbnail = renderThumbnail(summary, strokeLayer);
     strokeLayer.dispose();
     await yieldToEventLoop();
@@ -98,19 +115,6 @@ export function createDrawingImages({ fileStorage, drawingStore }) {
       thumbnailCache.getUri(summary) ?? `data:image/png;base64,${thumbnail.encodeToBase64()}`;
     thumbnail.dispose();
     return uri;
-  }
-
-  /** Reads `strokeLayer` before it returns, and skips images that are already current. */
-  async function storeImages(drawing, strokeLayer) {
-    const summary = createSummary(drawing);
-    if (isDeleted(summary.id)) return;
-    const writes = [layerCache.writeLayer(summary, strokeLayer)];
-    if (!thumbnailCache.getUri(summary)) {
-      const thumbnail = renderThumbnail(summary, strokeLayer);
-      writes.push(thumbnailCache.writeBytes(summary, thumbnail.encodeToBytes()));
-      thumbnail.dispose();
-    }
-    await Promise.all(writes);
   }
 
   return {

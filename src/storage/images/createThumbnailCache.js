@@ -9,6 +9,7 @@ import { writeFileAtomically } from '../atomicFiles';
 import { formatEntryName, getPageKey, parseEntryName } from './imageKeys';
 import { readPngFile, tryCacheUpdate } from './pngFiles';
 
+const IMAGE_DIRECTORY_PATH = 'thumbnails';
 const KEY_DIRECTORY_PATH = 'index/thumbnails';
 
 function getKeyPath(drawingId, pageKey) {
@@ -68,9 +69,15 @@ export function createThumbnailCache(documents) {
     removeThumbnails: (matchesDrawingId) =>
       updateFiles(async () => {
         for (const drawingId of [...pageKeys.keys()].filter(matchesDrawingId)) {
-          await documents.removeFile(getThumbnailPath(drawingId));
           await removeKey(drawingId);
           setState({ changedDrawingId: drawingId });
+        }
+        // An interrupted write leaves an image or a temporary file that has no key.
+        for (const fileName of await documents.listFileNames(IMAGE_DIRECTORY_PATH)) {
+          const [drawingId] = fileName.split('.');
+          if (matchesDrawingId(drawingId)) {
+            await documents.removeFile(`${IMAGE_DIRECTORY_PATH}/${fileName}`);
+          }
         }
       }),
   };

@@ -1,0 +1,107 @@
+/** The title on Result: whichever way the user leaves, what was typed is kept. */
+import { screen } from '@testing-library/react-native';
+import { getFormatLayout } from '../../src/rendering/share/getFormatLayout';
+import { containsRect, decodeBitmap, findDifferenceRect } from '../support/bitmaps';
+import { drawStroke } from '../support/canvasInput';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  readStoredDrawings,
+  renderApp,
+  setAppState,
+} from '../support/renderApp';
+import { findDrawingPicture, openResult, shareImage, typeTitle } from '../support/shareActions';
+import { createDotDrawing } from '../support/sharingFixtures';
+
+const PAUSE_MS = 2000;
+
+async function renderResult() {
+  const services = await renderApp({ drawings: [createDotDrawing()] });
+  await openResult();
+  return services;
+}
+
+async function readStoredTitles(services) {
+  return (await readStoredDrawings(services)).map(({ title }) => title);
+}
+
+async function shareFeedImage(services) {
+  await pressButton('Share');
+  await pressControl('radio', 'Feed');
+  const bitmap = decodeBitmap(await shareImage(services));
+  await pressButton('Close');
+  return bitmap;
+}
+
+test.each([
+  ['a pause', () => advanceTime(PAUSE_MS)],
+  ['"Back"', () => pressButton('Back')],
+  ['a switch to another app', () => setAppState('background')],
+  ['"Draw it again"', () => pressButton('More').then(() => pressButton('Draw it again'))],
+])('saves the title after %s', async (_, leaveField) => {
+  const services = await renderResult();
+  await typeTitle(' Heron ');
+  await leaveField();
+  expect(await readStoredTitles(services)).toEqual(['Heron']);
+});
+
+test('a title typed just before "Edit" survives the next stroke without a conflict copy', async () => {
+  const services = await renderResult();
+  await typeTitle('Heron');
+
+  await pressButton('Edit');
+  await drawStroke();
+  await pressButton('Done');
+  await findDrawingPicture();
+
+  expect(await readStoredTitles(services)).toEqual(['Heron']);
+});
+
+test('a save between two words leaves the space in the field', async () => {
+  await renderResult();
+  await typeTitle('Grey ');
+  await advanceTime(PAUSE_MS);
+  expect(screen.getByLabelText('Title').props.value).toBe('Grey ');
+});
+
+test('a title is in the caption of an export made right after typing', async () => {
+  const services = await renderResult();
+  const untitledBitmap = await shareFeedImage(services);
+
+  await typeTitle('Heron');
+  const titledBitmap = await shareFeedImage(services);
+
+  const differenceRect = findDifferenceRect(titledBitmap, untitledBitmap);
+  expect(differenceRect).not.toBeNull();
+  expect(containsRect(getFormatLayout('feed').captionRect, differenceRect)).toBe(true);
+});
+
+describe('when the disk is full', () => {
+  async function failToSaveTitle() {
+    const services = await renderResult();
+    services.fileStorage.setDiskFull(true);
+    await typeTitle('Heron');
+    await advanceTime(PAUSE_MS);
+    return services;
+  }
+
+  test('the title is marked as unsaved, and saved once there is space', async () => {
+    const services = await failToSaveTitle();
+    expect(screen.getByText('Not saved yet.')).toBeOnTheScreen();
+
+    await setAppState('background');
+    services.fileStorage.setDiskFull(false);
+    await setAppState('active');
+
+    expect(await readStoredTitles(services)).toEqual(['Heron']);
+  });
+
+  test('"Back" leaves only after a confirmation', async () => {
+    await failToSaveTitle();
+    await pressButton('Back');
+    expect(screen.getByText('Leave without the title?')).toBeOnTheScreen();
+    await pressButton('Leave');
+    expect(await screen.findByRole('heading', { name: 'Gallery' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,51 @@
+/** When the screens render a thumbnail, and when they must not. */
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AUTOSAVE_INTERVAL_MS } from '../../src/storage/createAutosave';
+import { drawStroke } from '../support/canvasInput';
+import { advanceTime, pressButton, readStoredDrawings, renderApp } from '../support/renderApp';
+import { openResult } from '../support/shareActions';
+import { createDotDrawing } from '../support/sharingFixtures';
+
+const findThumbnail = () => screen.findByTestId('drawing-thumbnail');
+
+test('the screens under the Canvas render no image for an autosave', async () => {
+  const services = await renderApp({ drawings: [createDotDrawing()] });
+  await openResult();
+  await pressButton('Edit');
+  const { documents, cache } = services.fileStorage;
+  const writeSpies = [documents, cache].map((directory) => jest.spyOn(directory, 'writeFile'));
+
+  await drawStroke();
+  await advanceTime(AUTOSAVE_INTERVAL_MS);
+  await advanceTime(1000);
+
+  const writtenPaths = writeSpies.flatMap((spy) => spy.mock.calls.map(([path]) => path));
+  expect((await readStoredDrawings(services))[0].strokes).toHaveLength(2);
+  expect(writtenPaths.filter((path) => path.includes('.png'))).toEqual([]);
+});
+
+test("the Gallery shows an edited drawing's thumbnail under a new URI", async () => {
+  await renderApp({ drawings: [createDotDrawing()] });
+  await pressButton(/^Gallery/);
+  const oldUri = (await findThumbnail()).props.source.uri;
+
+  await pressButton(/January 2027/);
+  await pressButton('Edit');
+  await drawStroke();
+  await pressButton('Back');
+
+  expect((await findThumbnail()).props.source.uri).not.toBe(oldUri);
+});
+
+test('a thumbnail that fails to load is rebuilt', async () => {
+  const drawing = createDotDrawing();
+  const { fileStorage } = await renderApp({ drawings: [drawing] });
+  await pressButton(/^Gallery/);
+  const thumbnail = await findThumbnail();
+  await fileStorage.documents.removeFile(drawing.thumbnailPath);
+
+  await act(async () => fireEvent(thumbnail, 'error'));
+  await findThumbnail();
+
+  expect(await fileStorage.documents.getFileInfo(drawing.thumbnailPath)).not.toBeNull();
+});

@@ -1,0 +1,58 @@
+/** Decoded images as `{ width, height, pixels }`, and questions about their pixels. */
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { colord } from 'colord';
+
+const CHANNEL_COUNT = 4;
+
+/** Disposes `image`. The bytes are premultiplied RGBA, as a surface holds them. */
+export function readBitmap(image) {
+  const size = { width: image.width(), height: image.height() };
+  const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  const pixels = image.readPixels(0, 0, { ...size, ...format });
+  image.dispose();
+  return { ...size, pixels };
+}
+
+export function decodeBitmap(bytes) {
+  return readBitmap(Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)));
+}
+
+export function getColour({ width, pixels }, { x, y }) {
+  const [r, g, b] = pixels.subarray((Math.floor(y) * width + Math.floor(x)) * CHANNEL_COUNT);
+  return colord({ r, g, b }).toHex();
+}
+
+export function isOpaque({ pixels }) {
+  for (let offset = CHANNEL_COUNT - 1; offset < pixels.length; offset += CHANNEL_COUNT) {
+    if (pixels[offset] !== 255) return false;
+  }
+  return true;
+}
+
+/** Returns the smallest rectangle around the pixels that differ, or null when none does. */
+export function findDifferenceRect(firstBitmap, secondBitmap) {
+  const { width, height } = firstBitmap;
+  const [firstPixels, secondPixels] = [firstBitmap, secondBitmap].map(
+    ({ pixels }) => new Uint32Array(pixels.buffer, pixels.byteOffset, width * height),
+  );
+  const columns = new Set();
+  const rows = new Set();
+  for (let index = 0; index < firstPixels.length; index++) {
+    if (firstPixels[index] === secondPixels[index]) continue;
+    columns.add(index % width);
+    rows.add((index - (index % width)) / width);
+  }
+  if (rows.size === 0) return null;
+  const [x, y] = [Math.min(...columns), Math.min(...rows)];
+  return { x, y, width: Math.max(...columns) + 1 - x, height: Math.max(...rows) + 1 - y };
+}
+
+/** `margin` widens `outerRect` on every side. */
+export function containsRect(outerRect, innerRect, margin = 0) {
+  return (
+    innerRect.x >= outerRect.x - margin &&
+    innerRect.y >= outerRect.y - margin &&
+    innerRect.x + innerRect.width <= outerRect.x + outerRect.width + margin &&
+    innerRect.y + innerRect.height <= outerRect.y + outerRect.height + margin
+  );
+}
