@@ -7,6 +7,10 @@ import { drawingSchema } from './drawingSchema';
 export const MAX_FILE_BYTE_COUNT = 8 * 1024 * 1024;
 
 const FILE_EXTENSION = '.json';
+// The file is ordinary JSON, written with each stroke on a line of its own.
+const STROKES_PREFIX = ',"strokes":[\n';
+const STROKE_SEPARATOR = ',\n';
+const STROKES_SUFFIX = '\n]}';
 
 // Strokes are immutable, so an autosave serializes only those that are new.
 const strokeTexts = new WeakMap();
@@ -37,9 +41,30 @@ function validateDrawing(value) {
   throw new DrawingError('damaged', `${v.getDotPath(issue) ?? 'drawing'}: ${issue.message}`);
 }
 
+function parseStroke(strokeText) {
+  const stroke = JSON.parse(strokeText);
+  strokeTexts.set(stroke, strokeText);
+  return stroke;
+}
+
+/**
+ * Parses line by line and keeps each stroke's text, so that the next write serializes none of
+ * them. Returns undefined unless `text` has the layout that `serializeDrawing` writes.
+ */
+function parseStrokeLines(text) {
+  const parts = text.split(STROKES_PREFIX);
+  if (parts.length !== 2 || !text.endsWith(STROKES_SUFFIX)) return undefined;
+  const lines = parts[1].slice(0, -STROKES_SUFFIX.length).split(STROKE_SEPARATOR);
+  try {
+    return { ...JSON.parse(`${parts[0]}}`), strokes: lines.map(parseStroke) };
+  } catch {
+    return undefined;
+  }
+}
+
 function parseJson(drawingId, text) {
   try {
-    return JSON.parse(text);
+    return parseStrokeLines(text) ?? JSON.parse(text);
   } catch (error) {
     throw new DrawingError('damaged', `drawing ${drawingId}: text is not JSON`, error);
   }
@@ -68,8 +93,9 @@ function serializeStroke(stroke) {
 /** Throws a DrawingError instead of returning text that `parseDrawing` would refuse. */
 export function serializeDrawing(drawing) {
   const { strokes, ...fields } = validateDrawing(drawing);
-  const fieldsText = JSON.stringify(fields).slice(1, -1);
-  const text = `{${fieldsText},"strokes":[${strokes.map(serializeStroke).join(',')}]}`;
+  const unclosedFieldsText = JSON.stringify(fields).slice(0, -1);
+  const strokesText = strokes.map(serializeStroke).join(STROKE_SEPARATOR);
+  const text = `${unclosedFieldsText}${STROKES_PREFIX}${strokesText}${STROKES_SUFFIX}`;
   assertFileSize(drawing.id, text.length);
   return text;
 }

@@ -27,6 +27,32 @@ test.each([
   expect(parseDrawing(drawing.id, serializeDrawing(drawing))).toEqual(drawing);
 });
 
+test('a parsed drawing with a stroke undone is written as ordinary JSON', () => {
+  const drawing = createDrawingFixture({ strokeCount: 3 });
+  const { strokes } = parseDrawing(drawing.id, serializeDrawing(drawing));
+
+  const text = serializeDrawing({ ...drawing, strokes: strokes.slice(0, 2) });
+
+  expect(JSON.parse(text)).toEqual({ ...drawing, strokes: drawing.strokes.slice(0, 2) });
+});
+
+test('accepts JSON whose line breaks fall inside a stroke', () => {
+  const drawing = createDrawingFixture();
+
+  const text = serializeDrawing(drawing).replace(',"points"', ',\n"points"');
+
+  expect(parseDrawing(drawing.id, text)).toEqual(drawing);
+});
+
+test('refuses a file truncated at any length', () => {
+  const drawing = createDrawingFixture({ strokeCount: 2 });
+  const text = serializeDrawing(drawing);
+
+  for (let length = 0; length < text.length; length += 1) {
+    expect(() => parseDrawing(drawing.id, text.slice(0, length))).toThrow('not JSON');
+  }
+});
+
 test.each(['', 'null', '[]', '7', '{"id":'])('refuses the text %p', (text) => {
   expect(() => parseDrawing(randomUUID(), text)).toThrow(DAMAGED_ERROR);
 });
