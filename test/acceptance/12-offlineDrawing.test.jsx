@@ -1,0 +1,50 @@
+/** Acceptance check 12: a drawing saves offline, and syncs when the connection returns. */
+import { act } from '@testing-library/react-native';
+import { drawStroke } from '../support/canvasInput';
+import { createDrawingFixture } from '../support/fixtures';
+import { advanceTime, pressButton, readStoredDrawings } from '../support/renderApp';
+import { renderSyncedApps } from '../support/renderSyncedApps';
+
+const MINUTE_MS = 60_000;
+
+function setConnected(app, isConnected) {
+  return act(async () => app.services.network.setConnected(isConnected));
+}
+
+async function drawAndGoBack(app, buttonName) {
+  await pressButton(buttonName, app);
+  await drawStroke(undefined, { app });
+  await pressButton('Back', app);
+  await advanceTime(MINUTE_MS);
+}
+
+test('a drawing made in airplane mode is saved, and syncs after reconnecting', async () => {
+  const { cloudStorage, phone, tablet } = await renderSyncedApps();
+  await setConnected(phone, false);
+
+  await drawAndGoBack(phone, 'Draw');
+  expect(await readStoredDrawings(phone.services)).toMatchObject([{ syncState: 'local' }]);
+  expect(await cloudStorage.listFiles()).toEqual([]);
+  await setConnected(phone, true);
+  await advanceTime(MINUTE_MS);
+
+  expect(await readStoredDrawings(phone.services)).toMatchObject([{ syncState: 'synced' }]);
+  expect(tablet.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+test('a drawing edited on both devices meanwhile shows one conflict copy on each', async () => {
+  const { phone, tablet } = await renderSyncedApps([createDrawingFixture()]);
+  await phone.findByRole('button', { name: 'Continue' });
+  await setConnected(phone, false);
+  await drawAndGoBack(phone, 'Continue');
+  await drawAndGoBack(tablet, 'Continue');
+
+  await setConnected(phone, true);
+  await advanceTime(MINUTE_MS);
+
+  for (const app of [phone, tablet]) {
+    await pressButton('Gallery', app);
+    expect(await app.findAllByRole('button', { name: /^No\. 372/ })).toHaveLength(2);
+    expect(app.getAllByRole('button', { name: /Conflict copy$/ })).toHaveLength(1);
+  }
+});
