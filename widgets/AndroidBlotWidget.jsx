@@ -1,18 +1,21 @@
 /** The Android widget's view, small and medium. */
 import { FlexWidget, OverlapWidget, TextWidget } from 'react-native-android-widget';
-import { CORNER_RADIUS, FILL_PARENT, Label, Page, Paper, Title, Week } from './AndroidWidgetParts';
+import { Label, Page, Paper, Title, Week } from './AndroidWidgetParts';
 import { WIDGET_COLOURS, WIDGET_METRICS as metrics } from './widgetStyle';
 
 /** As in app.json. Both are resizable, so the size selects the layout and the name does not. */
 export const ANDROID_WIDGET_NAMES = ['SmallBlotWidget', 'MediumBlotWidget'];
 
 // In density-independent pixels.
+const FOOTER_HEIGHT = 26;
 const MIN_MEDIUM_WIDTH = 250;
 const MIN_CAPTION_HEIGHT = 150;
 const MIN_WEEK_HEIGHT = 130;
 
 const MIN_MEDIUM_ASPECT_RATIO = 1.25;
+const MAX_TALL_ASPECT_RATIO = 0.92;
 
+const FILL_PARENT = { width: 'match_parent', height: 'match_parent' };
 const { fontSizes } = metrics;
 
 function SmallLayout({ entry, colours, width, height }) {
@@ -37,6 +40,18 @@ function SmallLayout({ entry, colours, width, height }) {
         />
       </FlexWidget>
     </OverlapWidget>
+  );
+}
+
+/** Most portrait launchers have tall cells, which leave room for the number under the page. */
+function TallLayout({ entry, colours, width, height }) {
+  const pageWidth = width - 2 * metrics.padding;
+  const pageHeight = height - 2 * metrics.padding - FOOTER_HEIGHT;
+  return (
+    <FlexWidget style={{ ...FILL_PARENT, alignItems: 'center', justifyContent: 'space-between' }}>
+      <Page entry={entry} colours={colours} width={pageWidth} height={pageHeight} />
+      <Title text={entry.title} colour={colours.text} fontSize={fontSizes.footer} />
+    </FlexWidget>
   );
 }
 
@@ -84,16 +99,24 @@ function UndatedLayout({ entry, colours }) {
           fontSize: fontSizes.heading,
           fontFamily: 'Inter_400Regular',
           textAlign: 'center',
+          paddingHorizontal: metrics.padding,
         }}
       />
     </Paper>
   );
 }
 
+function Content(props) {
+  const { entry, width, height } = props;
+  const aspectRatio = width / height;
+  if (!entry.imageUri) return <UndatedLayout {...props} />;
+  if (aspectRatio <= MAX_TALL_ASPECT_RATIO) return <TallLayout {...props} />;
+  const isMedium = width >= MIN_MEDIUM_WIDTH && aspectRatio >= MIN_MEDIUM_ASPECT_RATIO;
+  return isMedium ? <MediumLayout {...props} /> : <SmallLayout {...props} />;
+}
+
 function BlotWidget(props) {
-  const { entry, colours, width, height } = props;
-  const isMedium = width >= MIN_MEDIUM_WIDTH && width / height >= MIN_MEDIUM_ASPECT_RATIO;
-  const DatedLayout = isMedium ? MediumLayout : SmallLayout;
+  const { entry, colours } = props;
   return (
     <FlexWidget
       clickAction="OPEN_URI"
@@ -102,11 +125,11 @@ function BlotWidget(props) {
       style={{
         ...FILL_PARENT,
         padding: metrics.padding,
-        borderRadius: CORNER_RADIUS,
+        borderRadius: metrics.cornerRadius,
         backgroundColor: colours.surface,
       }}
     >
-      {entry.imageUri ? <DatedLayout {...props} /> : <UndatedLayout {...props} />}
+      <Content {...props} />
     </FlexWidget>
   );
 }

@@ -5,10 +5,6 @@
 import { FlexWidget, ImageWidget, TextWidget } from 'react-native-android-widget';
 import { WIDGET_METRICS as metrics } from './widgetStyle';
 
-/** In density-independent pixels. */
-export const CORNER_RADIUS = 22;
-export const FILL_PARENT = { width: 'match_parent', height: 'match_parent' };
-
 const CENTRE_CONTENT = { alignItems: 'center', justifyContent: 'center' };
 
 export function Label({ text, colour, fontSize, style }) {
@@ -27,11 +23,11 @@ export function Title({ style, ...labelProps }) {
   return <Label {...labelProps} style={{ fontFamily: 'Fraunces_600SemiBold', ...style }} />;
 }
 
-export function Paper({ colours, width = 'match_parent', children }) {
-  const borderRadius = CORNER_RADIUS - metrics.padding;
+export function Paper({ colours, width = 'match_parent', height = 'match_parent', children }) {
+  const borderRadius = metrics.cornerRadius - metrics.padding;
   const backgroundColor = colours.paper;
   return (
-    <FlexWidget style={{ ...FILL_PARENT, ...CENTRE_CONTENT, width, borderRadius, backgroundColor }}>
+    <FlexWidget style={{ ...CENTRE_CONTENT, width, height, borderRadius, backgroundColor }}>
       {children}
     </FlexWidget>
   );
@@ -41,12 +37,12 @@ export function Paper({ colours, width = 'match_parent', children }) {
 export function Page({ entry, colours, width, height }) {
   const imageSize = Math.min(width, height);
   return (
-    <Paper colours={colours} width={width}>
+    <Paper colours={colours} width={width} height={height}>
       <ImageWidget
         image={entry.imageUri}
         imageWidth={imageSize}
         imageHeight={imageSize}
-        radius={CORNER_RADIUS - metrics.padding}
+        radius={metrics.cornerRadius - metrics.padding}
       />
     </Paper>
   );

@@ -5,6 +5,8 @@ import { THEME_COLOURS } from '../src/theme/colours';
 /** In points on iOS and density-independent pixels on Android. */
 export const WIDGET_METRICS = {
   padding: 8,
+  // iOS applies its own.
+  cornerRadius: 22,
   detailsPadding: { left: 14, right: 6, vertical: 6 },
   badgeInset: 6,
   badgePadding: { horizontal: 8, vertical: 2 },
@@ -13,7 +15,7 @@ export const WIDGET_METRICS = {
   dayRingWidth: 1.5,
   dropSize: 34,
   headingLetterSpacing: 1,
-  fontSizes: { heading: 11, title: 28, undatedTitle: 20, badge: 13, body: 13, day: 10 },
+  fontSizes: { heading: 11, title: 28, undatedTitle: 20, footer: 16, badge: 12, body: 13, day: 10 },
 };
 
 const ink = DEFAULT_BLOT_SETTINGS.blotStyle.colour;

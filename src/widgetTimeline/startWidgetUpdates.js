@@ -57,10 +57,7 @@ export function startWidgetUpdates({ widget, drawingStore, drawingImages, lifecy
     drawingStore.subscribe(({ summaries }, previous) => {
       if (summaries !== previous.summaries) requestUpdate();
     }),
-    // A Canvas that enters the background saves first; that save then requests the update.
-    lifecycleStore.subscribe(({ isCanvasOpen }) => {
-      if (!isCanvasOpen) requestUpdate();
-    }),
+    lifecycleStore.subscribe(requestUpdate),
   ];
   requestUpdate();
 
