@@ -16,8 +16,8 @@ export function useUnlockGuard() {
 
   useEffect(
     () =>
-      navigation.addListener('state', ({ data }) => {
-        if (data.state.routes.some((route) => route.name === 'Unlock')) return;
+      navigation.addListener('state', () => {
+        if (navigation.getState().routes.some((route) => route.name === 'Unlock')) return;
         const deferredAction = deferredActionRef.current;
         deferredActionRef.current = null;
         if (entitlementStore.getState().unlocked) deferredAction?.();

@@ -1,5 +1,5 @@
 /** Seeded property tests of parseBlotInput. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatBlotLabel, getBlotSeed } from '../../src/blot/blotReference';
 import { getBlotInputMessage } from '../../src/blot/getBlotInputMessage';
 import { parseBlotInput } from '../../src/blot/parseBlotInput';

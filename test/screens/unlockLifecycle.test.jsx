@@ -1,0 +1,89 @@
+/** The unlock across restarts, refunds and an abandoned purchase. */
+import { act, screen } from '@testing-library/react-native';
+import { createUnlockedServices } from '../support/createUnlockedServices';
+import { createDrawingFixture } from '../support/fixtures';
+import { renderLibrary } from '../support/libraryFixtures';
+import { createPaletteFixture, storePalettes } from '../support/paletteFixtures';
+import { pressButton, renderApp, restartApp } from '../support/renderApp';
+import { openResult } from '../support/shareActions';
+import { findHeading, openUnlock } from '../support/unlockActions';
+
+const refundPurchase = ({ billing }) => act(async () => billing.refundPurchase());
+
+test('stays unlocked after a restart in airplane mode', async () => {
+  const services = await renderApp();
+  await openUnlock();
+  await pressButton('Buy');
+
+  services.billing.setOutcome('offline');
+  await restartApp(services);
+
+  expect(screen.getByLabelText('Random blot')).toBeOnTheScreen();
+});
+
+test('a later unlock does not open the feature whose purchase was abandoned', async () => {
+  await renderApp();
+  await pressButton('Random blot, locked');
+  await pressButton('Back');
+
+  await openUnlock();
+  await pressButton('Buy');
+
+  expect(await findHeading('Settings')).toBeOnTheScreen();
+});
+
+test('"Draw it again" on a past number opens the Canvas after the purchase', async () => {
+  await renderLibrary([createDrawingFixture({ blot: { blotNumber: 123 } })]);
+  await openResult();
+  await pressButton('More');
+  await pressButton('Draw it again, locked');
+
+  await pressButton('Buy');
+
+  expect(await screen.findByLabelText('Drawing page')).toBeOnTheScreen();
+});
+
+describe('a refund', () => {
+  test('locks the running app', async () => {
+    const services = await renderApp({ services: createUnlockedServices() });
+
+    await refundPurchase(services);
+
+    expect(screen.getByLabelText('Random blot, locked')).toBeOnTheScreen();
+  });
+
+  test('returns the Canvas to the base colours', async () => {
+    const services = await renderApp({
+      services: createUnlockedServices(),
+      settings: { activePaletteId: 'woodland' },
+    });
+    await pressButton('Draw');
+
+    await refundPurchase(services);
+
+    expect(await screen.findByRole('radio', { name: 'Turquoise' })).toBeOnTheScreen();
+  });
+
+  test('leaves a drawing of a past number editable', async () => {
+    const drawings = [createDrawingFixture({ blot: { blotNumber: 123 } })];
+    await refundPurchase(await renderLibrary(drawings, { services: createUnlockedServices() }));
+
+    await openResult();
+    await pressButton('Edit');
+
+    expect(await screen.findByLabelText('Drawing page')).toBeOnTheScreen();
+  });
+
+  test('keeps the palettes for the next unlock', async () => {
+    const services = createUnlockedServices();
+    await storePalettes(services, [createPaletteFixture({ name: 'Harbour' })]);
+    await renderApp({ services });
+    await pressButton('Palettes');
+    await refundPurchase(services);
+
+    await pressButton('Unlock');
+    await pressButton('Buy');
+
+    expect(await screen.findByRole('radio', { name: 'Harbour' })).toBeOnTheScreen();
+  });
+});
