@@ -21,9 +21,9 @@ export function addEyes(sketch, face, gaze) {
 
 export function addSleepyEyes(sketch, face, lidColour) {
   for (const side of SIDES) {
-    const eye = createChildFrame(face, [side * 0.43, -0.2], 0.39);
-    addEye(sketch, eye, [0, 0.36]);
-    const lid = createSpline('-1,0.15 -0.72,-0.8 0,-1.14 0.72,-0.8 1,0.15');
+    const eye = createChildFrame(face, [side * 0.43, -0.2], 0.42);
+    addEye(sketch, eye, [0, 0.2]);
+    const lid = createSpline('-1,-0.05 -0.72,-0.8 0,-1.14 0.72,-0.8 1,-0.05');
     sketch.addOutlinedFill(eye, lid, { colour: lidColour });
   }
 }

@@ -7,7 +7,13 @@ import { createDrawingFiles } from '../../src/storage/createDrawingFiles';
 import { forEachTimeSliced } from '../../src/storage/forEachTimeSliced';
 import { createSampleDrawing } from './createSampleDrawing';
 
-const LIBRARY_DIRECTORIES = ['drawings', 'thumbnails', 'index', 'index/journal'];
+const LIBRARY_DIRECTORIES = [
+  'drawings',
+  'thumbnails',
+  'index',
+  'index/journal',
+  'index/thumbnails',
+];
 const STREAK_DAY_COUNT = 12;
 const DRAWN_DAY_PROBABILITY = 0.8;
 

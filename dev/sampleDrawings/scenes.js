@@ -1,4 +1,5 @@
 /** The kinds of sample drawing. `headingDeg` is where the head points, clockwise from up. */
+import { colord } from 'colord';
 import { PAGE_SIZE } from '../../src/drawing/constants';
 import * as body from './bodyParts';
 import { COLOURS } from './createSketch';
@@ -114,7 +115,7 @@ function addNightScene(sketch, creature, { ink, secondAccent }) {
   body.addLegsWithShoes(sketch, creature, COLOURS.pink);
   body.addNightcap(sketch, creature.headTop, secondAccent);
   face.addCheeks(sketch, creature.face);
-  face.addSleepyEyes(sketch, creature.face, ink);
+  face.addSleepyEyes(sketch, creature.face, colord(ink).lighten(0.3).toHex());
   face.addRoundMouth(sketch, creature.face);
 }
 

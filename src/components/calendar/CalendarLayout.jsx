@@ -4,15 +4,19 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { SIZE, SPACING } from '../../theme';
 import { FadeInView } from '../shared';
 
-/** `featuredDrawing` appears only in the two-column layout. */
+const MIN_TWO_COLUMN_WIDTH = 720;
+const SIDE_COLUMN_WIDTH = 340;
+
+/** `featuredDrawing` appears only in a tablet's two-column layout. */
 export function CalendarLayout({ overview, monthPage, featuredDrawing, shareRows }) {
-  if (useScreenLayout().isWide) {
+  const { width, isWide, isTablet } = useScreenLayout();
+  if (isWide && width >= MIN_TWO_COLUMN_WIDTH) {
     return (
       <View style={styles.columns}>
         <FadeInView style={styles.monthColumn}>{monthPage}</FadeInView>
         <FadeInView index={1} style={styles.sideColumn}>
           {overview}
-          {featuredDrawing}
+          {isTablet && featuredDrawing}
           {shareRows}
         </FadeInView>
       </View>
@@ -30,5 +34,5 @@ export function CalendarLayout({ overview, monthPage, featuredDrawing, shareRows
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xl },
   monthColumn: { flex: 1 },
-  sideColumn: { width: '38%', maxWidth: 340, gap: SIZE.cardGap, marginTop: SPACING.sm },
+  sideColumn: { width: SIDE_COLUMN_WIDTH, gap: SIZE.cardGap, marginTop: SPACING.sm },
 });

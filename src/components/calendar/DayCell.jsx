@@ -1,17 +1,12 @@
-/** One day of the month: its drawing or a plain square, above its date. */
-import Plus from 'lucide-react-native/icons/plus';
+/** One day of the month: its square above its date. */
 import { StyleSheet, View } from 'react-native';
 import { formatDayKey } from '../../calendar/dayKeys';
-import { useColours, useThemedStyles } from '../../context/ColoursContext';
+import { useThemedStyles } from '../../context/ColoursContext';
 import { formatDrawingCount } from '../../drawing/formatDrawingCount';
-import { RADIUS, SIZE, SPACING } from '../../theme';
-import { DrawingThumbnail } from '../drawing/DrawingThumbnail';
-import { AppText, LockIcon, SpringPressable } from '../shared';
+import { RADIUS, SPACING } from '../../theme';
+import { AppText, SpringPressable } from '../shared';
+import { DaySquare } from './DaySquare';
 import { DrawnLaterDot } from './DrawnLaterDot';
-
-/** Five angles, so that no column of the seven repeats the one above it. */
-const TILT_ANGLES_DEG = [-2, 1.5, -0.5, 2, -1.5];
-const LOCK_OPACITY = 0.6;
 
 function getDayLabel({ dayKey, isToday, summaries, laterSummaries }) {
   return [
@@ -24,60 +19,30 @@ function getDayLabel({ dayKey, isToday, summaries, laterSummaries }) {
     .join(', ');
 }
 
-function DayDrawings({ day: { summaries, blotNumber } }) {
-  const styles = useThemedStyles(createStyles);
-  const tiltDeg = TILT_ANGLES_DEG[blotNumber % TILT_ANGLES_DEG.length];
-  return (
-    <View>
-      <DrawingThumbnail
-        summary={summaries[0]}
-        style={[styles.thumbnail, { transform: [{ rotate: `${tiltDeg}deg` }] }]}
-      />
-      {summaries.length > 1 && (
-        <View style={styles.countBadge}>
-          <AppText variant="caption" tone="background" maxFontSizeMultiplier={1} isCentred>
-            {summaries.length}
-          </AppText>
-        </View>
-      )}
-    </View>
-  );
-}
-
-function EmptySquare({ day: { hasBlot, isToday }, isLocked }) {
-  const colours = useColours();
-  const styles = useThemedStyles(createStyles);
-  return (
-    <View style={[styles.square, hasBlot && styles.openSquare, isToday && styles.todaySquare]}>
-      {isToday && <Plus size={SIZE.icon} color={colours.accentText} />}
-      {isLocked && (
-        <View style={styles.lock}>
-          <LockIcon />
-        </View>
-      )}
-    </View>
-  );
-}
-
 /** `day` comes from getCalendarWeeks. A day with neither a blot nor a drawing is inactive. */
-export function DayCell({ day, isLocked, onPress }) {
+export function DayCell({ day, isLarge, isLocked, onPress }) {
   const styles = useThemedStyles(createStyles);
-  if (!day.isInMonth) return <View style={styles.cell} />;
+  const cellStyle = [styles.cell, isLarge && styles.largeCell];
+  if (!day.isInMonth) return <View style={cellStyle} />;
 
-  const isMarked = day.summaries.length > 0;
-  const dateLabel = (
-    <View style={[styles.date, day.isToday && styles.todayDate]}>
-      <AppText variant="caption" tone={day.isToday ? 'onAccent' : 'secondaryText'}>
-        {formatDayKey(day.dayKey, 'D')}
-      </AppText>
-      {day.laterSummaries.length > 0 && <DrawnLaterDot />}
-    </View>
+  const content = (
+    <>
+      <DaySquare day={day} isLocked={isLocked} />
+      <View style={[styles.date, day.isToday && styles.todayDate]}>
+        <AppText
+          variant={isLarge ? 'small' : 'caption'}
+          tone={day.isToday ? 'onAccent' : 'secondaryText'}
+        >
+          {formatDayKey(day.dayKey, 'D')}
+        </AppText>
+        {day.laterSummaries.length > 0 && <DrawnLaterDot />}
+      </View>
+    </>
   );
-  if (!day.hasBlot && !isMarked) {
+  if (!day.hasBlot && day.summaries.length === 0) {
     return (
-      <View aria-hidden style={styles.cell}>
-        <EmptySquare day={day} />
-        {dateLabel}
+      <View aria-hidden style={cellStyle}>
+        {content}
       </View>
     );
   }
@@ -86,10 +51,9 @@ export function DayCell({ day, isLocked, onPress }) {
       label={getDayLabel(day)}
       isLocked={isLocked}
       onPress={onPress}
-      style={styles.cell}
+      style={cellStyle}
     >
-      {isMarked ? <DayDrawings day={day} /> : <EmptySquare day={day} isLocked={isLocked} />}
-      {dateLabel}
+      {content}
     </SpringPressable>
   );
 }
@@ -97,41 +61,11 @@ export function DayCell({ day, isLocked, onPress }) {
 const createStyles = (colours) =>
   StyleSheet.create({
     // The gutter is padding, so that the whole column takes the press.
-    cell: { flex: 1, gap: 3, paddingHorizontal: '0.7%' },
-    thumbnail: {
-      width: '100%',
-      borderRadius: RADIUS.small,
-      boxShadow: '0 1px 3px rgba(0, 0, 0, 0.22)',
-    },
-    countBadge: {
-      position: 'absolute',
-      top: -3,
-      right: -2,
-      minWidth: SPACING.lg,
-      paddingVertical: 1,
-      paddingHorizontal: SPACING.xs,
-      borderRadius: RADIUS.round,
-      backgroundColor: colours.text,
-    },
-    square: {
-      aspectRatio: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: RADIUS.small,
-      borderWidth: 1,
-      borderStyle: 'dashed',
-      borderColor: colours.strongBorder,
-    },
-    openSquare: { borderWidth: 0, backgroundColor: colours.deepBackground },
-    todaySquare: {
-      borderWidth: 1.5,
-      borderColor: colours.accent,
-      backgroundColor: colours.accentTint,
-    },
-    lock: { opacity: LOCK_OPACITY },
+    cell: { flex: 1, gap: 3, paddingHorizontal: 2.5 },
+    largeCell: { gap: SPACING.xs, paddingHorizontal: 5 },
     date: { alignSelf: 'center', flexDirection: 'row', alignItems: 'center', gap: 3 },
     todayDate: {
-      paddingHorizontal: 6,
+      paddingHorizontal: 5,
       borderRadius: RADIUS.round,
       backgroundColor: colours.accent,
     },

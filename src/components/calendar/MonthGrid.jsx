@@ -1,12 +1,14 @@
 /** A month's days in Monday-first rows, under the weekday initials. */
 import { StyleSheet, View } from 'react-native';
 import { formatDayKey } from '../../calendar/dayKeys';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { SPACING } from '../../theme';
 import { AppText } from '../shared';
 import { DayCell } from './DayCell';
 import { DrawnLaterDot } from './DrawnLaterDot';
 
 export function MonthGrid({ weeks, isDayLocked, onDayPress }) {
+  const { isTablet } = useScreenLayout();
   const pastDays = weeks.flat().filter((day) => day.isInMonth && day.hasBlot && !day.isToday);
   return (
     <View style={styles.grid}>
@@ -29,6 +31,7 @@ export function MonthGrid({ weeks, isDayLocked, onDayPress }) {
             <DayCell
               key={day.dayKey}
               day={day}
+              isLarge={isTablet}
               isLocked={isDayLocked(day)}
               onPress={() => onDayPress(day)}
             />
@@ -38,14 +41,14 @@ export function MonthGrid({ weeks, isDayLocked, onDayPress }) {
       {pastDays.some((day) => day.laterSummaries.length > 0) && (
         <View style={styles.legend}>
           <DrawnLaterDot />
-          <AppText variant="caption" tone="secondaryText">
+          <AppText variant="small" tone="secondaryText">
             Drawn later
           </AppText>
         </View>
       )}
       {pastDays.some((day) => day.summaries.length === 0) && (
-        <AppText variant="caption" tone="secondaryText" isCentred style={styles.note}>
-          Earlier blots keep. Each counts on the day you draw it.
+        <AppText variant="small" tone="secondaryText" isCentred style={styles.note}>
+          Past blots are still here for you. Each one counts on the day you draw it.
         </AppText>
       )}
     </View>

@@ -13,8 +13,7 @@ import { Stepper } from './Stepper';
 
 export function MonthPage({ monthKey, months, onMonthChange, onTitlePress, children }) {
   const colours = useColours();
-  const { width, height, isNarrow } = useScreenLayout();
-  const hasLargeTitle = Math.min(width, height) >= SIZE.contentMaxWidth;
+  const { isNarrow, isTablet } = useScreenLayout();
   const title = formatDayKey(monthKey, 'MMMM YYYY');
   const handleStep = (step) => onMonthChange(clampMonthKey(addMonths(monthKey, step), months));
   return (
@@ -33,7 +32,7 @@ export function MonthPage({ monthKey, months, onMonthChange, onTitlePress, child
           style={styles.titleButton}
         >
           <AppText
-            variant={hasLargeTitle ? 'blotNumber' : 'smallBlotNumber'}
+            variant={isTablet ? 'blotNumber' : 'smallBlotNumber'}
             isCentred
             style={styles.title}
           >
@@ -42,7 +41,11 @@ export function MonthPage({ monthKey, months, onMonthChange, onTitlePress, child
           <ChevronDown size={SIZE.smallIcon} color={colours.secondaryText} />
         </SpringPressable>
       </Stepper>
-      <PageSwipeView pageKey={monthKey} onStep={handleStep} style={!isNarrow && styles.grid}>
+      <PageSwipeView
+        pageKey={monthKey}
+        onStep={handleStep}
+        style={[!isNarrow && styles.grid, isTablet && styles.tabletGrid]}
+      >
         {children}
       </PageSwipeView>
     </SketchbookPage>
@@ -52,7 +55,8 @@ export function MonthPage({ monthKey, months, onMonthChange, onTitlePress, child
 const styles = StyleSheet.create({
   // At 320 dp, seven 44 dp targets need nearly all of the screen's padding.
   narrowPage: { marginHorizontal: SPACING.xs - SIZE.screenPadding },
-  grid: { paddingHorizontal: '1.5%' },
+  grid: { paddingHorizontal: SPACING.xs },
+  tabletGrid: { paddingHorizontal: SPACING.md },
   stepper: { paddingHorizontal: SPACING.sm, marginBottom: SPACING.md },
   titleButton: {
     minHeight: SIZE.touchTarget,

@@ -1,17 +1,33 @@
-/** A square as wide as its parent: a drawing's thumbnail, or plain when there is no `summary`. */
+/** Squares as wide as their parent, with a drawing's thumbnail or without. */
+import { colord } from 'colord';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ColoursContext';
 import { RADIUS } from '../../theme';
 import { DrawingThumbnail } from '../drawing/DrawingThumbnail';
 
-export function ThumbnailSlot({ summary }) {
+const EMPTY_TINT_OPACITY = 0.22;
+
+export function EmptySlot({ style, children }) {
   const styles = useThemedStyles(createStyles);
-  if (!summary) return <View style={[styles.slot, styles.emptySlot]} />;
-  return <DrawingThumbnail summary={summary} style={styles.slot} />;
+  return <View style={[styles.slot, styles.emptySlot, style]}>{children}</View>;
+}
+
+export function ThumbnailSlot({ summary, style }) {
+  const styles = useThemedStyles(createStyles);
+  return summary ? (
+    <DrawingThumbnail summary={summary} style={[styles.slot, style]} />
+  ) : (
+    <EmptySlot />
+  );
 }
 
 const createStyles = (colours) =>
   StyleSheet.create({
     slot: { width: '100%', borderRadius: RADIUS.small },
-    emptySlot: { aspectRatio: 1, backgroundColor: colours.deepBackground },
+    emptySlot: {
+      aspectRatio: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colord(colours.track).alpha(EMPTY_TINT_OPACITY).toRgbString(),
+    },
   });

@@ -1,6 +1,6 @@
-/** A Gallery entry: press to open; swipe, long-press or use the accessibility action to delete. */
+/** A Gallery entry: press to open; swipe or use the accessibility action to delete. */
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useColours, useThemedStyles } from '../../context/ColoursContext';
@@ -27,6 +27,7 @@ function DeleteIndicator() {
 export const GalleryItem = memo(function GalleryItem({ summary, isTile, onOpen, onDeleteRequest }) {
   const styles = useThemedStyles(createStyles);
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   const requestDelete = () => onDeleteRequest(summary);
 
   // The row never stays open, so the list cannot recycle an open row for another drawing.
@@ -35,22 +36,28 @@ export const GalleryItem = memo(function GalleryItem({ summary, isTile, onOpen, 
     requestDelete();
   }
 
+  // The card moves with the pointer, so the end of a swipe can also arrive as a press.
+  function handlePress() {
+    if (!isSwiping) onOpen(summary);
+  }
+
   return (
     <View style={styles.item}>
       <Swipeable
         ref={swipeableRef}
         renderRightActions={() => <DeleteIndicator />}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
         onSwipeableWillOpen={handleSwipe}
+        onSwipeableClose={() => setIsSwiping(false)}
         containerStyle={styles.swipeable}
-        childrenContainerStyle={styles.swipeable}
+        childrenContainerStyle={styles.cardBacking}
       >
         <DrawingCard
           summary={summary}
           isTile={isTile}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={requestDelete}
-          onLongPress={requestDelete}
-          onPress={() => onOpen(summary)}
+          onPress={handlePress}
         />
       </Swipeable>
       {summary.syncState === 'conflict' && <ConflictCopyActions drawingId={summary.id} />}
@@ -62,6 +69,7 @@ const createStyles = (colours) =>
   StyleSheet.create({
     item: { flexGrow: 1, padding: SIZE.cardGap / 2 },
     swipeable: { flexGrow: 1 },
+    cardBacking: { flexGrow: 1, borderRadius: RADIUS.card, backgroundColor: colours.background },
     deleteIndicator: {
       alignItems: 'center',
       justifyContent: 'center',

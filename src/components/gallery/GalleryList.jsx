@@ -6,21 +6,21 @@ import { SIZE } from '../../theme';
 import { GalleryItem } from './GalleryItem';
 import { UnreadableFileList } from './UnreadableFileList';
 
-const MIN_TILE_SCREEN_SIDE = 600;
 const MIN_TILE_WIDTH = 230;
 const MIN_ROW_WIDTH = 330;
 
 export function GalleryList({ summaries, onOpen, onDeleteRequest }) {
   const insets = useSafeAreaInsets();
-  const { width, height } = useScreenLayout();
-  const isTile = Math.min(width, height) >= MIN_TILE_SCREEN_SIDE;
+  const { width, isTablet } = useScreenLayout();
   const listWidth = Math.min(width, SIZE.wideContentMaxWidth);
   const columnCount = Math.max(
     1,
-    Math.floor(listWidth / (isTile ? MIN_TILE_WIDTH : MIN_ROW_WIDTH)),
+    Math.floor(listWidth / (isTablet ? MIN_TILE_WIDTH : MIN_ROW_WIDTH)),
   );
   return (
     <FlashList
+      // FlashList keeps a grid's row heights when numColumns changes.
+      key={columnCount}
       testID="gallery-list"
       data={summaries}
       numColumns={columnCount}
@@ -28,7 +28,7 @@ export function GalleryList({ summaries, onOpen, onDeleteRequest }) {
       renderItem={({ item }) => (
         <GalleryItem
           summary={item}
-          isTile={isTile}
+          isTile={isTablet}
           onOpen={onOpen}
           onDeleteRequest={onDeleteRequest}
         />

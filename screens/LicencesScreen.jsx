@@ -1,0 +1,22 @@
+/** The licence texts of the app's fonts and libraries. */
+import { useState } from 'react';
+import { LicenceList } from '../src/components/settings/LicenceList';
+import { AppText, Screen, Sheet, TitleBar } from '../src/components/shared';
+
+export function LicencesScreen() {
+  const [licence, setLicence] = useState(null);
+  return (
+    <>
+      <Screen header={<TitleBar title="Licences" />} isScrollable={false}>
+        <LicenceList onSelect={setLicence} />
+      </Screen>
+      {licence && (
+        <Sheet title={licence.name} onClose={() => setLicence(null)}>
+          <AppText selectable variant="small">
+            {licence.text}
+          </AppText>
+        </Sheet>
+      )}
+    </>
+  );
+}
