@@ -1,2 +1,0 @@
-/** The former name of useDrawingSummaries. */
-export { useDrawingSummaries as useDeferredSummaries } from './useDrawingSummaries';
