@@ -1,6 +1,6 @@
 /**
  * Writes contact sheets of daily blots to output/blots/.
- * Usage: node dev/node/runWithSkia.js dev/scripts/writeBlotSheets.js [firstNumber] [sheetCount]
+ * Usage: npm run script dev/scripts/writeBlotSheets.js [firstNumber] [sheetCount]
  */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import labelFontAsset from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';

@@ -1,6 +1,6 @@
 /**
  * Writes assets/ink-texture.png: a greyscale map of dried ink, light where the ink lies thin.
- * Usage: node dev/node/runWithSkia.js dev/scripts/writeInkTexture.js
+ * Usage: npm run script dev/scripts/writeInkTexture.js
  */
 import { writeFileSync } from 'node:fs';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';

@@ -25,6 +25,7 @@ function generateCandidate(family, random) {
   const skeleton = family.createSkeleton(random, rotateDirection(flow, random.nextSign() * 90));
   const { field, outline } = createBody(skeleton, sampleNoise);
 
+  // The next four stages edit `field`, which belongs to this candidate alone.
   const context = { field, outline, flow, random, sampleNoise };
   addScallops(context);
   addCavities(context);
@@ -42,6 +43,7 @@ function generateCandidate(family, random) {
  */
 export function generateBlot(seed) {
   const family = selectFamily(seed);
+  // About four candidates in five are accepted, so the loop needs no limit.
   for (let attempt = 0; ; attempt++) {
     const contours = generateCandidate(family, createRandom(`shape:${seed}:${attempt}`));
     if (isAcceptableShape(contours, family.minEdgeLength)) return { contours, family: family.name };

@@ -60,7 +60,7 @@ export function hasInkWithin(field, centre, radius) {
   return false;
 }
 
-/** Moves the edge outwards by `getOffset(x, y)`, whose magnitude must stay below `bandWidth`. */
+/** Moves the edge outwards by `getOffset(x, y)`. Only samples within `bandWidth` of it change. */
 export function offsetEdge(field, bandWidth, getOffset) {
   const { size, cellSize, distances, firstColumns, lastColumns } = field;
   for (let row = 0; row < size; row++) {

@@ -2,7 +2,7 @@
 import { Skia } from '@shopify/react-native-skia';
 
 /** The grey level, from 0 to 1, that maps to exactly the ink colour. */
-const NEUTRAL_LIGHTNESS = 0.46;
+const NEUTRAL_LIGHTNESS = 0.51;
 /** Change in the thickness of the ink, relative to neutral, per unit of lightness. */
 const THICKNESS_CONTRAST = 1.35;
 /** Shift towards white per unit of lightness. It gives black ink a texture too. */

@@ -1,0 +1,33 @@
+import { isAcceptableShape } from '../../src/blot/stages/isAcceptableShape';
+
+const MIN_EDGE_LENGTH = 1500;
+
+/** Returns a clockwise star with six rounded points. */
+function createStar(outerRadius, innerRadius, centreX = 500) {
+  return Array.from({ length: 360 }, (_, angleDeg) => {
+    const angleRad = (angleDeg * Math.PI) / 180;
+    const radius = innerRadius + (outerRadius - innerRadius) * Math.cos(3 * angleRad) ** 2;
+    return { x: centreX + radius * Math.cos(angleRad), y: 500 + radius * Math.sin(angleRad) };
+  });
+}
+
+test('accepts a branching shape of medium size', () => {
+  expect(isAcceptableShape([createStar(350, 100)], MIN_EDGE_LENGTH)).toBe(true);
+});
+
+test.each([
+  ['is too small', [createStar(280, 70)]],
+  [
+    'is too small once its hole is subtracted',
+    [createStar(350, 100), createStar(250, 70).reverse()],
+  ],
+  ['is too heavy', [createStar(470, 150)]],
+  ['is nearly convex', [createStar(290, 220)]],
+  ['is in two pieces', [createStar(250, 70, 200), createStar(250, 70, 800)]],
+])('rejects a shape that %s', (_, contours) => {
+  expect(isAcceptableShape(contours, MIN_EDGE_LENGTH)).toBe(false);
+});
+
+test('rejects a shape whose edge is shorter than minEdgeLength', () => {
+  expect(isAcceptableShape([createStar(350, 100)], 5000)).toBe(false);
+});
