@@ -7,7 +7,6 @@ import { writeFileSync } from 'node:fs';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { createRandom } from '../../src/blot/random/createRandom';
 import { clamp, getFraction } from '../../src/drawing/interpolation';
-import { MEAN_WASH_GRAIN } from '../../src/rendering/brushes/watercolour';
 
 const OUTPUT_DIRECTORY = 'assets/textures';
 const TEXTURE_SIZE = 512;
@@ -26,28 +25,31 @@ const COARSE_GRAIN_OCTAVES = [
   [5, 7, 0.25],
 ];
 const WASH_GRAIN_OCTAVES = [
-  [0.7, 0.7, 0.42],
-  [2.5, 2.5, 0.2],
-  [30, 30, 1],
+  [0.6, 0.6, 0.6],
+  [2, 2, 0.28],
+  [36, 36, 1],
 ];
 const WAVINESS_OCTAVES = [
-  [2.5, 2.5, 0.3],
+  [2.5, 2.5, 0.35],
   [10, 10, 1],
 ];
 const WETNESS_OCTAVES = [
-  [1, 1, 0.14],
-  [4, 4, 0.22],
-  [22, 22, 1],
+  [1, 1, 0.2],
+  [3, 3, 0.22],
+  [18, 18, 1],
 ];
 
 // The wash's three signals must fit in 0-1 together.
-const WASH_GRAIN_AMPLITUDE = 0.16;
-const WAVINESS_AMPLITUDE = 0.18;
+const MEAN_WASH_GRAIN = 0.72;
+const WASH_GRAIN_AMPLITUDE = 0.11;
+const WAVINESS_AMPLITUDE = 0.22;
+/** Waviness also mottles the inside of a wash; this much of it in the grain cancels most of that. */
+const WAVINESS_COMPENSATION = 0.75;
 const MAX_DRYNESS = 0.5;
 // In standard deviations.
 const NOISE_LIMIT = 2.2;
 const WET_THRESHOLD = 1.5;
-const DRY_THRESHOLD = -0.7;
+const DRY_THRESHOLD = -0.2;
 
 /** Spreads values evenly over 0-1, so that a threshold at `t` covers the fraction `t` of the paper. */
 function equalizeValues(values) {
@@ -104,12 +106,16 @@ function createGrainChannels(octaves) {
 /** Blue is the grain. A brush adds red minus blue to coverage, and green minus blue to deposit. */
 function createWashChannels() {
   const limitNoise = (value) => clamp(value / NOISE_LIMIT, -1, 1);
+  const waviness = createNoise(WAVINESS_OCTAVES).map(
+    (value) => WAVINESS_AMPLITUDE * limitNoise(value),
+  );
   const blue = createNoise(WASH_GRAIN_OCTAVES).map(
-    (value) => MEAN_WASH_GRAIN + WASH_GRAIN_AMPLITUDE * limitNoise(value),
+    (value, index) =>
+      MEAN_WASH_GRAIN +
+      WASH_GRAIN_AMPLITUDE * limitNoise(value) -
+      WAVINESS_COMPENSATION * waviness[index],
   );
-  const red = createNoise(WAVINESS_OCTAVES).map(
-    (value, index) => blue[index] + WAVINESS_AMPLITUDE * limitNoise(value),
-  );
+  const red = blue.map((value, index) => value + waviness[index]);
   const green = createNoise(WETNESS_OCTAVES).map(
     (value, index) => blue[index] - MAX_DRYNESS * getFraction(WET_THRESHOLD, DRY_THRESHOLD, value),
   );
@@ -120,7 +126,7 @@ function encodeTexture(channels) {
   const bytes = new Uint8Array(TEXEL_COUNT * BYTES_PER_TEXEL).fill(255);
   channels.forEach((values, channelIndex) => {
     values.forEach((value, index) => {
-      bytes[index * BYTES_PER_TEXEL + channelIndex] = Math.round(value * 255);
+      bytes[index * BYTES_PER_TEXEL + channelIndex] = Math.round(clamp(value, 0, 1) * 255);
     });
   });
   const imageInfo = {

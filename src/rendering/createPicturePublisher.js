@@ -5,7 +5,7 @@
 import { recordPicture } from './recordPicture';
 
 const RETAINED_PICTURE_COUNT = 8;
-export const PICTURE_DISPOSAL_DELAY_MS = 500;
+const PICTURE_DISPOSAL_DELAY_MS = 500;
 
 export function createPicturePublisher(onPicture) {
   const pictures = [];

@@ -9,7 +9,7 @@ const HEAVY_WIDTH = 1.2;
 const TILTED_WIDTH_SCALE = 1.9;
 /** A fraction of the radius. */
 const SOFTNESS = 0.45;
-const LIGHT_FLOW = 0.36;
+const LIGHT_FLOW = 0.42;
 const TILTED_FLOW = 0.62;
 const FAST_FLOW = 0.92;
 

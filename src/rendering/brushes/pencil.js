@@ -16,9 +16,9 @@ const LIGHT_FLOW = 0.3;
 const TILTED_FLOW = 0.5;
 const FAST_FLOW = 0.92;
 
-const DARK_SPECKS = { weight: 0.36, gain: 3.5, grainDepth: 0.95 };
-const MID_TONE = { weight: 0.42, gain: 2.2, grainDepth: 0.45 };
-const SMEAR = { weight: 0.2, deposit: 1 };
+const DARK_SPECKS = { weight: 0.34, gain: 2.6, grainDepth: 0.95 };
+const MID_TONE = { weight: 0.34, gain: 1.9, grainDepth: 0.42 };
+const SMEAR = { weight: 0.3, deposit: 1 };
 
 function getNib({ pressure, tilt, speed }, size) {
   const tiltFraction = getTiltFraction(tilt);

@@ -10,7 +10,7 @@ const FAST_UNITS_PER_MS = 2.2;
 
 /** A shallower outline would let texture show outside the nib; a steeper one, the 8-bit mask. */
 const MIN_OUTLINE_GAIN = 1.5;
-const MAX_OUTLINE_GAIN = 40;
+const MAX_OUTLINE_GAIN = 28;
 
 /** Returns 0 for a writing grip or a finger, rising to 1 for a stylus on its side. */
 export function getTiltFraction(tilt) {

@@ -9,21 +9,21 @@ import { createOutlineRamp, getSpeedFraction, getTiltFraction } from './response
 // Widths are fractions of the stroke's size.
 const LIGHT_WIDTH = 0.4;
 const HEAVY_WIDTH = 1.15;
-const SOFTNESS = 0.3;
+const SOFTNESS = 0.32;
 const TILTED_WIDTH_SCALE = 1.5;
-const LIGHT_FLOW = 0.5;
-const HEAVY_FLOW = 0.8;
-const FAST_FLOW = 0.75;
+/** In page units; keeps the finest line visible. */
+const MIN_RADIUS = 0.8;
+const LIGHT_FLOW = 0.64;
+const HEAVY_FLOW = 0.85;
+const FAST_FLOW = 0.86;
 
 /** The coverage at the wash's outline: the bleed lies outside it and the rim inside. */
-const OUTLINE_LEVEL = 0.68;
-const OUTLINE_ROUGHNESS = 0.2;
+const OUTLINE_LEVEL = 0.72;
+const OUTLINE_ROUGHNESS = 0.35;
 const RIM_ALPHA = 0.6;
-const INTERIOR_ALPHA = 0.28;
-const BLEED_ALPHA = 0.62;
-/** Alpha lost for each unit by which the grain exceeds its mean. */
-const GRANULATION = 1.2;
-export const MEAN_WASH_GRAIN = 0.66;
+const BLEED = { weight: 0.2, deposit: 4.5 };
+/** Thins the wash from its rim inwards: more on high grain, and less where the deposit is heavy. */
+const DILUTION = { weight: -1, coverage: 1.5, deposit: -0.25, grain: 1.5, offset: -2.15 };
 
 function getNib({ pressure, tilt, speed }, size) {
   const width =
@@ -31,7 +31,7 @@ function getNib({ pressure, tilt, speed }, size) {
     interpolate(LIGHT_WIDTH, HEAVY_WIDTH, pressure) *
     interpolate(1, TILTED_WIDTH_SCALE, getTiltFraction(tilt));
   return {
-    radius: width / 2,
+    radius: Math.max(MIN_RADIUS, width / 2),
     softness: size * SOFTNESS,
     flow:
       interpolate(LIGHT_FLOW, HEAVY_FLOW, pressure) *
@@ -48,15 +48,7 @@ function getRamps(sizePx) {
     softnessPx: sizePx * SOFTNESS,
     roughness: OUTLINE_ROUGHNESS,
   });
-  const rimSlope = (RIM_ALPHA - INTERIOR_ALPHA) / (1 - OUTLINE_LEVEL);
-  const dilution = {
-    weight: -1,
-    coverage: rimSlope,
-    grain: GRANULATION,
-    offset: -rimSlope * OUTLINE_LEVEL - GRANULATION * MEAN_WASH_GRAIN,
-  };
-  const bleed = { weight: BLEED_ALPHA, deposit: 1 };
-  return [wash, dilution, bleed];
+  return [wash, DILUTION, BLEED];
 }
 
 export const watercolour = { getNib, getRamps, texture: 'wash', blendMode: BlendMode.Multiply };

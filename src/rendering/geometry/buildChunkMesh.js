@@ -2,18 +2,17 @@
 import { BRUSHES } from '../brushes';
 import { flattenCurve } from './flattenCurve';
 import { sweepNibs } from './sweepNibs';
-import { getTaperScale, traversePoints } from './taper';
+import { getMaxSampleSpacing, getTaperScale, traversePoints } from './taper';
 import { triangulateSections } from './triangulateSections';
 
-const CURVE_TOLERANCE_PX = 0.15;
-const SAMPLES_PER_TAPER = 6;
+const CURVE_TOLERANCE_PX = 0.25;
 
 /** Returns `{ positions, colours, indices }` in page units, smooth at `pixelsPerUnit`. */
 export function buildChunkMesh({ tool, size, points }, { startIndex, endIndex }, pixelsPerUnit) {
   const brush = BRUSHES[tool];
   const tolerance = CURVE_TOLERANCE_PX / pixelsPerUnit;
   const taperLength = brush.getTaperLength?.(size) ?? 0;
-  const maxSpacing = taperLength > 0 ? taperLength / SAMPLES_PER_TAPER : Infinity;
+  const maxSpacing = getMaxSampleSpacing(taperLength, size / 2, tolerance);
   const samples = flattenCurve(points, { startIndex, endIndex, tolerance, maxSpacing });
 
   const lengthBefore = traversePoints(points, startIndex, -1, taperLength).distance;

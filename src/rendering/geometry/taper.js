@@ -31,3 +31,9 @@ export function getTaperScale(distanceFromStart, distanceToEnd, taperLength) {
   const strength = getFraction(taperLength * DOT_LENGTH_RATIO, taperLength, strokeLength);
   return interpolate(1, fraction * (2 - fraction), strength);
 }
+
+/** Returns the sample spacing that follows the taper of a nib of `radius` within `tolerance`. */
+export function getMaxSampleSpacing(taperLength, radius, tolerance) {
+  if (taperLength === 0) return Infinity;
+  return 2 * taperLength * START_LENGTH_RATIO * Math.sqrt(tolerance / radius);
+}

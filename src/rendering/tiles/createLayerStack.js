@@ -15,7 +15,7 @@ const PAGE_AREA = { pageRect: PAGE_RECT, pixelsPerUnit: STROKE_LAYER_SIZE / PAGE
 const MAX_PAGE_MAGNIFICATION = 1.2;
 const MAX_UNDO_BYTE_COUNT = 32_000_000;
 /** Shading a wider nib would take more than a frame, so the page layer shows it until it ends. */
-const MAX_LIVE_DETAIL_SIZE_PX = 400;
+const MAX_LIVE_DETAIL_SIZE_PX = 650;
 
 export function createLayerStack() {
   const displayed = { page: createTileLayer(PAGE_AREA), detail: null };
@@ -49,6 +49,7 @@ export function createLayerStack() {
   function setLiveStroke(stroke) {
     const { detail } = displayed;
     if (stroke && detail && stroke.size * detail.pixelsPerUnit > MAX_LIVE_DETAIL_SIZE_PX) {
+      detail.setLiveStroke(null);
       if (replacements.detail) detail.dispose();
       else replacements.detail = detail;
       displayed.detail = null;
@@ -114,8 +115,9 @@ export function createLayerStack() {
   function renderIdleWork(page, deadlineMs) {
     if (!hasIdleWork()) return false;
     const { composites } = getTopLayer();
-    if (replacements.detail || composites.isReady())
+    if (replacements.detail || composites.isReady()) {
       return renderReplacement(getReplacementRole(), deadlineMs);
+    }
     composites.renderUntil(page, deadlineMs);
     return composites.isReady();
   }

@@ -2,22 +2,14 @@
  * Shows a stroke in progress over a layer's tiles. Chunks that can no longer move are kept in a
  * coverage mask, so an update costs the same however long the stroke is.
  */
+import { toPixelRect } from '../geometry/rects';
 import { createSpan, getFirstAffectedIndex, splitIntoChunks } from '../geometry/strokeChunks';
+import { countSharedPoints } from './compareStrokes';
+import { createFootprintPath } from './createFootprintPath';
 import { createMeshCache } from './createMeshCache';
 
-const STYLE_FIELDS = ['tool', 'colour', 'size', 'opacity'];
-
-/** Counts the leading points that two versions of a stroke share; 0 for unrelated strokes. */
-export function countSharedPoints(first, second) {
-  if (!first || !second || first.points[0] !== second.points[0]) return 0;
-  if (STYLE_FIELDS.some((field) => first[field] !== second[field])) return 0;
-  let count = Math.min(first.points.length, second.points.length);
-  while (first.points[count - 1] !== second.points[count - 1]) count--;
-  return count;
-}
-
-export function createLiveOverlay({ grid, painter }) {
-  /** Maps a tile to `{ stableMask, image, backdropImage }`; the tile owns `backdropImage`. */
+export function createLiveOverlay({ grid, surface, painter }) {
+  /** Maps a tile to `{ stableMask, image, backdropImage, change }`; the tile owns `backdropImage`. */
   const entriesByTile = new Map();
   let stroke = null;
   let stableChunkCount = 0;
@@ -26,7 +18,7 @@ export function createLiveOverlay({ grid, painter }) {
 
   function getEntry(tile) {
     if (!entriesByTile.has(tile)) {
-      entriesByTile.set(tile, { stableMask: null, image: null, backdropImage: null });
+      entriesByTile.set(tile, { stableMask: null, image: null, backdropImage: null, change: null });
     }
     return entriesByTile.get(tile);
   }
@@ -46,25 +38,29 @@ export function createLiveOverlay({ grid, painter }) {
     stableEndIndex = chunks[chunks.length - 1]?.endIndex ?? stableEndIndex;
   }
 
-  /** Shades the stroke again near the spans that `spansByTile` gives for each tile. */
-  function renderTiles(spansByTile, meshCache) {
+  /** Shades the stroke again near `spans`, on `tiles`. */
+  function renderTiles(tiles, spans, meshCache) {
     const tailChunksByTile = grid.groupSpansByTile(tailChunks);
-    for (const [tile, spans] of spansByTile) {
+    const footprint = createFootprintPath(spans, grid.pixelsPerUnit);
+    const dirtyRect = toPixelRect(footprint.getBounds(), 1);
+    for (const tile of tiles) {
       const entry = getEntry(tile);
       const meshes = (tailChunksByTile.get(tile) ?? []).map(meshCache.getMesh);
-      const maskImage = painter.renderMask(tile.rect, entry.stableMask, meshes);
+      const maskImage = painter.renderMask(tile.rect, entry.stableMask, meshes, dirtyRect);
       const backdropImage = tile.getDisplayedImage();
+      const previousImage = entry.image ?? backdropImage;
       const image = painter.renderStroke(tile.rect, {
         stroke,
+        footprint,
         maskImage,
-        spans,
         backdropImage,
-        previousImage: entry.image ?? backdropImage,
+        previousImage,
       });
       maskImage.dispose();
       entry.image?.dispose();
-      Object.assign(entry, { image, backdropImage });
+      Object.assign(entry, { image, backdropImage, change: { previousImage, dirtyRect } });
     }
+    footprint.dispose();
   }
 
   function clear() {
@@ -99,7 +95,7 @@ export function createLiveOverlay({ grid, painter }) {
     const meshCache = createMeshCache(stroke, grid.pixelsPerUnit);
     addStableChunks(chunks.filter(isStable), meshCache);
     tailChunks = chunks.filter((chunk) => !isStable(chunk));
-    renderTiles(grid.groupSpansByTile(dirtySpans), meshCache);
+    renderTiles(grid.findTiles(dirtySpans), dirtySpans, meshCache);
     meshCache.dispose();
   }
 
@@ -113,12 +109,9 @@ export function createLiveOverlay({ grid, painter }) {
       entry.image.dispose();
       entry.image = null;
     }
-    const spansByTile = [...grid.groupSpansByTile(splitIntoChunks(stroke, 0))];
+    const changedTiles = changedEntries.map(([tile]) => tile);
     const meshCache = createMeshCache(stroke, grid.pixelsPerUnit);
-    renderTiles(
-      spansByTile.filter(([tile]) => !getEntry(tile).image),
-      meshCache,
-    );
+    renderTiles(changedTiles, splitIntoChunks(stroke, 0), meshCache);
     meshCache.dispose();
   }
 
@@ -128,7 +121,7 @@ export function createLiveOverlay({ grid, painter }) {
       const entry = getEntry(tile);
       // A chunk's bounds can reach a tile that the shorter dirty spans never did.
       tile.adoptImage(
-        entry.image ?? painter.copyImage(tile.rect, tile.getDisplayedImage(), tile.rect),
+        entry.image ?? surface.copyImage(tile.rect, tile.getDisplayedImage(), tile.rect),
       );
       entry.image = null;
     }
@@ -139,6 +132,8 @@ export function createLiveOverlay({ grid, painter }) {
     setStroke,
     getStroke: () => stroke,
     getImage: (tile) => entriesByTile.get(tile)?.image,
+    /** Returns the `dirtyRect` in which the tile's image differs from its `previousImage`. */
+    getChange: (tile) => entriesByTile.get(tile)?.change,
     refreshBackdrops,
     commitStroke,
     clear,

@@ -20,7 +20,7 @@ export function createTileGrid(pageRect, pixelsPerUnit) {
     }),
   );
 
-  function findTiles(bounds) {
+  function findTilesInBounds(bounds) {
     const { x, y, width, height } = expandRect(toPixelRect(bounds, pixelsPerUnit), EDGE_MARGIN_PX);
     const firstColumn = Math.max(0, Math.floor((x - left) / TILE_SIZE));
     const firstRow = Math.max(0, Math.floor((y - top) / TILE_SIZE));
@@ -39,7 +39,7 @@ export function createTileGrid(pageRect, pixelsPerUnit) {
   function groupSpansByTile(spans) {
     const spansByTile = new Map();
     for (const span of spans) {
-      for (const tile of findTiles(span.bounds)) {
+      for (const tile of findTilesInBounds(span.bounds)) {
         if (!spansByTile.has(tile)) spansByTile.set(tile, []);
         spansByTile.get(tile).push(span);
       }
@@ -47,5 +47,7 @@ export function createTileGrid(pageRect, pixelsPerUnit) {
     return spansByTile;
   }
 
-  return { tiles, pixelsPerUnit, groupSpansByTile };
+  const findTiles = (spans) => [...groupSpansByTile(spans).keys()];
+
+  return { tiles, pixelsPerUnit, groupSpansByTile, findTiles };
 }

@@ -4,24 +4,23 @@ import { renderBlot } from '../blot/renderBlot';
 import { getStrokeChunks } from '../geometry/strokeChunks';
 import { renderImage } from '../renderImage';
 import { composePage } from '../renderPage';
+import { countSharedPoints, countSharedStrokes } from './compareStrokes';
 import { createCompositeCache } from './createCompositeCache';
-import { countSharedPoints, createLiveOverlay } from './createLiveOverlay';
+import { createLiveOverlay } from './createLiveOverlay';
+import { createStrokePainter } from './createStrokePainter';
 import { createTileGrid } from './createTileGrid';
-import { createTilePainter } from './createTilePainter';
+import { createTileSurface } from './createTileSurface';
+import { drawTiles } from './drawTiles';
 import { getFirstPendingIndex, renderPendingStrokes } from './renderPendingStrokes';
-
-function countSharedStrokes(first, second) {
-  const index = first.findIndex((stroke, strokeIndex) => stroke !== second[strokeIndex]);
-  return index === -1 ? first.length : index;
-}
 
 /** `pageRect` is in page units. */
 export function createTileLayer({ pageRect, pixelsPerUnit }) {
   const grid = createTileGrid(pageRect, pixelsPerUnit);
   const { tiles } = grid;
-  const painter = createTilePainter(pixelsPerUnit);
-  const liveOverlay = createLiveOverlay({ grid, painter });
-  const composites = createCompositeCache({ grid, painter });
+  const surface = createTileSurface();
+  const painter = createStrokePainter(surface, pixelsPerUnit);
+  const liveOverlay = createLiveOverlay({ grid, surface, painter });
+  const composites = createCompositeCache({ grid, surface });
   let strokes = [];
   let renderingSteps = null;
 
@@ -31,7 +30,7 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
   }
 
   function addStroke(stroke, strokeIndex) {
-    const crossedTiles = [...grid.groupSpansByTile(getStrokeChunks(stroke)).keys()];
+    const crossedTiles = grid.findTiles(getStrokeChunks(stroke));
     for (const tile of crossedTiles) tile.addStroke(strokeIndex);
     if (countSharedPoints(liveOverlay.getStroke(), stroke) > 0) {
       liveOverlay.setStroke(stroke);
@@ -54,7 +53,7 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
   function loadImage(layerImage) {
     for (const tile of tiles) {
       if (tile.getNextStrokeIndex() === Infinity) continue;
-      tile.setCompleteImage(painter.copyImage(tile.rect, layerImage, { x: 0, y: 0 }));
+      tile.setCompleteImage(surface.copyImage(tile.rect, layerImage, { x: 0, y: 0 }));
     }
   }
 
@@ -77,17 +76,13 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
   /** Draws `page` with the committed strokes and the live one, in page units. */
   function drawPage(canvas, page) {
     if (composites.isReady()) {
-      const getImage = (tile) => composites.getImage(tile, page, getStrokeImage(tile));
-      painter.drawTiles(canvas, { tiles, getImage, blendMode: BlendMode.Src });
+      const getComposite = (tile) =>
+        composites.getImage(tile, page, getStrokeImage(tile), liveOverlay.getChange(tile));
+      drawTiles(canvas, grid, getComposite, BlendMode.Src);
     } else {
       composePage(canvas, page, {
         drawBlot: () => renderBlot(canvas, page),
-        drawStrokes: () =>
-          painter.drawTiles(canvas, {
-            tiles,
-            getImage: getStrokeImage,
-            blendMode: BlendMode.SrcOver,
-          }),
+        drawStrokes: () => drawTiles(canvas, grid, getStrokeImage, BlendMode.SrcOver),
       });
     }
   }
@@ -108,6 +103,7 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
     composites.clear();
     for (const tile of tiles) tile.dispose();
     painter.dispose();
+    surface.dispose();
   }
 
   return {

@@ -1,5 +1,6 @@
 /** Renders committed strokes into the tiles that lack them, in steps short enough to interrupt. */
 import { getStrokeChunks } from '../geometry/strokeChunks';
+import { createFootprintPath } from './createFootprintPath';
 import { createMeshCache } from './createMeshCache';
 
 /** Splits the mask of a long scribble over several steps. */
@@ -15,13 +16,15 @@ function* renderStrokeOnTile({ grid, painter }, tile, { stroke, chunks, meshCach
       previousMask?.dispose();
       yield;
     }
+    const footprint = createFootprintPath(chunks, grid.pixelsPerUnit);
     const image = painter.renderStroke(tile.rect, {
       stroke,
       maskImage,
-      spans: chunks,
+      footprint,
       backdropImage: tile.getRenderedImage(),
       previousImage: tile.getRenderedImage(),
     });
+    footprint.dispose();
     tile.addCheckpoint(image);
   } finally {
     maskImage?.dispose();
@@ -35,7 +38,8 @@ export function getFirstPendingIndex(tiles) {
 
 /** Yields between steps. Calling `return()` on the generator abandons only the current tile. */
 export function* renderPendingStrokes({ grid, painter }, strokes) {
-  for (let index = getFirstPendingIndex(grid.tiles); index < strokes.length;) {
+  let index = getFirstPendingIndex(grid.tiles);
+  while (index < strokes.length) {
     const stroke = strokes[index];
     const meshCache = createMeshCache(stroke, grid.pixelsPerUnit);
     try {

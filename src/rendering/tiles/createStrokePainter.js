@@ -1,0 +1,81 @@
+/** Rasterizes strokes one tile at a time: meshes into a coverage mask, then the mask into colour. */
+import { BlendMode, ClipOp, Skia } from '@shopify/react-native-skia';
+import QuickLRU from 'quick-lru';
+import { BRUSHES } from '../brushes';
+import { drawBrushTexture } from '../brushTextures';
+import { hasSameStyle } from './compareStrokes';
+import { createBrushPaint } from './createBrushPaint';
+
+const EMPTY_MASK_COLOUR = Float32Array.of(0, 0, 0, 1);
+/** QuickLRU holds up to twice this: the three textures of a whole page layer, 14 MB. */
+const TEXTURE_CACHE_SIZE = 54;
+
+/** The caller disposes every image that a method returns. A null image is read as blank. */
+export function createStrokePainter({ renderTile, replacePixels }, pixelsPerUnit) {
+  // Lighten keeps the larger value, so overlapping parts of one stroke never add up.
+  const meshPaint = Skia.Paint();
+  meshPaint.setBlendMode(BlendMode.Lighten);
+  const averagingPaint = Skia.Paint();
+  averagingPaint.setAlphaf(0.5);
+  const textureImages = new QuickLRU({
+    maxSize: TEXTURE_CACHE_SIZE,
+    onEviction: (key, image) => image.dispose(),
+  });
+  let lastBrush = null;
+
+  function getBrushPaint(stroke) {
+    if (!lastBrush || !hasSameStyle(lastBrush.stroke, stroke)) {
+      lastBrush?.paint.dispose();
+      lastBrush = { stroke, paint: createBrushPaint(stroke, pixelsPerUnit) };
+    }
+    return lastBrush.paint;
+  }
+
+  /** Returns `maskImage` with `meshes` added inside `clipRect`. */
+  function renderMask(rect, maskImage, meshes, clipRect = rect) {
+    return renderTile(rect, (canvas) => {
+      if (maskImage) replacePixels(rect, maskImage);
+      else canvas.clear(EMPTY_MASK_COLOUR);
+      canvas.clipRect(clipRect, ClipOp.Intersect, false);
+      canvas.scale(pixelsPerUnit, pixelsPerUnit);
+      // Dst selects the vertex colours and ignores the paint's.
+      for (const mesh of meshes) canvas.drawVertices(mesh, BlendMode.Dst, meshPaint);
+    });
+  }
+
+  function addTexture(rect, maskImage, textureName) {
+    const key = `${textureName}:${rect.x}:${rect.y}`;
+    if (!textureImages.has(key)) {
+      const drawTexture = (canvas) => drawBrushTexture(canvas, textureName, rect, pixelsPerUnit);
+      textureImages.set(key, renderTile(rect, drawTexture));
+    }
+    return renderTile(rect, (canvas) => {
+      replacePixels(rect, maskImage);
+      canvas.drawImage(textureImages.get(key), rect.x, rect.y, averagingPaint);
+    });
+  }
+
+  /**
+   * Inside the `footprint` path, returns `stroke` shaded through `maskImage` over `backdropImage`.
+   * The other pixels come from `previousImage`.
+   */
+  function renderStroke(rect, { stroke, footprint, maskImage, backdropImage, previousImage }) {
+    const { texture } = BRUSHES[stroke.tool];
+    const texturedMask = texture ? addTexture(rect, maskImage, texture) : null;
+    const image = renderTile(rect, (canvas) => {
+      replacePixels(rect, previousImage);
+      canvas.clipPath(footprint, ClipOp.Intersect, false);
+      if (backdropImage !== previousImage) replacePixels(rect, backdropImage);
+      canvas.drawImage(texturedMask ?? maskImage, rect.x, rect.y, getBrushPaint(stroke));
+    });
+    texturedMask?.dispose();
+    return image;
+  }
+
+  function dispose() {
+    for (const image of textureImages.values()) image.dispose();
+    for (const paint of [meshPaint, averagingPaint, lastBrush?.paint]) paint?.dispose();
+  }
+
+  return { renderMask, renderStroke, dispose };
+}
