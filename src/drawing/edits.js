@@ -2,13 +2,26 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { getDayKey } from '../calendar/getDayKey';
 import { flipBlotHorizontally, flipBlotVertically, rotateBlot } from './blotTransform';
+import { PAGE_SIZE } from './constants';
 
 export function countPoints({ strokes }) {
   return strokes.reduce((pointCount, stroke) => pointCount + stroke.points.length, 0);
 }
 
-/** The first stroke dates the drawing with `date`. An eraser cannot be the first stroke. */
+function isOutsidePage({ points, size }) {
+  return ['x', 'y'].some(
+    (axis) =>
+      points.every((point) => point[axis] < -size) ||
+      points.every((point) => point[axis] > PAGE_SIZE + size),
+  );
+}
+
+/**
+ * The first stroke dates the drawing with `date`. A stroke that can leave no mark is not recorded:
+ * one beside the page, or an eraser on a page without strokes.
+ */
 export function appendStroke(drawing, stroke, date) {
+  if (isOutsidePage(stroke)) return drawing;
   if (drawing.strokes.length > 0) return { ...drawing, strokes: [...drawing.strokes, stroke] };
   if (stroke.tool === 'eraser') return drawing;
   return { ...drawing, dayKey: getDayKey(date), createdAt: date.toISOString(), strokes: [stroke] };

@@ -123,9 +123,9 @@ export function trackTouches(state, { type, touch, timeMs }) {
   }
   if (state.mode === 'stylus') return { state: type === 'stylusUp' ? IDLE_TOUCH_STATE : state };
   if (type === 'cancel') return { state: IDLE_TOUCH_STATE, action: createCancelAction(state) };
-  if (type === 'down') return addPointer(state, touch, timeMs);
 
   const isTracked = state.pointers.some(({ id }) => id === touch?.id);
+  if (type === 'down') return isTracked ? { state } : addPointer(state, touch, timeMs);
   if (!isTracked) return { state };
   return type === 'move' ? movePointer(state, touch, timeMs) : removePointer(state, touch, timeMs);
 }

@@ -1,35 +1,41 @@
 /** The selected tool and colour, and each tool's remembered size and opacity. */
 import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useSetting } from './useSetting';
 
 export function useBrush() {
   const [defaultTool] = useSetting('defaultTool');
   const [toolSettings, setToolSettings] = useSetting('toolSettings');
   const [colour, setColour] = useSetting('brushColour');
-  const [inkTool, setInkTool] = useState(defaultTool);
+  const [brushTool, setBrushTool] = useState(defaultTool);
   const [isErasing, setIsErasing] = useState(false);
-  const [previewChanges, setPreviewChanges] = useState(null);
-  const tool = isErasing ? 'eraser' : inkTool;
-  const { size, opacity } = toolSettings[tool];
-  const style = { tool, colour, size, opacity };
+  // A store, so that dragging a slider renders the preview and not the whole toolbar.
+  const [previewStore] = useState(() => createStore(() => ({ style: null })));
+  const tool = isErasing ? 'eraser' : brushTool;
+  const style = { tool, colour, ...toolSettings[tool] };
 
   return {
     style,
-    previewStyle: previewChanges && { ...style, ...previewChanges },
+    previewStore,
     selectTool(nextTool) {
       setIsErasing(nextTool === 'eraser');
-      if (nextTool !== 'eraser') setInkTool(nextTool);
+      if (nextTool !== 'eraser') setBrushTool(nextTool);
     },
     selectColour(nextColour) {
       setIsErasing(false);
       setColour(nextColour);
     },
     toggleEraser: () => setIsErasing((wasErasing) => !wasErasing),
-    // Both take `{ size }` or `{ opacity }`.
-    previewTool: setPreviewChanges,
+    // In both, `changes` is `{ size }` or `{ opacity }`.
+    previewTool: (changes) => previewStore.setState({ style: { ...style, ...changes } }),
     updateTool(changes) {
-      setPreviewChanges(null);
-      setToolSettings({ ...toolSettings, [tool]: { size, opacity, ...changes } });
+      previewStore.setState({ style: null });
+      setToolSettings({ ...toolSettings, [tool]: { ...toolSettings[tool], ...changes } });
     },
   };
+}
+
+/** Returns the stroke style under the slider that is being dragged, or null. */
+export function useBrushPreview({ previewStore }) {
+  return useStore(previewStore, (state) => state.style);
 }

@@ -29,7 +29,7 @@ export function useCanvasExit(session) {
     session.discardChanges();
     setBlockedAction(null);
     // "Done" leads to Result, which would have nothing to show.
-    if (blockedAction.type === 'REPLACE') navigation.goBack();
+    if (blockedAction.payload?.name === 'Result') navigation.goBack();
     else navigation.dispatch(blockedAction);
   }
 

@@ -1,7 +1,6 @@
 /** What the Canvas is doing besides drawing. The modes exclude each other. */
 import { useState } from 'react';
 
-/** `mode` is 'drawing', 'rotating', 'toolPalette', 'blotStyle', 'brushEyedropper' or 'blotEyedropper'. */
 export function useCanvasMode() {
   const [mode, setMode] = useState('drawing');
   const toggleMode = (nextMode) => setMode(mode === nextMode ? 'drawing' : nextMode);
@@ -9,6 +8,7 @@ export function useCanvasMode() {
     mode,
     isRotating: mode === 'rotating',
     isSheetOpen: mode === 'toolPalette' || mode === 'blotStyle',
+    isPickingColour: mode === 'brushEyedropper' || mode === 'blotEyedropper',
     setMode,
     resetMode: () => setMode('drawing'),
     toggleRotation: () => toggleMode('rotating'),

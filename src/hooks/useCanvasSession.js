@@ -1,6 +1,6 @@
 /** Opens the Canvas's drawing, and saves it on unmount. */
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useRuntime } from '../context/RuntimeContext';
 import { useDisplayToast } from '../context/ToastsContext';
@@ -31,6 +31,8 @@ export function useCanvasSession(routeParams) {
   const displayToast = useDisplayToast();
   const picture = useSharedValue(useMemo(() => createEmptyPicture(), []));
   const [result, setResult] = useState({});
+  // A link can reopen the same drawing, which must first be saved by the session that it replaces.
+  const closePromiseRef = useRef(null);
 
   useEffect(() => {
     let isCancelled = false;
@@ -38,7 +40,8 @@ export function useCanvasSession(routeParams) {
     const onPicture = (nextPicture) => {
       if (!isCancelled) picture.set(nextPicture);
     };
-    loadDrawing(runtime, routeParams)
+    Promise.resolve(closePromiseRef.current)
+      .then(() => loadDrawing(runtime, routeParams))
       .then(({ drawing, strokeLayer }) => {
         if (!isCancelled) {
           session = createCanvasSession({ runtime, drawing, strokeLayer, onPicture });
@@ -52,7 +55,8 @@ export function useCanvasSession(routeParams) {
       });
     return () => {
       isCancelled = true;
-      session?.closeSession().then((isSaved) => {
+      if (!session) return;
+      closePromiseRef.current = session.closeSession().then((isSaved) => {
         if (!isSaved) displayToast(UNSAVED_MESSAGE, 'error');
       });
     };

@@ -8,7 +8,7 @@ import { useFingerDrawing } from './useStylus';
 const UNDO_POINTER_COUNT = 2;
 const REDO_POINTER_COUNT = 3;
 
-export function usePageInput({ session, pageViewport, viewSize, brushStyle, isRotating }) {
+export function usePageInput({ session, pageViewport, viewSize, brush, isRotating }) {
   const fingerDrawing = useFingerDrawing();
 
   function handleDragEvent(source, { phase, samples }) {
@@ -21,7 +21,7 @@ export function usePageInput({ session, pageViewport, viewSize, brushStyle, isRo
       if (isRotating) return createRotationDrag(drawing);
       if (source === 'finger' && !fingerDrawing.isEnabled) return null;
       return createStrokeDrag(drawing, {
-        style: brushStyle,
+        style: brush.style,
         pageUnitsPerDp: 1 / getDpPerPageUnit(viewport, viewSize),
         startDate: new Date(),
       });

@@ -27,17 +27,15 @@ export function usePageViewport(session, viewSize) {
 
   function finishPinch() {
     'worklet';
-    // A copy, because the reset animation writes into the object that `viewport` holds.
-    const finalViewport = { ...viewport.get() };
-    pinchStartViewport.set(finalViewport);
-    scheduleOnRN(setSettledViewport, finalViewport);
+    pinchStartViewport.set(viewport.get());
+    scheduleOnRN(setSettledViewport, viewport.get());
   }
 
   function resetViewport() {
-    viewport.set(withTiming({ ...FITTED_VIEWPORT }, { duration: RESET_DURATION_MS }));
+    viewport.set(withTiming(FITTED_VIEWPORT, { duration: RESET_DURATION_MS }));
     pinchStartViewport.set(FITTED_VIEWPORT);
     setSettledViewport(FITTED_VIEWPORT);
   }
 
-  return { viewport, zoom: settledViewport.zoom, updatePinch, finishPinch, resetViewport };
+  return { viewport, settledViewport, updatePinch, finishPinch, resetViewport };
 }

@@ -40,3 +40,15 @@ test('reopens the same pixels after a restart', async () => {
 
   expect(await readCanvasHash()).toBe(expectedHash);
 });
+
+test('marks today in the Calendar', async () => {
+  await renderApp();
+  await drawUnderTransformedBlot();
+  await pressButton('Done');
+  await screen.findByRole('button', { name: 'Edit' });
+
+  await pressButton('Back');
+  await pressButton('Calendar');
+
+  expect(await screen.findByLabelText('7 January, today, 1 drawing')).toBeOnTheScreen();
+});

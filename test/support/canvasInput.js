@@ -6,7 +6,8 @@ import { createHash } from 'node:crypto';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { PAGE_SIZE } from '../../src/drawing/constants';
 import { renderImage } from '../../src/rendering/renderImage';
-import { advanceTime } from './renderApp';
+import { AUTOSAVE_INTERVAL_MS } from '../../src/storage/createAutosave';
+import { advanceTime, pressButton, readStoredDrawings, renderApp } from './renderApp';
 
 const FRAME_MS = 16;
 /** Fake milliseconds, enough for the renderer's pending slices. */
@@ -22,6 +23,21 @@ export const DEFAULT_POINTS = [
 
 export function findPage(app = screen) {
   return app.findByLabelText('Drawing page', {}, FIND_OPTIONS);
+}
+
+/** Starts the app with `renderApp`'s options, opens today's Canvas and resolves to the services. */
+export async function renderCanvas(options = {}) {
+  const services = await renderApp(options);
+  await pressButton(options.drawings ? 'Continue' : 'Draw');
+  await findPage();
+  return services;
+}
+
+/** Waits for the next autosave and resolves to the only stored drawing, if there is one. */
+export async function readAutosavedDrawing(services) {
+  await advanceTime(AUTOSAVE_INTERVAL_MS);
+  const [drawing] = await readStoredDrawings(services);
+  return drawing;
 }
 
 function getGestureCallbacks(page) {
@@ -98,9 +114,34 @@ export async function drawStroke(points = DEFAULT_POINTS, { app, isStylus } = {}
   await pointer.releaseAt(points.at(-1));
 }
 
+export async function tapWithFingers(fingerCount) {
+  const fingers = (await createPageInput()).fingers.slice(0, fingerCount);
+  const getPoint = (index) => ({ x: 300 + index * 150, y: 500 });
+  for (const [index, finger] of fingers.entries()) await finger.pressAt(getPoint(index));
+  for (const [index, finger] of fingers.entries()) await finger.releaseAt(getPoint(index));
+}
+
+/** Drags the last slider named `label` to `value`, and resolves to a function that releases it. */
+export async function dragSlider(label, value) {
+  const slider = screen.getAllByLabelText(label).at(-1).findByProps({ tapToSeek: true });
+  await runInputFrame(() => slider.props.onSlidingStart(slider.props.value));
+  await runInputFrame(() => slider.props.onValueChange(value));
+  return () => runInputFrame(() => slider.props.onSlidingComplete(value));
+}
+
+export async function setSlider(label, value) {
+  const releaseSlider = await dragSlider(label, value);
+  await releaseSlider();
+}
+
 /** Resolves to the page's RGBA bytes, one pixel a page unit. */
-export async function readCanvasPixels(app) {
-  const page = await findPage(app);
+export async function readCanvasPixels(app = screen) {
+  // An open sheet hides the page from accessibility queries, but not from view.
+  const page = await app.findByLabelText(
+    'Drawing page',
+    { includeHiddenElements: true },
+    FIND_OPTIONS,
+  );
   await advanceTime(RENDER_TIME_MS);
   const picture = page.findByType('skPicture').props.picture.get();
   const size = { width: PAGE_SIZE, height: PAGE_SIZE };

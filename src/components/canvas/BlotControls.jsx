@@ -1,6 +1,6 @@
 /** The buttons that turn, flip, restyle and reorder the blot. */
-import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-horizontal';
-import FlipVertical from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
+import FlipVertical from 'lucide-react-native/icons/carets-to-axis-dashed-horizontal';
+import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Droplet from 'lucide-react-native/icons/droplet';
 import LayersArrowDown from 'lucide-react-native/icons/layers-arrow-down';
 import LayersArrowUp from 'lucide-react-native/icons/layers-arrow-up';
@@ -21,17 +21,15 @@ import { ToolbarText } from './ToolbarText';
 
 const ROTATION_STEP_DEG = 90;
 
-function BlotButton({ icon: Icon, caption, label = caption, columnCount, isSelected, onPress }) {
+function BlotButton({ icon: Icon, caption, label = caption, isSelected, onPress, style }) {
   const colours = useColours();
   const styles = useThemedStyles(createStyles);
-  // Rounded down, or floating-point error can wrap the last column.
-  const flexBasis = `${Math.floor(100 / columnCount)}%`;
   return (
     <SpringPressable
       label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.button, { flexBasis }, isSelected && styles.selectedButton]}
+      style={[styles.button, isSelected && styles.selectedButton, style]}
     >
       <Icon size={SIZE.icon} color={isSelected ? colours.onAccent : colours.text} />
       <ToolbarText tone={isSelected ? 'onAccent' : 'secondaryText'}>{caption}</ToolbarText>
@@ -39,7 +37,7 @@ function BlotButton({ icon: Icon, caption, label = caption, columnCount, isSelec
   );
 }
 
-export function BlotControls({ editor, canvasMode, columnCount }) {
+export function BlotControls({ editor, canvasMode, isNarrow }) {
   const styles = useThemedStyles(createStyles);
   const isAbove = useDrawingValue(editor, (drawing) => drawing.blotLayer === 'above');
   const buttons = [
@@ -78,9 +76,9 @@ export function BlotControls({ editor, canvasMode, columnCount }) {
     },
   ];
   return (
-    <Card role="toolbar" aria-label="Blot" style={styles.card}>
+    <Card role="toolbar" aria-label="Blot" style={[styles.card, isNarrow && styles.grid]}>
       {buttons.map((button, index) => (
-        <BlotButton key={index} columnCount={columnCount} {...button} />
+        <BlotButton key={index} style={isNarrow && styles.gridButton} {...button} />
       ))}
     </Card>
   );
@@ -88,13 +86,17 @@ export function BlotControls({ editor, canvasMode, columnCount }) {
 
 const createStyles = (colours) =>
   StyleSheet.create({
-    card: { flexDirection: 'row', flexWrap: 'wrap', padding: 0, borderRadius: RADIUS.control },
+    card: { flexDirection: 'row', padding: 0, borderRadius: RADIUS.control },
     button: {
       flexGrow: 1,
+      flexShrink: 1,
+      minWidth: SIZE.touchTarget,
       minHeight: SIZE.touchTarget,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADIUS.control,
     },
+    grid: { flexWrap: 'wrap' },
+    gridButton: { width: '50%' },
     selectedButton: { backgroundColor: colours.accent },
   });

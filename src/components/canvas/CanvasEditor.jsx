@@ -1,6 +1,5 @@
 /** The Canvas once its drawing has loaded. */
 import { updateBlotStyle } from '../../drawing/edits';
-import { FITTED_VIEWPORT, getDpPerPageUnit } from '../../drawing/viewport';
 import { useBrush } from '../../hooks/useBrush';
 import { useCanvasExit } from '../../hooks/useCanvasExit';
 import { useCanvasLayout } from '../../hooks/useCanvasLayout';
@@ -9,10 +8,8 @@ import { useStylusGestures } from '../../hooks/useStylus';
 import { ConfirmDialog } from '../shared';
 import { BlotStyleSheet } from './BlotStyleSheet';
 import { CanvasFrame } from './CanvasFrame';
-import { CanvasStatus } from './CanvasStatus';
 import { CanvasTopBar } from './CanvasTopBar';
 import { DrawingPage } from './DrawingPage';
-import { PageOverlay } from './PageOverlay';
 import { ToolPaletteSheet } from './ToolPaletteSheet';
 import { Toolbar } from './Toolbar';
 
@@ -24,22 +21,11 @@ export function CanvasEditor({ session, picture }) {
   const exit = useCanvasExit(session);
   useStylusGestures({ doubleTap: brush.toggleEraser, squeeze: canvasMode.toggleToolPalette });
 
-  const eyedroppers = {
-    brushEyedropper: {
-      onPick(colour) {
-        brush.selectColour(colour);
-        canvasMode.resetMode();
-      },
-      onCancel: canvasMode.resetMode,
-    },
-    blotEyedropper: {
-      onPick(colour) {
-        editor.applyEdit((drawing) => updateBlotStyle(drawing, { colour }));
-        canvasMode.resetMode();
-      },
-      onCancel: canvasMode.resetMode,
-    },
-  };
+  function handleColourPick(colour) {
+    if (canvasMode.mode === 'brushEyedropper') brush.selectColour(colour);
+    else editor.applyEdit((drawing) => updateBlotStyle(drawing, { colour }));
+    canvasMode.resetMode();
+  }
 
   return (
     <>
@@ -47,27 +33,22 @@ export function CanvasEditor({ session, picture }) {
         layout={layout}
         topBar={<CanvasTopBar editor={editor} onDonePress={exit.finishDrawing} />}
         toolbar={
-          <Toolbar layout={layout.toolbar} editor={editor} brush={brush} canvasMode={canvasMode}>
-            <CanvasStatus session={session} />
-          </Toolbar>
+          <Toolbar
+            layout={layout.toolbar}
+            session={session}
+            brush={brush}
+            canvasMode={canvasMode}
+          />
         }
       >
         <DrawingPage
           session={session}
           picture={picture}
           viewSize={layout.viewSize}
-          brushStyle={brush.style}
-          isRotating={canvasMode.isRotating}
-          isSheetOpen={canvasMode.isSheetOpen}
-          eyedropper={eyedroppers[canvasMode.mode]}
-        >
-          <PageOverlay
-            session={session}
-            isRotating={canvasMode.isRotating}
-            previewStyle={brush.previewStyle}
-            dpPerPageUnit={getDpPerPageUnit(FITTED_VIEWPORT, layout.viewSize)}
-          />
-        </DrawingPage>
+          brush={brush}
+          canvasMode={canvasMode}
+          onColourPick={handleColourPick}
+        />
       </CanvasFrame>
       {canvasMode.mode === 'toolPalette' && (
         <ToolPaletteSheet layout={layout} brush={brush} canvasMode={canvasMode} />

@@ -1,21 +1,16 @@
-/** A bottom sheet that covers the toolbar and leaves the page visible. */
+/** A bottom sheet that leaves the page visible. */
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Sheet } from '../shared';
 
-function getRailMargins({ viewSize, isLeftHanded }, insets) {
-  return {
-    marginLeft: insets.left + (isLeftHanded ? 0 : viewSize.width),
-    marginRight: insets.right + (isLeftHanded ? viewSize.width : 0),
-  };
-}
-
 export function CanvasSheet({ layout, ...sheetProps }) {
   const insets = useSafeAreaInsets();
+  const { height, margins } = layout.sheet;
+  const [leftMargin, rightMargin] = layout.isLeftHanded ? [...margins].reverse() : margins;
   return (
     <Sheet
       hasScrim={false}
-      maxHeight={layout.sheetHeight + insets.bottom}
-      style={layout.hasWideRail ? getRailMargins(layout, insets) : undefined}
+      maxHeight={height + insets.bottom}
+      style={{ marginLeft: insets.left + leftMargin, marginRight: insets.right + rightMargin }}
       {...sheetProps}
     />
   );

@@ -25,20 +25,29 @@ function AnnouncedNotice({ message, ...noticeProps }) {
   return <Notice message={message} {...noticeProps} />;
 }
 
-export function CanvasStatus({ session }) {
+export function CanvasStatus({ session, isNarrow }) {
   const hasSaveFailed = useHasSaveFailed(session);
   const percentage = useDrawingValue(session.editor, getMeterPercentage);
   const isFull = percentage === 100;
   return (
     <>
-      {hasSaveFailed && <AnnouncedNotice tone="error" message={SAVE_FAILURE_MESSAGE} />}
+      {hasSaveFailed && (
+        <AnnouncedNotice
+          tone="error"
+          message={SAVE_FAILURE_MESSAGE}
+          style={isNarrow && styles.narrowNotice}
+        />
+      )}
       {isFull && (
-        <AnnouncedNotice message="Canvas full" style={styles.fullNotice}>
+        <AnnouncedNotice
+          message="Canvas full"
+          style={isNarrow ? styles.narrowNotice : styles.fullNotice}
+        >
           <Button
             label="Remove last stroke"
             variant="plain"
             onPress={() => session.editor.applyEdit(removeLastStroke)}
-            style={styles.removeButton}
+            style={isNarrow ? styles.narrowRemoveButton : styles.removeButton}
           />
         </AnnouncedNotice>
       )}
@@ -54,6 +63,8 @@ export function CanvasStatus({ session }) {
 
 const styles = StyleSheet.create({
   fullNotice: { paddingVertical: 0, paddingRight: 0 },
+  narrowNotice: { flexWrap: 'wrap', gap: SPACING.xs, padding: SPACING.sm },
+  narrowRemoveButton: { width: '100%', paddingHorizontal: 0 },
   removeButton: { maxWidth: '62%' },
   meter: {
     flexDirection: 'row',

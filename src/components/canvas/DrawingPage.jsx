@@ -12,24 +12,17 @@ import { useStylus } from '../../hooks/useStylus';
 import { SPACING } from '../../theme';
 import { EyedropperOverlay } from '../colour/EyedropperOverlay';
 import { IconButton } from '../shared';
+import { PageOverlay } from './PageOverlay';
 import { RotationGuide } from './RotationGuide';
 
-/** `eyedropper` is `{ onPick, onCancel }` while a colour is being picked from the page. */
-export function DrawingPage({
-  session,
-  picture,
-  viewSize,
-  brushStyle,
-  isRotating,
-  isSheetOpen,
-  eyedropper,
-  children,
-}) {
+/** `onColourPick` receives the eyedropper's colour. */
+export function DrawingPage({ session, picture, viewSize, brush, canvasMode, onColourPick }) {
+  const { isRotating, isSheetOpen } = canvasMode;
   const styles = useThemedStyles(createStyles);
   const stylus = useStylus();
   const pageViewport = usePageViewport(session, viewSize);
-  const input = usePageInput({ session, pageViewport, viewSize, brushStyle, isRotating });
-  const { viewport, zoom, resetViewport } = pageViewport;
+  const input = usePageInput({ session, pageViewport, viewSize, brush, isRotating });
+  const { viewport, settledViewport, resetViewport } = pageViewport;
   const pageTransform = useDerivedValue(() => getPageTransform(viewport.get(), viewSize));
 
   // In a tall view the page moves to the top, clear of the sheet.
@@ -54,8 +47,14 @@ export function DrawingPage({
           </View>
         </GestureDetector>
       </stylus.InputView>
-      {children}
-      {zoom > 1 && (
+      <PageOverlay
+        session={session}
+        isRotating={isRotating}
+        brush={brush}
+        viewport={settledViewport}
+        viewSize={viewSize}
+      />
+      {settledViewport.zoom > 1 && (
         <IconButton
           icon={Minimize}
           label="Reset zoom"
@@ -63,12 +62,13 @@ export function DrawingPage({
           style={styles.resetButton}
         />
       )}
-      {eyedropper && (
+      {canvasMode.isPickingColour && (
         <EyedropperOverlay
           picture={picture}
           toPagePoint={(viewPoint) => toPagePoint(viewPoint, viewport.get(), viewSize)}
           readColour={session.readColour}
-          {...eyedropper}
+          onPick={onColourPick}
+          onCancel={canvasMode.resetMode}
         />
       )}
     </View>
@@ -77,7 +77,7 @@ export function DrawingPage({
 
 const createStyles = (colours) =>
   StyleSheet.create({
-    view: { overflow: 'hidden', backgroundColor: colours.deepBackground },
+    view: { overflow: 'hidden', backgroundColor: colours.border },
     picture: { pointerEvents: 'none' },
     resetButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   });

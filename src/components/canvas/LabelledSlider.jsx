@@ -1,6 +1,6 @@
 /** A slider of whole numbers under its name and value. */
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColours } from '../../context/ColoursContext';
 import { clamp } from '../../drawing/interpolation';
@@ -15,16 +15,25 @@ const TARGET_OVERLAP = 7;
 export function LabelledSlider({ label, unit = '', value, range, onPreview, onChange, style }) {
   const colours = useColours();
   const [draggedValue, setDraggedValue] = useState(null);
+  const isDraggingRef = useRef(false);
   const valueText = `${draggedValue ?? value}${unit}`;
 
-  function handleDrag(nextValue) {
+  function previewValue(nextValue) {
+    isDraggingRef.current = true;
     setDraggedValue(Math.round(nextValue));
     onPreview(Math.round(nextValue));
   }
 
-  function handleDragEnd(nextValue) {
+  function commitValue(nextValue) {
+    isDraggingRef.current = false;
     setDraggedValue(null);
     onChange(Math.round(nextValue));
+  }
+
+  // A hardware keyboard changes the value without a drag.
+  function handleValueChange(nextValue) {
+    if (isDraggingRef.current) previewValue(nextValue);
+    else commitValue(nextValue);
   }
 
   function handleAccessibilityAction({ nativeEvent }) {
@@ -55,9 +64,9 @@ export function LabelledSlider({ label, unit = '', value, range, onPreview, onCh
           minimumTrackTintColor={colours.accent}
           maximumTrackTintColor={colours.track}
           thumbTintColor={colours.accent}
-          onSlidingStart={handleDrag}
-          onValueChange={handleDrag}
-          onSlidingComplete={handleDragEnd}
+          onSlidingStart={previewValue}
+          onValueChange={handleValueChange}
+          onSlidingComplete={commitValue}
           style={styles.slider}
         />
       </View>

@@ -1,19 +1,23 @@
 /** What shows briefly over the page and lets touches through: progress, a hint or a preview. */
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ColoursContext';
+import { getDpPerPageUnit } from '../../drawing/viewport';
+import { useBrushPreview } from '../../hooks/useBrush';
 import { useRenderProgress } from '../../hooks/useCanvasState';
 import { SPACING } from '../../theme';
 import { AppText, Card, ProgressBar } from '../shared';
 import { ToolSample } from './ToolSample';
 
-/** In page units: room for the largest stroke. */
-const PREVIEW_WIDTH = 480;
-const PREVIEW_HEIGHT = 220;
+/** Fractions of the page's side: room for the largest stroke on an unzoomed page. */
+const PREVIEW_WIDTH_RATIO = 0.48;
+const PREVIEW_HEIGHT_RATIO = 0.22;
 
-/** `previewStyle` is the stroke style under a slider that is being dragged, shown at true size. */
-export function PageOverlay({ session, isRotating, previewStyle, dpPerPageUnit }) {
+/** The brush preview shows a stroke as large as it would be drawn at `viewport`. */
+export function PageOverlay({ session, isRotating, brush, viewport, viewSize }) {
   const styles = useThemedStyles(createStyles);
   const renderProgress = useRenderProgress(session);
+  const previewStyle = useBrushPreview(brush);
+  const pageSide = Math.min(viewSize.width, viewSize.height);
   return (
     <View style={styles.overlay}>
       {renderProgress !== null && (
@@ -31,9 +35,9 @@ export function PageOverlay({ session, isRotating, previewStyle, dpPerPageUnit }
         <Card accessible role="img" aria-label="Brush preview" style={styles.preview}>
           <ToolSample
             {...previewStyle}
-            width={PREVIEW_WIDTH * dpPerPageUnit}
-            height={PREVIEW_HEIGHT * dpPerPageUnit}
-            dpPerPageUnit={dpPerPageUnit}
+            width={pageSide * PREVIEW_WIDTH_RATIO}
+            height={pageSide * PREVIEW_HEIGHT_RATIO}
+            dpPerPageUnit={getDpPerPageUnit(viewport, viewSize)}
           />
         </Card>
       )}

@@ -25,7 +25,7 @@ const RING_WIDTH = 2;
 const RING_GAP = 1;
 
 /** `height` is that of the paper and its selection ring, in dp. */
-export function ToolButton({ tool, height, isSelected, onPress, style }) {
+export function ToolButton({ tool, width, height, isSelected, onPress }) {
   const styles = useThemedStyles(createStyles);
   const sampleHeight = height - 2 * (RING_WIDTH + RING_GAP);
   return (
@@ -34,7 +34,7 @@ export function ToolButton({ tool, height, isSelected, onPress, style }) {
       aria-checked={isSelected}
       label={TOOL_LABELS[tool]}
       onPress={onPress}
-      style={style}
+      style={{ width }}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={styles.paper}>

@@ -1,14 +1,11 @@
-/** A choice of one tool. */
-import { ScrollView, StyleSheet, View } from 'react-native';
+/** A choice of one tool, as a grid. */
+import { StyleSheet, View } from 'react-native';
 import { TOOLS } from '../../drawing/tools';
 import { SPACING } from '../../theme';
 import { ToolButton } from './ToolButton';
 
-const DEFAULT_TOOL_HEIGHT = 44;
-/** In dp. It leaves part of a tool showing at the edge of a small phone, as a cue to scroll. */
-const SCROLLING_TOOL_WIDTH = 82;
+const DEFAULT_TOOL_HEIGHT = 40;
 
-/** Without `columnCount` the tools form one row that scrolls. */
 export function ToolGrid({
   tools = TOOLS,
   selectedTool,
@@ -16,30 +13,22 @@ export function ToolGrid({
   columnCount,
   toolHeight = DEFAULT_TOOL_HEIGHT,
 }) {
-  const width = columnCount ? `${100 / columnCount}%` : SCROLLING_TOOL_WIDTH;
-  const group = (
-    <View role="radiogroup" aria-label="Tools" style={styles.group}>
+  return (
+    <View role="radiogroup" aria-label="Tools" style={styles.grid}>
       {tools.map((tool) => (
         <ToolButton
           key={tool}
           tool={tool}
+          width={`${100 / columnCount}%`}
           height={toolHeight}
           isSelected={tool === selectedTool}
           onPress={() => onSelect(tool)}
-          style={{ width }}
         />
       ))}
     </View>
   );
-  if (columnCount) return group;
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
-      {group}
-    </ScrollView>
-  );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
-  scrollView: { flexGrow: 0, flexShrink: 0 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
 });

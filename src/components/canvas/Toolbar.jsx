@@ -7,11 +7,14 @@ import { EyedropperButton } from '../colour/EyedropperButton';
 import { IconButton } from '../shared';
 import { BlotControls } from './BlotControls';
 import { BrushSliders } from './BrushSliders';
+import { CanvasStatus } from './CanvasStatus';
 import { FingerDrawingSwitch } from './FingerDrawingSwitch';
 import { ToolGrid } from './ToolGrid';
+import { ToolRow } from './ToolRow';
 
-/** `children` are placed before the controls. */
-export function Toolbar({ layout, editor, brush, canvasMode, children }) {
+export function Toolbar({ layout, session, brush, canvasMode }) {
+  const ToolSelector = layout.toolColumnCount ? ToolGrid : ToolRow;
+
   // Choosing a tool or a colour ends free rotation.
   function handleToolSelect(tool) {
     canvasMode.resetMode();
@@ -25,9 +28,9 @@ export function Toolbar({ layout, editor, brush, canvasMode, children }) {
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {children}
-      <BlotControls editor={editor} canvasMode={canvasMode} columnCount={layout.blotColumnCount} />
-      <ToolGrid
+      <CanvasStatus session={session} isNarrow={layout.isNarrow} />
+      <BlotControls editor={session.editor} canvasMode={canvasMode} isNarrow={layout.isNarrow} />
+      <ToolSelector
         selectedTool={brush.style.tool}
         onSelect={handleToolSelect}
         columnCount={layout.toolColumnCount}
@@ -64,7 +67,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-evenly',
     gap: SPACING.xs,
-    paddingTop: SPACING.xs,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.sm,
   },
   colourSection: { gap: SPACING.xs },

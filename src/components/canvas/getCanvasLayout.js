@@ -16,35 +16,13 @@ const MIN_SHEET_HEIGHT = 260;
 
 // In descending order of `minHeight`. Without `toolColumnCount` the tools scroll in one row.
 const TOOLBAR_LAYOUTS = [
-  {
-    minHeight: 620,
-    blotColumnCount: 6,
-    toolColumnCount: 2,
-    toolHeight: 60,
-    colourRowCount: 2,
-    hasSliderRow: false,
-  },
-  {
-    minHeight: 350,
-    blotColumnCount: 6,
-    toolColumnCount: 4,
-    toolHeight: 42,
-    colourRowCount: 2,
-    hasSliderRow: true,
-  },
-  {
-    minHeight: 304,
-    blotColumnCount: 6,
-    toolColumnCount: 4,
-    toolHeight: 34,
-    colourRowCount: 2,
-    hasSliderRow: true,
-  },
-  { minHeight: 196, blotColumnCount: 6, toolHeight: 32, colourRowCount: 1, hasSliderRow: true },
+  { minHeight: 620, toolColumnCount: 2, toolHeight: 60, colourRowCount: 2, hasSliderRow: false },
+  { minHeight: 350, toolColumnCount: 4, toolHeight: 42, colourRowCount: 2, hasSliderRow: true },
+  { minHeight: 302, toolColumnCount: 4, toolHeight: 34, colourRowCount: 2, hasSliderRow: true },
+  { minHeight: 200, toolHeight: 32, colourRowCount: 1, hasSliderRow: true },
 ];
 const SHORTEST_TOOLBAR = TOOLBAR_LAYOUTS[TOOLBAR_LAYOUTS.length - 1];
 const NARROW_RAIL_TOOLBAR = {
-  blotColumnCount: 2,
   toolColumnCount: 1,
   toolHeight: 38,
   colourRowCount: 4,
@@ -64,7 +42,7 @@ function getLandscapeLayout(width, height) {
     toolbar: getToolbarLayout(height - TOP_BAR_HEIGHT),
     hasRail: true,
     hasWideRail: true,
-    sheetHeight: height,
+    sheet: { height: height - TOP_BAR_HEIGHT, margins: [width - railWidth, 0] },
   };
 }
 
@@ -80,11 +58,17 @@ function getPortraitLayout(width, height) {
     toolbar: hasRail ? NARROW_RAIL_TOOLBAR : getToolbarLayout(heightBelowPage),
     hasRail,
     hasWideRail: false,
-    sheetHeight: Math.max(heightBelowPage, MIN_SHEET_HEIGHT),
+    sheet: {
+      height: Math.max(heightBelowPage, MIN_SHEET_HEIGHT),
+      margins: [0, width - viewSize.width],
+    },
   };
 }
 
-/** The page is the largest square in `viewSize`, and fills it when zoomed. */
+/**
+ * The page is the largest square in `viewSize`, and fills it when zoomed. `sheet.margins` are the
+ * left and right margins with the rail on the right.
+ */
 export function getCanvasLayout({ width, height, isWide }) {
   return isWide ? getLandscapeLayout(width, height) : getPortraitLayout(width, height);
 }

@@ -1,0 +1,142 @@
+/** Tools, colours, size and opacity on the Canvas. */
+import { fireEvent, screen } from '@testing-library/react-native';
+import { colord } from 'colord';
+import { Image } from 'react-native';
+import { DEFAULT_TOOL_SIZES } from '../../src/drawing/tools';
+import {
+  DEFAULT_POINTS,
+  dragSlider,
+  drawStroke,
+  readAutosavedDrawing,
+  readCanvasColour,
+  renderCanvas,
+  setSlider,
+} from '../support/canvasInput';
+import { pressButton, pressControl, restartApp } from '../support/renderApp';
+
+const RED = '#d9483b';
+
+async function readBrightness(point) {
+  return colord(await readCanvasColour(point)).brightness();
+}
+
+test('starts with the default tool from the settings', async () => {
+  const services = await renderCanvas({ settings: { defaultTool: 'pencil' } });
+
+  await drawStroke();
+
+  expect((await readAutosavedDrawing(services)).strokes).toMatchObject([{ tool: 'pencil' }]);
+});
+
+test('a colour chosen while erasing draws with the previous tool', async () => {
+  await renderCanvas();
+  await pressControl('radio', 'Eraser');
+
+  await pressControl('radio', 'Red');
+  await drawStroke();
+
+  expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(RED);
+});
+
+test('the pen has its own size again after the eraser is set to 60', async () => {
+  const services = await renderCanvas();
+  await pressControl('radio', 'Eraser');
+  await setSlider('Size', 60);
+
+  await pressControl('radio', 'Pen');
+  await drawStroke();
+  await pressControl('radio', 'Eraser');
+  await drawStroke();
+
+  const { strokes } = await readAutosavedDrawing(services);
+  expect(strokes.map(({ size }) => size)).toEqual([DEFAULT_TOOL_SIZES.pen, 60]);
+});
+
+test("remembers a tool's opacity after a restart", async () => {
+  const services = await renderCanvas();
+  await setSlider('Opacity', 35);
+
+  await restartApp(services);
+  await pressButton('Draw');
+  await drawStroke();
+
+  expect((await readAutosavedDrawing(services)).strokes).toMatchObject([{ opacity: 0.35 }]);
+});
+
+test('previews the brush only while a slider is dragged', async () => {
+  await renderCanvas();
+  const getPreviewUri = () =>
+    screen.getByLabelText('Brush preview').findByType(Image).props.source.uri;
+  await dragSlider('Size', 20);
+  const smallPreviewUri = getPreviewUri();
+
+  const releaseSlider = await dragSlider('Size', 70);
+  expect(getPreviewUri()).not.toBe(smallPreviewUri);
+
+  await releaseSlider();
+  expect(screen.queryByLabelText('Brush preview')).toBeNull();
+});
+
+test('a screen reader adjusts the size', async () => {
+  await renderCanvas();
+
+  fireEvent(screen.getByLabelText('Size'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(screen.getByLabelText('Size')).toHaveAccessibilityValue({
+    text: `${DEFAULT_TOOL_SIZES.pen + 1}`,
+  });
+});
+
+test('the tool palette sets the tool, size and colour', async () => {
+  const services = await renderCanvas();
+
+  await pressButton('Tool palette');
+  await pressControl('radio', 'Marker');
+  await setSlider('Size', 44);
+  await pressControl('radio', 'Red');
+  await pressButton('Close');
+  await drawStroke();
+
+  expect((await readAutosavedDrawing(services)).strokes).toMatchObject([
+    { tool: 'marker', size: 44, colour: RED },
+  ]);
+});
+
+describe('a half-opaque stroke', () => {
+  const settings = {
+    defaultTool: 'monoline',
+    toolSettings: { monoline: { size: 30, opacity: 0.5 } },
+  };
+
+  test('is even where it crosses itself', async () => {
+    await renderCanvas({ settings });
+
+    await drawStroke([...DEFAULT_POINTS, { x: 90, y: 130 }, { x: 90, y: 90 }, { x: 90, y: 10 }]);
+
+    expect(await readCanvasColour({ x: 90, y: 50 })).toBe(await readCanvasColour({ x: 45, y: 50 }));
+  });
+
+  test('darkens under a second stroke', async () => {
+    await renderCanvas({ settings });
+    await drawStroke();
+    const singleBrightness = await readBrightness(DEFAULT_POINTS[1]);
+
+    await drawStroke();
+
+    expect(await readBrightness(DEFAULT_POINTS[1])).toBeLessThan(singleBrightness);
+  });
+});
+
+test.each(['Watercolour', 'Marker'])('a black line stays black under %s', async (toolLabel) => {
+  await renderCanvas();
+  await drawStroke();
+  const lineBrightness = await readBrightness(DEFAULT_POINTS[1]);
+
+  await pressControl('radio', toolLabel);
+  await pressControl('radio', 'Yellow');
+  await drawStroke();
+
+  expect(await readBrightness(DEFAULT_POINTS[1])).toBeLessThanOrEqual(lineBrightness);
+});
