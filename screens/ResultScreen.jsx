@@ -64,7 +64,12 @@ function DrawingResult({ summary, navigation }) {
             isReplaying={overlay === 'replay'}
             onReplayEnd={closeOverlay}
           />
-          <View style={[styles.controls, { width: controlsWidth }]}>
+          <View
+            style={[
+              styles.controls,
+              { width: controlsWidth, flexGrow: screenLayout.isWide ? 0 : 1 },
+            ]}
+          >
             {summary.syncState === 'conflict' && <ConflictNotice drawingId={summary.id} />}
             <TitleField
               title={title}
@@ -114,7 +119,7 @@ export function ResultScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  body: { alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.xs },
-  wideBody: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center', gap: COLUMN_GAP },
+  body: { flexGrow: 1, alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.xs },
+  wideBody: { flexDirection: 'row', justifyContent: 'center', gap: COLUMN_GAP },
   controls: { gap: SPACING.lg },
 });

@@ -21,12 +21,13 @@ const OUTPUT_DIRECTORY = 'output/share';
 const BLOT_NUMBERS = Array.from({ length: 35 }, (_, index) => 362 + index);
 const SKIPPED_BLOT_NUMBERS = [364, 374, 381, 382, 393];
 const GRID_DAY_KEY = '2027-01-01';
+const CAPTIONED_FORMATS = ['feed', 'story', 'pair'];
 const TITLES = {
   none: '',
   long: 'The very last creature to arrive at the party brought a cake',
   unbroken: 'W'.repeat(60),
   accented: 'Žluťoučký kůň, Tiếng Việt, Ångström, Чудо',
-  emoji: 'Party time 🎉🦖👩‍🎨',
+  emoji: 'Party time ❤️🎉🦖👩‍🎨',
   cjk: '墨のしみから生まれた小さな怪獣、誕生日会に遅れて到着する。',
   arabic: 'وحش صغير في حفلة عيد ميلاده 7!',
   hebrew: 'מפלצת קטנה מאחרת למסיבה!',
@@ -69,8 +70,10 @@ export async function main(fontPaths) {
 
   for (const format of Object.keys(SHARE_FORMATS)) {
     await writeImage(format, { subject: { kind: 'drawing', summary: summaries[0] }, format });
-    for (const [index, [name, title]] of Object.entries(TITLES).entries()) {
-      const subject = { kind: 'drawing', summary: { ...summaries[index + 1], title } };
+  }
+  for (const [index, [name, title]] of Object.entries(TITLES).entries()) {
+    const subject = { kind: 'drawing', summary: { ...summaries[index + 1], title } };
+    for (const format of CAPTIONED_FORMATS) {
       await writeImage(`${format}-title-${name}`, { subject, format });
     }
   }

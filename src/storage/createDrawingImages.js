@@ -30,6 +30,7 @@ export function createDrawingImages({ fileStorage, drawingStore }) {
   // One render of each kind runs at a time; a second request for an image then finds it cached.
   const thumbnailMutex = new Mutex();
   const layerMutex = new Mutex();
+  const layerRequests = new Set();
 
   function isDeleted(drawingId) {
     return drawingStore.getSummary(drawingId)?.deleted ?? true;
@@ -65,14 +66,26 @@ export function createDrawingImages({ fileStorage, drawingStore }) {
     return { drawing, strokeLayer: await renderStrokeLayer(drawing.strokes, options) };
   }
 
-  function loadStrokeLayer(summary, options = {}) {
-    return layerMutex.runExclusive(async () => {
-      const cachedLayer = await layerCache.readLayer(summary);
-      if (cachedLayer) return cachedLayer;
-      const { drawing, strokeLayer } = await renderStoredStrokes(summary.id, options);
-      await storeImages(drawing, strokeLayer);
-      return strokeLayer;
-    });
+  async function readOrRenderLayer(summary, signal) {
+    const cachedLayer = await layerCache.readLayer(summary);
+    if (cachedLayer) return cachedLayer;
+    function onProgress(fraction) {
+      for (const request of layerRequests) {
+        if (request.drawingId === summary.id) request.onProgress?.(fraction);
+      }
+    }
+    const { drawing, strokeLayer } = await renderStoredStrokes(summary.id, { signal, onProgress });
+    await storeImages(drawing, strokeLayer);
+    return strokeLayer;
+  }
+
+  /** A request that waits for another's render of the same drawing receives its progress too. */
+  function loadStrokeLayer(summary, { signal, onProgress } = {}) {
+    const request = { drawingId: summary.id, onProgress };
+    layerRequests.add(request);
+    return layerMutex
+      .runExclusive(() => readOrRenderLayer(summary, signal))
+      .finally(() => layerRequests.delete(request));
   }
 
   /** The stored drawing can be newer than `summary`, so the layer comes with its own. */

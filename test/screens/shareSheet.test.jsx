@@ -1,5 +1,6 @@
 /** The Share sheet's actions and failures. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createUnlockedServices } from '../support/createUnlockedServices';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 import { findPreview, openResult, readCacheFile, shareImage } from '../support/shareActions';
 import { createDotDrawing } from '../support/sharingFixtures';
@@ -93,4 +94,17 @@ test('closing the sheet removes the preview and leaves the shared file for its r
   expect(await services.fileStorage.cache.listFileNames('exports')).toEqual([
     'Blotling-372-square.png',
   ]);
+});
+
+test('a month is shared without the formats and "Send number"', async () => {
+  const services = createUnlockedServices();
+  await renderApp({ services, drawings: [createDotDrawing()] });
+  await pressButton(/^Calendar/);
+  await pressButton('Share month');
+
+  await shareImage(services);
+
+  expect(services.sharing.sharedImages[0].fileName).toBe('Blotling-January-2027.png');
+  expect(screen.queryByRole('radio', { name: 'Square' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Send number' })).toBeNull();
 });

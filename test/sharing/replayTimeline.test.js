@@ -1,5 +1,5 @@
 /** The pace of a replay. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createReplayTimeline, getReplayPosition } from '../../src/sharing/replayTimeline';
 
 const createStroke = (timesMs) => ({ points: timesMs.map((t) => ({ t })) });

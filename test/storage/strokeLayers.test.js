@@ -81,6 +81,16 @@ test('loads a cached layer without reading the drawing', async () => {
   expect(readDrawing).not.toHaveBeenCalled();
 });
 
+test('reports the progress of a render to a second request that waits for it', async () => {
+  const { drawingImages, summary } = await createImageLibrary();
+  const onProgress = jest.fn();
+  await Promise.all([
+    drawingImages.loadStrokeLayer(summary),
+    drawingImages.loadStrokeLayer(summary, { onProgress }),
+  ]);
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+});
+
 test('returns no cached layer for other strokes', async () => {
   const { drawingImages, summary } = await createLibraryWithLayer();
   expect(await drawingImages.readCachedStrokeLayer({ ...summary, strokesKey: '2xabc' })).toBeNull();

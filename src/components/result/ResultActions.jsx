@@ -1,4 +1,4 @@
-/** Result's buttons: "Replay" and "Edit" above "Share". */
+/** Result's buttons: "Replay" and "Edit" above "Share", at the bottom, in thumb reach. */
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
@@ -33,7 +33,7 @@ export function ResultActions({ isReplaying, onReplayPress, onEditPress, onShare
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZE.cardGap },
+  actions: { marginTop: 'auto', flexDirection: 'row', flexWrap: 'wrap', gap: SIZE.cardGap },
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
   fullWidth: { flexBasis: '100%' },
 });

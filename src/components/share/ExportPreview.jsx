@@ -4,15 +4,15 @@ import { useThemedStyles } from '../../context/ColoursContext';
 import { RADIUS, SPACING } from '../../theme';
 import { AppText, Button, ProgressView } from '../shared';
 
-/** `preview` comes from useExport; `maxWidth` and `height` are in points. */
-export function ExportPreview({ preview, maxWidth, height, onRetry }) {
+/** `preview` comes from useExport; `size` is the area's `{ width, height }` in points. */
+export function ExportPreview({ preview, size, onRetry }) {
   const styles = useThemedStyles(createStyles);
   const { uri, aspectRatio, progress, hasFailed } = preview;
-  const width = Math.min(maxWidth, height * aspectRatio);
+  const width = Math.min(size.width, size.height * aspectRatio);
 
   if (hasFailed) {
     return (
-      <View style={[styles.area, { minHeight: height }]}>
+      <View style={[styles.area, { width: size.width, minHeight: size.height }]}>
         <AppText role="alert" tone="secondaryText" isCentred>
           {"Couldn't make the image. Your device may be full."}
         </AppText>
@@ -21,7 +21,7 @@ export function ExportPreview({ preview, maxWidth, height, onRetry }) {
     );
   }
   return (
-    <View style={[styles.area, { height }]}>
+    <View style={[styles.area, size]}>
       <View style={[styles.paper, { width, height: width / aspectRatio }]}>
         {uri ? (
           <Image

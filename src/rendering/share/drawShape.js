@@ -11,9 +11,8 @@ export function drawShape({ colour, strokeWidth, blurSigma }, drawWithPaint) {
     paint.setStrokeCap(StrokeCap.Round);
   }
   if (blurSigma) {
-    const maskFilter = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true);
-    paint.setMaskFilter(maskFilter);
-    maskFilter.dispose();
+    // A native mask filter has no dispose method, although its type declares one.
+    paint.setMaskFilter(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true));
   }
   drawWithPaint(paint);
   paint.dispose();

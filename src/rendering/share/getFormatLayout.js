@@ -16,7 +16,7 @@ const WATERMARK_INSET = { square: 24, card: 40, pair: 56 };
 const CAPTION_GAP = 28;
 const FEED_MARGIN = 60;
 const STORY_CARD = { inset: 64, height: 1226, margin: 52 };
-const PAIR = { pageSize: 780, pageGap: 160, top: 72 };
+const PAIR = { pageSize: 780, pageGap: 160, top: 72, captionHeight: 156 };
 
 function getWatermarkRect(right, bottom) {
   return { x: right - WATERMARK_SIZE.width, y: bottom - WATERMARK_SIZE.height, ...WATERMARK_SIZE };
@@ -69,12 +69,7 @@ function getPairLayout({ width, height }) {
     blotRect,
     pageRect: { ...blotRect, x: (width + PAIR.pageGap) / 2 },
     arrowCentre: { x: width / 2, y: PAIR.top + PAIR.pageSize / 2 },
-    captionRect: {
-      x: left,
-      y: captionY,
-      width: watermarkRect.x - left,
-      height: height - CAPTION_GAP - captionY,
-    },
+    captionRect: { ...blotRect, y: captionY, height: PAIR.captionHeight },
     watermarkRect,
   };
 }

@@ -9,12 +9,16 @@ import { getFontProvider } from './loadShareFonts';
 const LINE_HEIGHT_RATIO = 1.2;
 const SHRINK_STEP_RATIO = 0.94;
 const MIN_FONT_SIZE = 8;
+const EMOJI_PRESENTATION_SELECTOR = '\ufe0f';
 const TEXT_ALIGNS = { left: TextAlign.Left, centre: TextAlign.Center, right: TextAlign.Right };
 
-function listFontFamilies(provider) {
-  return Array.from({ length: provider.countFamilies() }, (_, index) =>
+/** Inter adds Greek and Cyrillic, but its black heart or sun would also replace the emoji. */
+function listFallbackFamilies(provider, text) {
+  const families = Array.from({ length: provider.countFamilies() }, (_, index) =>
     provider.getFamilyName(index),
   );
+  if (!text.includes(EMOJI_PRESENTATION_SELECTOR)) return families;
+  return families.filter((family) => !family.startsWith('Inter'));
 }
 
 /** Returns a paragraph wrapped to `width`, which the caller disposes. */
@@ -29,7 +33,7 @@ export function createParagraph(text, style, width) {
   );
   builder.pushStyle({
     color: Skia.Color(colour),
-    fontFamilies: [fontFamily, ...listFontFamilies(provider)],
+    fontFamilies: [fontFamily, ...listFallbackFamilies(provider, text)],
     fontSize,
     letterSpacing,
     heightMultiplier: LINE_HEIGHT_RATIO,
