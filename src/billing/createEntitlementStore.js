@@ -70,6 +70,7 @@ export function createEntitlementStore({ billing, preferenceStorage, lifecycleSt
 
   /** Returns a function that stops following the store. */
   function start() {
+    // A refund is verified before it locks: the account may also hold a family share.
     const removeStatusListener = billing.addStatusListener((status) =>
       status === 'notOwned' ? verifyEntitlement() : unlockIfOwned(status, 'purchase'),
     );

@@ -119,7 +119,7 @@ test('removes the selected colour', async () => {
   ]);
 
   await pressControl('radio', 'Dark blue');
-  await pressButton('Remove');
+  await pressButton('Remove colour');
 
   expect(await readStoredPalettes(services)).toMatchObject([{ colours: ['#ff8800'] }]);
 });

@@ -5,6 +5,7 @@ import ColorPicker, { HueSlider, Panel1, Preview } from 'reanimated-color-picker
 import { getColourName } from '../../colour/getColourName';
 import { parseHexInput } from '../../colour/parseHexInput';
 import { useThemedStyles } from '../../context/ColoursContext';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { RADIUS, SIZE, SPACING } from '../../theme';
 import { AppText, Dialog, DialogActions, TextField } from '../shared';
 
@@ -20,6 +21,7 @@ export function ColourPickerDialog({
   onClose,
 }) {
   const styles = useThemedStyles(createStyles);
+  const { hasLargeText } = useScreenLayout();
   const [colour, setColour] = useState(initialColour);
   const [hexText, setHexText] = useState(initialColour.toUpperCase());
   const [errorMessage, setErrorMessage] = useState(null);
@@ -51,10 +53,9 @@ export function ColourPickerDialog({
         onCompleteJS={({ hex }) => handleHexChange(hex.toUpperCase())}
         style={styles.picker}
       >
-        <Panel1 accessibilityLabel="Saturation and brightness" style={styles.panel} />
-        <HueSlider accessibilityLabel="Hue" style={styles.slider} />
-        <View style={styles.result}>
-          <View style={styles.hexField}>
+        {/* First, so that the keyboard does not cover the field. */}
+        <View style={hasLargeText ? styles.column : styles.row}>
+          <View style={!hasLargeText && styles.cell}>
             <TextField
               label="Hex code"
               value={hexText}
@@ -68,13 +69,15 @@ export function ColourPickerDialog({
               onSubmitEditing={handleConfirm}
             />
           </View>
-          <View style={styles.sample}>
+          <View style={[styles.sample, !hasLargeText && styles.cell]}>
             <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
               {getColourName(colour)}
             </AppText>
             <Preview hideText hideInitialColor disableOpacityTexture style={styles.preview} />
           </View>
         </View>
+        <Panel1 accessibilityLabel="Saturation and brightness" style={styles.panel} />
+        <HueSlider accessibilityLabel="Hue" style={styles.slider} />
       </ColorPicker>
       <DialogActions confirmLabel={confirmLabel} onConfirm={handleConfirm} onCancel={onClose} />
     </Dialog>
@@ -86,9 +89,10 @@ const createStyles = (colours) =>
     picker: { gap: SPACING.md },
     panel: { height: PANEL_HEIGHT, borderRadius: RADIUS.control },
     slider: { borderRadius: RADIUS.control },
-    result: { flexDirection: 'row', gap: SPACING.md },
-    hexField: { flex: 3 },
-    sample: { flex: 2, gap: SPACING.sm },
+    row: { flexDirection: 'row', gap: SPACING.md },
+    column: { gap: SPACING.md },
+    cell: { flex: 1 },
+    sample: { gap: SPACING.sm },
     preview: {
       height: SIZE.button,
       borderRadius: RADIUS.control,

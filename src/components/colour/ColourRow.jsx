@@ -1,5 +1,5 @@
 /** The active palette's swatches under the page. It scrolls sideways when they do not fit. */
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BASE_COLOURS } from '../../colour/baseColours';
 import { usePalettes } from '../../hooks/usePalettes';
@@ -8,6 +8,7 @@ import { SwatchGrid } from './SwatchGrid';
 
 /** The last `colour` from outside the palette stays available as the first swatch. */
 export function ColourRow({ colour, onColourChange, rowCount = 2 }) {
+  const scrollViewRef = useRef(null);
   const paletteColours = usePalettes().activePalette.colours;
   const [extraColour, setExtraColour] = useState(null);
   if (colour !== extraColour && !paletteColours.includes(colour)) setExtraColour(colour);
@@ -16,9 +17,11 @@ export function ColourRow({ colour, onColourChange, rowCount = 2 }) {
   const colours = hasExtraSwatch ? [extraColour, ...paletteColours] : paletteColours;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
+      persistentScrollbar
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
       // A fixed height, so that a short palette does not resize the page.
       style={[styles.scrollView, { height: rowCount * SIZE.touchTarget }]}
       contentContainerStyle={styles.content}

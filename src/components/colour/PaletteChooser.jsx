@@ -41,7 +41,7 @@ export function PaletteChooser({ colour, onColourChange, onEyedropperPress }) {
       <View style={styles.actions}>
         <Button
           label="Mix"
-          icon={Blend}
+          icon={isLocked ? null : Blend}
           variant="secondary"
           isLocked={isLocked}
           onPress={() => openDialog('mix')}
@@ -49,7 +49,7 @@ export function PaletteChooser({ colour, onColourChange, onEyedropperPress }) {
         />
         <Button
           label="New palette"
-          icon={Plus}
+          icon={isLocked ? null : Plus}
           variant="secondary"
           isLocked={isLocked}
           onPress={() => openDialog('newPalette')}

@@ -5,7 +5,7 @@ import { BASE_PALETTE, THEMED_PALETTES } from '../../colour/builtInPalettes';
 import { useThemedStyles } from '../../context/ColoursContext';
 import { usePalettes } from '../../hooks/usePalettes';
 import { useUnlockGuard } from '../../hooks/useUnlockGuard';
-import { RADIUS, SPACING } from '../../theme';
+import { RADIUS, SIZE, SPACING } from '../../theme';
 import { AppText, LockIcon, PressableCard } from '../shared';
 import { PaletteStrip } from './PaletteStrip';
 
@@ -35,6 +35,7 @@ export function PaletteTabs() {
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
       contentContainerStyle={styles.tabs}
     >
       {[BASE_PALETTE, ...ownPalettes, ...THEMED_PALETTES].map((palette) => {
@@ -66,7 +67,9 @@ export function PaletteTabs() {
 
 const createStyles = (colours) =>
   StyleSheet.create({
-    tabs: { gap: SPACING.sm },
+    // Runs to the sheet's edges, where a cut-off tab shows that the list continues.
+    scrollView: { marginHorizontal: -SIZE.screenPadding },
+    tabs: { gap: SPACING.sm, paddingHorizontal: SIZE.screenPadding },
     tab: {
       minWidth: MIN_TAB_WIDTH,
       maxWidth: MAX_TAB_WIDTH,

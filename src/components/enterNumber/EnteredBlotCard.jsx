@@ -1,27 +1,23 @@
 /** Shows the blot that the typed or pasted text was read as. */
 import { useDeferredValue, useMemo } from 'react';
-import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatBlotLabel } from '../../blot/blotReference';
 import { LAUNCH_DAY_KEY } from '../../blot/getBlotNumber';
 import { addDays, formatDayKey } from '../../calendar/dayKeys';
-import { PAGE_SIZE } from '../../drawing/constants';
+import { useThemedStyles } from '../../context/ColoursContext';
 import { DEFAULT_BLOT_SETTINGS } from '../../drawing/createDrawing';
-import { renderImage } from '../../rendering/renderImage';
-import { renderPage } from '../../rendering/renderPage';
-import { RADIUS, SPACING } from '../../theme';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { renderBlot } from '../../rendering/blot/renderBlot';
+import { recordPicture } from '../../rendering/recordPicture';
+import { RADIUS, SIZE, SPACING } from '../../theme';
+import { PagePictureView } from '../drawing/PagePictureView';
 import { AppText, Card } from '../shared';
 
-const IMAGE_SIZE = 104;
+/** Relative to the screen's column. */
+const PAPER_WIDTH_RATIO = 0.36;
 
-function renderBlotUri(blot) {
-  const pixelSize = PixelRatio.getPixelSizeForLayoutSize(IMAGE_SIZE);
-  const image = renderImage({ width: pixelSize, height: pixelSize }, (canvas) => {
-    canvas.scale(pixelSize / PAGE_SIZE, pixelSize / PAGE_SIZE);
-    renderPage(canvas, { page: { ...blot, ...DEFAULT_BLOT_SETTINGS }, strokeLayer: null });
-  });
-  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
-  image.dispose();
-  return uri;
+function recordBlot(blot) {
+  return recordPicture((canvas) => renderBlot(canvas, { ...blot, ...DEFAULT_BLOT_SETTINGS }));
 }
 
 function describeBlot({ blotNumber, randomSeed }) {
@@ -30,13 +26,18 @@ function describeBlot({ blotNumber, randomSeed }) {
 }
 
 export function EnteredBlotCard({ blot, isLocked }) {
-  // Deferred, so that generating a blot does not delay the next keystroke.
+  const styles = useThemedStyles(createStyles);
+  const { width, hasLargeText } = useScreenLayout();
+  const size = Math.round(Math.min(width, SIZE.contentMaxWidth) * PAPER_WIDTH_RATIO);
+  // Deferred, so that generating a blot does not delay the keystroke that names it.
   const blotNumber = useDeferredValue(blot.blotNumber);
   const randomSeed = useDeferredValue(blot.randomSeed);
-  const uri = useMemo(() => renderBlotUri({ blotNumber, randomSeed }), [blotNumber, randomSeed]);
+  const picture = useMemo(() => recordBlot({ blotNumber, randomSeed }), [blotNumber, randomSeed]);
   return (
-    <Card accessible style={styles.card}>
-      <Image source={{ uri }} fadeDuration={0} style={styles.image} />
+    <Card accessible style={[styles.card, !hasLargeText && styles.row]}>
+      <View style={[styles.paper, { width: size, height: size }]}>
+        <PagePictureView picture={picture} size={size} />
+      </View>
       <View style={styles.text}>
         <AppText variant="blotNumber">{formatBlotLabel(blot)}</AppText>
         <AppText tone="secondaryText">{describeBlot(blot)}</AppText>
@@ -50,14 +51,10 @@ export function EnteredBlotCard({ blot, isLocked }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    padding: SPACING.md,
-  },
-  image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: RADIUS.control },
-  text: { flexShrink: 1 },
-});
+const createStyles = (colours) =>
+  StyleSheet.create({
+    card: { gap: SPACING.lg, padding: SPACING.md },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    paper: { borderRadius: RADIUS.control, backgroundColor: colours.paper },
+    text: { flexShrink: 1 },
+  });

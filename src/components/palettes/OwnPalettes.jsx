@@ -16,7 +16,7 @@ export function OwnPalettes() {
         <ButtonRow
           icon={Plus}
           label="New palette"
-          description={`Mix and keep up to ${MAX_PALETTE_COLOUR_COUNT} colours.`}
+          description={`Keep up to ${MAX_PALETTE_COLOUR_COUNT} colours.`}
           onPress={() => setIsCreating(true)}
         />
       </RowGroup>

@@ -1,12 +1,13 @@
 /** An own palette's swatches, with the controls that add and remove one. */
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getColourName } from '../../colour/getColourName';
 import { DEFAULT_BLOT_SETTINGS } from '../../drawing/createDrawing';
 import { usePalettes } from '../../hooks/usePalettes';
-import { SIZE, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { WrappingSwatchGrid } from '../colour/WrappingSwatchGrid';
-import { Button, Row } from '../shared';
+import { IconButton, Row } from '../shared';
 import { AddColourButton } from './AddColourButton';
 
 export function PaletteColours({ palette }) {
@@ -37,12 +38,7 @@ export function PaletteColours({ palette }) {
           description={selectedColour.toUpperCase()}
           style={styles.selection}
         >
-          <Button
-            label="Remove"
-            variant="secondary"
-            onPress={handleRemovePress}
-            style={styles.removeButton}
-          />
+          <IconButton icon={Trash} label="Remove colour" onPress={handleRemovePress} />
         </Row>
       )}
     </View>
@@ -52,5 +48,4 @@ export function PaletteColours({ palette }) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs, padding: SPACING.xs, paddingVertical: SPACING.sm },
   selection: { padding: SPACING.sm, paddingBottom: SPACING.xs },
-  removeButton: { minHeight: SIZE.touchTarget },
 });

@@ -13,7 +13,7 @@ export const BENEFITS = [
   },
   {
     title: 'Random blots',
-    description: 'As many as you like. Friends draw yours for free.',
+    description: 'Unlimited one-offs, to draw and send to friends.',
     picture: randomBlotsPicture,
   },
   {

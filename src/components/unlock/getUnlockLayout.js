@@ -11,7 +11,7 @@ function getTileColumnCount({ isWide, hasLargeText }, isTablet) {
   return isWide ? BENEFITS.length : 3;
 }
 
-/** `screenLayout` is the result of `useScreenLayout`. */
+/** `screenLayout` is the result of `useScreenLayout`. `tileWidth` is undefined for a list of rows. */
 export function getUnlockLayout(screenLayout) {
   const { width, height, hasLargeText } = screenLayout;
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
