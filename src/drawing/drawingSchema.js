@@ -1,5 +1,6 @@
 /** The schema that every drawing passes when it is read or written, locally or remotely. */
 import * as v from 'valibot';
+import { SEED_ALPHABET, SEED_BODY_LENGTH, SEED_PREFIX } from '../blot/randomSeeds';
 import { addDays } from '../calendar/dayKeys';
 import { hexColourSchema } from '../colour/hexColourSchema';
 import {
@@ -16,11 +17,12 @@ import { getThumbnailPath } from './createDrawing';
 import { TOOLS } from './tools';
 
 /** A stroke may leave the page by half its side. */
-const MIN_COORDINATE = -PAGE_SIZE / 2;
-const MAX_COORDINATE = PAGE_SIZE * 1.5;
-const MAX_TILT_DEG = 90;
+export const MIN_COORDINATE = -PAGE_SIZE / 2;
+export const MAX_COORDINATE = PAGE_SIZE * 1.5;
+export const MAX_TILT_DEG = 90;
 /** Above the number of any day with a four-digit year. */
 const MAX_BLOT_NUMBER = 3_000_000;
+const SEED_PATTERN = new RegExp(`^${SEED_PREFIX}[${SEED_ALPHABET}]{${SEED_BODY_LENGTH}}$`);
 
 function isInRange(value, minimum, maximum) {
   return typeof value === 'number' && value >= minimum && value <= maximum;
@@ -83,7 +85,7 @@ export const drawingSchema = v.pipe(
     blotNumber: v.nullable(
       v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_BLOT_NUMBER)),
     ),
-    randomSeed: v.nullable(v.pipe(v.string(), v.regex(/^R-[2-9A-HJKMNP-TV-Z]{5}$/))),
+    randomSeed: v.nullable(v.pipe(v.string(), v.regex(SEED_PATTERN))),
     dayKey: v.pipe(
       v.string(),
       v.isoDate(),

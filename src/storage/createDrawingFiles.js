@@ -34,7 +34,7 @@ export function createDrawingFiles(documents) {
     return parseDrawing(drawingId, text ?? '');
   }
 
-  /** Promotes a valid temporary file whose target is missing, and removes any other. */
+  /** Promotes a complete temporary file whose target is missing, and removes any other. */
   async function recoverFile(drawingId) {
     const path = getDrawingPath(drawingId);
     const temporaryPath = `${path}${TEMPORARY_SUFFIX}`;

@@ -6,6 +6,10 @@ import { isSupersededBy } from '../drawing/revisions';
 import { createDrawingFiles } from './createDrawingFiles';
 import { createIndexFile } from './createIndexFile';
 
+function getErrorCode(error) {
+  return error instanceof DrawingError ? error.code : 'inaccessible';
+}
+
 export function createDrawingRecords({ documents, summaryIndex }) {
   const drawingFiles = createDrawingFiles(documents);
   const indexFile = createIndexFile(documents);
@@ -22,11 +26,8 @@ export function createDrawingRecords({ documents, summaryIndex }) {
 
   /** Returns `{ drawing, fileTag }`, `{ error }` for an unreadable file, or `{}` for none. */
   async function readFile(drawingId) {
-    const result = await drawingFiles.readFile(drawingId).catch((error) => {
-      if (error instanceof DrawingError) return { error };
-      throw error;
-    });
-    setReadError(drawingId, result?.error?.code);
+    const result = await drawingFiles.readFile(drawingId).catch((error) => ({ error }));
+    setReadError(drawingId, result?.error && getErrorCode(result.error));
     if (!result?.drawing && summaryIndex.getSummary(drawingId)) {
       summaryIndex.removeSummary(drawingId);
       isIndexFileStale = true;

@@ -102,6 +102,7 @@ export function createDrawingStore({ fileStorage, createUuid }) {
   /** Saves on top of `drawing.revisionIds`. Returns the revision that the next save builds on. */
   async function saveDrawing(drawing) {
     const { drawing: storedDrawing, error } = await records.readRecord(drawing.id);
+    if (error && !(error instanceof DrawingError)) throw error;
     if (storedDrawing && !hasUnsavedChanges(drawing, storedDrawing)) return storedDrawing;
 
     const revisionId = createUuid();

@@ -21,6 +21,13 @@ function findSortedIndex(sortedSummaries, summary) {
   return lowIndex;
 }
 
+function insertSorted(sortedSummaries, summary) {
+  const lastSummary = sortedSummaries[sortedSummaries.length - 1];
+  // The stored index is in order, so a launch never searches.
+  if (!lastSummary || isListedBefore(lastSummary, summary)) sortedSummaries.push(summary);
+  else sortedSummaries.splice(findSortedIndex(sortedSummaries, summary), 0, summary);
+}
+
 export function createSummaryIndex() {
   const summariesById = new Map();
   const idsByRootRevision = new Map();
@@ -47,7 +54,7 @@ export function createSummaryIndex() {
     summariesById.set(summary.id, summary);
     idsByRootRevision.set(summary.rootRevisionId, getRelatedIds(summary).concat(summary.id));
     if (isListed(summary)) {
-      listedSummaries.splice(findSortedIndex(listedSummaries, summary), 0, summary);
+      insertSorted(listedSummaries, summary);
       listedSnapshot = null;
     }
   }

@@ -133,6 +133,19 @@ describe.each([
   });
 });
 
+test('a file that the system cannot access does not prevent a launch', async () => {
+  const drawings = [createDrawingFixture(), createDrawingFixture()];
+  const fileStorage = await createFileStorageWithDrawings(drawings);
+  jest.spyOn(fileStorage.documents, 'getFileInfo').mockRejectedValueOnce(new Error('EACCES'));
+
+  const store = await loadDrawingStore(fileStorage);
+
+  expect(store.getState()).toMatchObject({
+    summaries: [{ id: drawings[1].id }],
+    unreadableFiles: [{ fileName: `${drawings[0].id}.json`, errorCode: 'inaccessible' }],
+  });
+});
+
 test('a drawing is listed again once a failed read succeeds', async () => {
   const drawing = createDrawingFixture();
   const fileStorage = await createFileStorageWithDrawings([drawing]);
