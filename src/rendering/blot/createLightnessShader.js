@@ -17,15 +17,18 @@ import { getInkTexture } from './loadBlotAssets';
 const POOLING_MAP_SIZE = 500;
 // Drying ink carries pigment outwards: the interior thins and a dark rim forms. In page units.
 const BASE_COLOUR = '#383838';
-const INTERIOR = { colour: '#ffffff', blurSigma: 15 };
-const RIM = { colour: '#000000a0', blurSigma: 2.4, width: 5 };
+// The blurs are created once, because a mask filter has no dispose() on a phone.
+const INTERIOR = { colour: '#ffffff', blur: createBlur({ sigma: 15 }) };
+const RIM = { colour: '#000000a0', blur: createBlur({ sigma: 2.4 }), width: 5 };
 
-function createBlurPaint({ colour, blurSigma }) {
+function createBlur({ sigma }) {
+  return Skia.MaskFilter.MakeBlur(BlurStyle.Normal, sigma, true);
+}
+
+function createBlurPaint({ colour, blur }) {
   const paint = Skia.Paint();
-  const blur = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blurSigma, true);
   paint.setColor(Skia.Color(colour));
   paint.setMaskFilter(blur);
-  blur.dispose();
   return paint;
 }
 
