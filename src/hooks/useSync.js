@@ -9,17 +9,30 @@ export function useSync() {
   const displayToast = useDisplayToast();
   const syncState = useStore(syncEngine);
 
-  function changeLocation(applyChange, failureMessage) {
-    return applyChange().then(syncEngine.restartSync, () => displayToast(failureMessage, 'error'));
+  async function chooseDirectory() {
+    try {
+      await cloudStorage.chooseDirectory();
+      syncEngine.restartSync();
+    } catch {
+      displayToast("That folder can't be used. Try another one.", 'error');
+    }
+  }
+
+  async function disconnectDirectory() {
+    try {
+      await cloudStorage.disconnectDirectory();
+      syncEngine.restartSync();
+      displayToast('Disconnected. Your drawings stay here, and the folder keeps its copies.');
+    } catch {
+      displayToast("That change couldn't be saved. Try again.", 'error');
+    }
   }
 
   return {
     ...syncState,
     provider: cloudStorage.provider,
     retrySync: syncEngine.restartSync,
-    chooseDirectory: () =>
-      changeLocation(cloudStorage.chooseDirectory, "That folder can't be used. Try another one."),
-    disconnectDirectory: () =>
-      changeLocation(cloudStorage.disconnectDirectory, "That change couldn't be saved. Try again."),
+    chooseDirectory,
+    disconnectDirectory,
   };
 }

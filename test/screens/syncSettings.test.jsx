@@ -106,7 +106,6 @@ describe('with a directory as the storage', () => {
     });
 
     await pressButton('Disconnect folder');
-    await pressButton('Disconnect');
 
     expect(screen.getByText('Sync off')).toBeOnTheScreen();
     expect(await readStoredDrawings(services)).toMatchObject([{ deleted: false }]);

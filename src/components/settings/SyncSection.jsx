@@ -8,11 +8,10 @@ import Folder from 'lucide-react-native/icons/folder';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unplug from 'lucide-react-native/icons/unplug';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSync } from '../../hooks/useSync';
 import { SPACING } from '../../theme';
-import { ButtonRow, ConfirmDialog, ProgressBar, Row, RowGroup } from '../shared';
+import { ButtonRow, ProgressBar, Row, RowGroup } from '../shared';
 import { describeSkippedFiles, describeSyncStatus, describeSyncStorage } from './syncWording';
 
 const STATUS_ICONS = {
@@ -24,63 +23,46 @@ const STATUS_ICONS = {
 
 export function SyncSection() {
   const sync = useSync();
-  const [isConfirmingDisconnect, setIsConfirmingDisconnect] = useState(false);
   const { status, progress, provider, locationName, skippedFiles } = sync;
   const needsDirectory = provider === 'directory' && locationName === null;
   const hasDirectory = provider === 'directory' && locationName !== null;
   const storageRow = { ...describeSyncStorage(sync), iconTone: 'blue' };
 
-  function handleDisconnectConfirm() {
-    setIsConfirmingDisconnect(false);
-    sync.disconnectDirectory();
-  }
-
   return (
-    <View>
-      <RowGroup title="Sync">
-        <View>
-          <Row {...STATUS_ICONS[status]} {...describeSyncStatus(sync)} />
-          {progress?.totalCount > 1 && (
-            <ProgressBar
-              label="Sync progress"
-              fraction={progress.completedCount / progress.totalCount}
-              style={styles.progressBar}
-            />
-          )}
-        </View>
-        {status === 'waiting' && sync.cause !== 'offline' && (
-          <ButtonRow icon={RefreshCw} label="Try again now" onPress={sync.retrySync} />
-        )}
-        {skippedFiles.length > 0 && (
-          <Row icon={FileX} label="Skipped" description={describeSkippedFiles(skippedFiles)} />
-        )}
-        {provider === 'icloud' && <Row icon={Cloud} {...storageRow} />}
-        {needsDirectory && (
-          <ButtonRow icon={FolderOpen} {...storageRow} onPress={sync.chooseDirectory} />
-        )}
-        {hasDirectory && <Row icon={Folder} {...storageRow} />}
-        {hasDirectory && (
-          <ButtonRow icon={FolderOpen} label="Change folder" onPress={sync.chooseDirectory} />
-        )}
-        {hasDirectory && (
-          <ButtonRow
-            icon={Unplug}
-            iconTone="secondaryText"
-            label="Disconnect folder"
-            onPress={() => setIsConfirmingDisconnect(true)}
+    <RowGroup title="Sync">
+      <View>
+        <Row {...STATUS_ICONS[status]} {...describeSyncStatus(sync)} />
+        {progress?.totalCount > 1 && (
+          <ProgressBar
+            label="Sync progress"
+            fraction={progress.completedCount / progress.totalCount}
+            style={styles.progressBar}
           />
         )}
-      </RowGroup>
-      {isConfirmingDisconnect && (
-        <ConfirmDialog
-          title="Disconnect this folder?"
-          message="Sync stops on this device. Your drawings stay here, and the folder keeps its copies."
-          confirmLabel="Disconnect"
-          onConfirm={handleDisconnectConfirm}
-          onCancel={() => setIsConfirmingDisconnect(false)}
+      </View>
+      {status === 'waiting' && sync.cause !== 'offline' && (
+        <ButtonRow icon={RefreshCw} label="Try again now" onPress={sync.retrySync} />
+      )}
+      {skippedFiles.length > 0 && (
+        <Row icon={FileX} label="Skipped" description={describeSkippedFiles(skippedFiles)} />
+      )}
+      {provider === 'icloud' && <Row icon={Cloud} {...storageRow} />}
+      {needsDirectory && (
+        <ButtonRow icon={FolderOpen} {...storageRow} onPress={sync.chooseDirectory} />
+      )}
+      {hasDirectory && <Row icon={Folder} {...storageRow} />}
+      {hasDirectory && (
+        <ButtonRow icon={FolderOpen} label="Change folder" onPress={sync.chooseDirectory} />
+      )}
+      {hasDirectory && (
+        <ButtonRow
+          icon={Unplug}
+          iconTone="secondaryText"
+          label="Disconnect folder"
+          onPress={sync.disconnectDirectory}
         />
       )}
-    </View>
+    </RowGroup>
   );
 }
 
