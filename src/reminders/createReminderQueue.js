@@ -29,7 +29,8 @@ export function createReminderQueue({ notifications, preferenceStorage }) {
   let hasAddedFullPlan = false;
 
   async function readQueue(now) {
-    await recordStore.loadState();
+    // After the first plan, the record in memory is current even when storing it has failed.
+    if (!hasAddedFullPlan) await recordStore.loadState();
     const { scheduled, delivered } = recordStore.getState();
     const pendingIds = await notifications.listPendingIds();
     const todayKey = getDayKey(now);

@@ -62,6 +62,16 @@ test('schedules the coming days after a backup is restored without them', async 
   expect(notificationSystem.pendingRequests.size).toBe(59);
 });
 
+test('cancelToday keeps the later reminders when the disk is full', async () => {
+  const { reminders, preferenceStorage } = createNativeDevice({ permission: 'granted' });
+  jest.spyOn(preferenceStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  await expect(reminders.scheduleReminders('18:00')).rejects.toThrow('Disk full');
+
+  await expect(reminders.cancelToday()).rejects.toThrow('Disk full');
+
+  expect(notificationSystem.pendingRequests.size).toBe(59);
+});
+
 test("opens the app's page in system settings", async () => {
   await createNativeDevice().reminders.openSystemSettings();
 
