@@ -6,7 +6,7 @@ const { tmpdir } = require('node:os');
 const path = require('node:path');
 const { test } = require('node:test');
 const { default: plist } = require('@expo/plist');
-const { AndroidConfig } = require('expo/config-plugins');
+const { AndroidConfig, IOSConfig } = require('expo/config-plugins');
 
 const SOURCE_DIRECTORY = path.join(__dirname, '..');
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins'];
@@ -126,6 +126,15 @@ test('the iOS privacy manifest declares no tracking and no collected data', () =
   const privacyManifest = readPlist('ios/Blotling/PrivacyInfo.xcprivacy');
   assert.equal(privacyManifest.NSPrivacyTracking, false);
   assert.deepEqual(privacyManifest.NSPrivacyCollectedDataTypes, []);
+});
+
+test('the iOS widget bundles a privacy manifest', () => {
+  const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
+  const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, 'ExpoWidgetsTarget');
+  assert.deepEqual(
+    project.pbxResourcesBuildPhaseObj(targetUuid).files.map(({ comment }) => comment),
+    ['PrivacyInfo.xcprivacy in Resources'],
+  );
 });
 
 test('both platforms register the blotling scheme', () => {
