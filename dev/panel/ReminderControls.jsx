@@ -1,4 +1,4 @@
-/** Controls for the fake reminders. A phone has the real ones, and so shows none. */
+/** Controls for the fake reminders. */
 import dayjs from 'dayjs';
 import { useStore } from 'zustand';
 import { PanelButton, PanelSection } from './PanelParts';
@@ -11,7 +11,7 @@ function describeSchedule(pendingReminders) {
   return `${pendingReminders.length} scheduled, next on ${nextTime}`;
 }
 
-function FakeReminderControls({ reminders, restartApp }) {
+export function ReminderControls({ services: { reminders }, restartApp }) {
   const { permission } = useStore(reminders.store);
 
   // The app reads the permission at launch and on return from system settings.
@@ -33,9 +33,4 @@ function FakeReminderControls({ reminders, restartApp }) {
       <PanelButton label="Tap a reminder" onPress={reminders.emitTap} />
     </PanelSection>
   );
-}
-
-export function ReminderControls({ services: { reminders }, restartApp }) {
-  if (!reminders.store) return null;
-  return <FakeReminderControls reminders={reminders} restartApp={restartApp} />;
 }
