@@ -6,11 +6,12 @@ import { MonthGrid } from '../src/components/calendar/MonthGrid';
 import { MonthPage } from '../src/components/calendar/MonthPage';
 import { MonthSheet } from '../src/components/calendar/MonthSheet';
 import { StatisticsRow } from '../src/components/calendar/StatisticsRow';
+import { TodayButton } from '../src/components/calendar/TodayButton';
 import { WeekSheet } from '../src/components/calendar/WeekSheet';
 import { DrawingCard } from '../src/components/gallery/DrawingCard';
 import { EmptyLibraryCard } from '../src/components/gallery/EmptyLibraryMessage';
 import { ShareSheet } from '../src/components/share/ShareSheet';
-import { Button, Screen, TitleBar } from '../src/components/shared';
+import { Screen, TitleBar } from '../src/components/shared';
 import { useCalendar } from '../src/hooks/useCalendar';
 import { useCalendarActions } from '../src/hooks/useCalendarActions';
 import { SIZE } from '../src/theme';
@@ -28,9 +29,7 @@ export function CalendarScreen() {
 
   const header = (
     <TitleBar title="Calendar">
-      {!calendar.isCurrentMonth && (
-        <Button label="Today" variant="plain" onPress={calendar.selectCurrentMonth} />
-      )}
+      {!calendar.isCurrentMonth && <TodayButton onPress={calendar.selectCurrentMonth} />}
     </TitleBar>
   );
   return (

@@ -15,7 +15,7 @@ const FACE_RADIUS_RANGE = [92, 112];
 const MIN_LIMB_RADIUS = 22;
 const HIP_OFFSET = 85;
 const LEG_LENGTH = 170;
-const GROUND_Y_RANGE = [850, 925];
+const GROUND_Y_RANGE = [850, 905];
 const PROP_MARGINS = [135, 165, 195];
 
 function findMaximum(elements, getScore) {

@@ -35,7 +35,7 @@ export function DaySquare({ day: { summaries, blotNumber, hasBlot, isToday }, is
       />
       {summaries.length > 1 && (
         <View style={styles.countBadge}>
-          <AppText variant="caption" tone="background" maxFontSizeMultiplier={1} isCentred>
+          <AppText variant="caption" tone="paper" maxFontSizeMultiplier={1} isCentred>
             {summaries.length}
           </AppText>
         </View>
@@ -55,7 +55,7 @@ const createStyles = (colours) =>
       paddingVertical: 1,
       paddingHorizontal: SPACING.xs,
       borderRadius: RADIUS.round,
-      backgroundColor: colours.text,
+      backgroundColor: colours.onPaper,
     },
     futureSquare: {
       borderWidth: 1,

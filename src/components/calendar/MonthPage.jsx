@@ -13,7 +13,7 @@ import { Stepper } from './Stepper';
 
 export function MonthPage({ monthKey, months, onMonthChange, onTitlePress, children }) {
   const colours = useColours();
-  const { isNarrow, isTablet } = useScreenLayout();
+  const { isNarrow, isTablet, hasLargeText } = useScreenLayout();
   const title = formatDayKey(monthKey, 'MMMM YYYY');
   const handleStep = (step) => onMonthChange(clampMonthKey(addMonths(monthKey, step), months));
   return (
@@ -36,7 +36,7 @@ export function MonthPage({ monthKey, months, onMonthChange, onTitlePress, child
             isCentred
             style={styles.title}
           >
-            {title}
+            {hasLargeText ? formatDayKey(monthKey, 'MMM YYYY') : title}
           </AppText>
           <ChevronDown size={SIZE.smallIcon} color={colours.secondaryText} />
         </SpringPressable>

@@ -11,11 +11,7 @@ export function EmptyLibraryMessage() {
   const { openBlot } = useOpenBlot();
   const { todayNumber } = useToday();
   return (
-    <MessageView
-      icon={Images}
-      title={TITLE}
-      message="Turn today's blot until you see something in it."
-    >
+    <MessageView icon={Images} title={TITLE} message="What do you see in today's blot?">
       <Button
         label="Draw today's blot"
         icon={PenLine}
@@ -28,7 +24,7 @@ export function EmptyLibraryMessage() {
 export function EmptyLibraryCard() {
   return (
     <RowGroup>
-      <Row icon={PenLine} label={TITLE} description="Tap today to make the first one." />
+      <Row icon={PenLine} label={TITLE} description="Tap today's square to begin." />
     </RowGroup>
   );
 }

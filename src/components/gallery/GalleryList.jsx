@@ -1,8 +1,10 @@
 /** The virtualised list of drawings: rows on a phone, a grid of tiles on a tablet. */
 import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { SIZE } from '../../theme';
+import { SIZE, SPACING } from '../../theme';
+import { AppText } from '../shared';
 import { GalleryItem } from './GalleryItem';
 import { UnreadableFileList } from './UnreadableFileList';
 
@@ -34,6 +36,11 @@ export function GalleryList({ summaries, onOpen, onDeleteRequest }) {
         />
       )}
       ListHeaderComponent={UnreadableFileList}
+      ListFooterComponent={
+        <AppText variant="small" tone="secondaryText" isCentred style={styles.hint}>
+          Swipe a drawing to the left to delete it.
+        </AppText>
+      }
       // By default the list holds its position, which would hide a new drawing above the first row.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
@@ -43,3 +50,7 @@ export function GalleryList({ summaries, onOpen, onDeleteRequest }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { padding: SPACING.md },
+});
