@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getDistance } from '../../src/drawing/interpolation';
 import { TOOLS } from '../../src/drawing/tools';
 import { buildChunkMesh } from '../../src/rendering/geometry/buildChunkMesh';

@@ -12,7 +12,7 @@ const TIP_WIDTH_SCALE = 0.12;
 /** In page units; keeps the tip of the finest line visible. */
 const MIN_RADIUS = 0.35;
 
-const TAPER_LENGTH_PER_SIZE = 4.5;
+const TAPER_LENGTH_PER_SIZE = 4;
 const MIN_TAPER_LENGTH = 20;
 const MAX_TAPER_LENGTH = 130;
 

@@ -4,7 +4,7 @@ import { BRUSHES } from '../brushes';
 import { expandRect, getBoundingRect } from './rects';
 import { traversePoints } from './taper';
 
-const SEGMENTS_PER_CHUNK = 10;
+const SEGMENTS_PER_CHUNK = 8;
 /** A centripetal Catmull-Rom segment stays within this fraction of its length of its chord. */
 const MAX_BEND_RATIO = 0.25;
 

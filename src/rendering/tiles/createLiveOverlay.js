@@ -8,6 +8,10 @@ import { countSharedPoints } from './compareStrokes';
 import { createFootprintPath } from './createFootprintPath';
 import { createMeshCache } from './createMeshCache';
 
+function createTailSpan(stroke, startIndex) {
+  return createSpan(stroke, startIndex, stroke.points.length - 1);
+}
+
 export function createLiveOverlay({ grid, surface, painter }) {
   /** Maps a tile to `{ stableMask, image, backdropImage, change }`; the tile owns `backdropImage`. */
   const entriesByTile = new Map();
@@ -82,9 +86,7 @@ export function createLiveOverlay({ grid, surface, painter }) {
     const affectedIndex = getFirstAffectedIndex(nextStroke, sharedCount);
     if (sharedCount === 0 || affectedIndex < stableEndIndex) clear();
     const dirtySpans = stroke
-      ? [stroke, nextStroke].map((version) =>
-          createSpan(version, affectedIndex, version.points.length - 1),
-        )
+      ? [createTailSpan(stroke, sharedCount - 1), createTailSpan(nextStroke, affectedIndex)]
       : splitIntoChunks(nextStroke, 0);
     stroke = nextStroke;
 
