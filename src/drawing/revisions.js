@@ -34,11 +34,13 @@ export function toSyncedDrawing(drawing) {
   return drawing.syncState === 'local' ? { ...drawing, syncState: 'synced' } : drawing;
 }
 
-/** Whether `summary` is a conflict copy of a version that `drawing` has since continued. */
-export function isSupersededBy(summary, drawing) {
-  return (
-    summary.syncState === 'conflict' &&
-    summary.headRevisionId !== getHeadRevisionId(drawing) &&
-    drawing.revisionIds.includes(summary.headRevisionId)
-  );
+/**
+ * Whether `summary` is a conflict copy of a version that `drawing`, another record, has continued
+ * or still holds. It still holds it when a kill fell between storing the copy and the winner.
+ */
+export function isSupersededBy({ id, syncState, headRevisionId }, drawing) {
+  if (syncState !== 'conflict') return false;
+  // Of two records with one head, the copy is the one named after that head.
+  if (headRevisionId === getHeadRevisionId(drawing)) return id === headRevisionId;
+  return drawing.revisionIds.includes(headRevisionId);
 }

@@ -46,6 +46,7 @@ export function createDrawingRecords({ documents, summaryIndex }) {
 
   async function indexDrawing({ drawing, fileTag }, { isNewRevision = false } = {}) {
     const summary = createSummary(drawing);
+    const replacedHeadId = summaryIndex.getSummary(drawing.id)?.headRevisionId;
     // No other record can contain a new revision, so an autosave reads none of them.
     const isSuperseded = !isNewRevision && (await checkSuperseded(summary));
     summaryIndex.setSummary({ ...summary, fileTag, isSuperseded });
@@ -53,6 +54,11 @@ export function createDrawingRecords({ documents, summaryIndex }) {
       if (isSupersededBy(relatedSummary, drawing)) {
         summaryIndex.setSummary({ ...relatedSummary, isSuperseded: true });
       }
+    }
+    // A copy that was hidden as a duplicate of the replaced version may now be its only record.
+    const copySummary = summaryIndex.getSummary(replacedHeadId);
+    if (copySummary?.isSuperseded && !drawing.revisionIds.includes(replacedHeadId)) {
+      summaryIndex.setSummary({ ...copySummary, isSuperseded: await checkSuperseded(copySummary) });
     }
     isIndexFileStale = true;
   }

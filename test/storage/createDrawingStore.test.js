@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeFileStorage } from '../../dev/fakeFileStorage';
-import { getHeadRevisionId } from '../../src/drawing/revisions';
+import { createConflictCopy, getHeadRevisionId } from '../../src/drawing/revisions';
 import {
   appendStroke,
   createFileStorageWithDrawings,
@@ -212,6 +212,35 @@ describe('a conflict copy whose version was continued', () => {
     const hiddenRecord = await readStoredJson(fileStorage, { id: hiddenId });
     expect(hiddenRecord).toMatchObject({ deleted: true, strokes: [] });
     expect(getListedIds(store)).toEqual([visibleId]);
+  });
+});
+
+describe('a conflict copy stored before its winner', () => {
+  async function loadStoreWithDuplicate() {
+    const drawing = createDrawingFixture({ revisionIds: [randomUUID(), randomUUID()] });
+    const conflictCopy = createConflictCopy(drawing);
+    const store = await loadDrawingStore(
+      await createFileStorageWithDrawings([drawing, conflictCopy]),
+    );
+    return { store, drawing, conflictCopy };
+  }
+
+  test('is hidden while the drawing still holds the same version', async () => {
+    const { store, drawing } = await loadStoreWithDuplicate();
+
+    expect(getListedIds(store)).toEqual([drawing.id]);
+  });
+
+  test('is listed once the winner replaces that version', async () => {
+    const { store, drawing, conflictCopy } = await loadStoreWithDuplicate();
+    const winner = createRemoteEdit(
+      { ...drawing, revisionIds: drawing.revisionIds.slice(0, 1) },
+      '2030-01-01T00:00:00.000Z',
+    );
+
+    await store.mergeRemoteDrawing(drawing.id, winner);
+
+    expect(getListedIds(store)).toEqual([drawing.id, conflictCopy.id].sort());
   });
 });
 

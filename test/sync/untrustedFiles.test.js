@@ -158,6 +158,20 @@ test('a thumbnailPath that points elsewhere is replaced', async () => {
   ]);
 });
 
+test('a newer file with unrelated revisions leaves the local version as a visible copy', async () => {
+  const { cloudStorage, device, drawing, fileName } = await startDeviceWithDrawing();
+
+  cloudStorage.setFile(
+    fileName,
+    serializeUpdate(drawing, { revisionIds: [randomUUID()], strokes: [] }),
+  );
+  await device.syncEngine.requestSync();
+
+  expect(await readListedDrawings(device)).toMatchObject([
+    { syncState: 'conflict', strokes: drawing.strokes },
+  ]);
+});
+
 test('a conflict copy never replaces another drawing that has its id', async () => {
   const { cloudStorage, device, drawing } = await startDeviceWithDrawing();
   const otherDrawing = await device.drawingStore.saveDrawing(
