@@ -9,7 +9,7 @@ import { IDLE_TOUCH_STATE, trackTouches } from '../drawing/trackTouches';
  * worklets: on their way to the JS thread touch events are coalesced, downs and ups included.
  */
 function createFingerGesture(touchState, { onDrag, onTap, onPinch, onPinchEnd }) {
-  function dispatchEvent(type, touch) {
+  function reduceEvent(type, touch) {
     'worklet';
     const { state, action } = trackTouches(touchState.get(), { type, touch, timeMs: Date.now() });
     touchState.set(state);
@@ -23,21 +23,21 @@ function createFingerGesture(touchState, { onDrag, onTap, onPinch, onPinchEnd })
   const gesture = Gesture.Manual()
     .onTouchesDown((event) => {
       if (event.pointerType === PointerType.STYLUS) return;
-      for (const touch of event.changedTouches) dispatchEvent('down', touch);
+      for (const touch of event.changedTouches) reduceEvent('down', touch);
     })
     .onTouchesMove((event) => {
-      for (const touch of event.changedTouches) dispatchEvent('move', touch);
+      for (const touch of event.changedTouches) reduceEvent('move', touch);
     })
     .onTouchesUp((event, stateManager) => {
-      for (const touch of event.changedTouches) dispatchEvent('up', touch);
+      for (const touch of event.changedTouches) reduceEvent('up', touch);
       if (event.numberOfTouches === 0) stateManager.fail();
     })
-    .onTouchesCancelled(() => dispatchEvent('cancel'))
-    .onFinalize(() => dispatchEvent('cancel'));
+    .onTouchesCancelled(() => reduceEvent('cancel'))
+    .onFinalize(() => reduceEvent('cancel'));
 
   return {
     gesture,
-    setStylusDown: (isDown) => scheduleOnUI(dispatchEvent, isDown ? 'stylusDown' : 'stylusUp'),
+    setStylusDown: (isDown) => scheduleOnUI(reduceEvent, isDown ? 'stylusDown' : 'stylusUp'),
   };
 }
 

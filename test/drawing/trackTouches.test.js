@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { IDLE_TOUCH_STATE, trackTouches } from '../../src/drawing/trackTouches';
 
 /** Each event is `[timeMs, type, pointerId, x]`, on the line y = 0. */

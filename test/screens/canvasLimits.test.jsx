@@ -62,6 +62,14 @@ test('removes the last stroke of a reopened full drawing', async () => {
   expect((await readAutosavedDrawing(services)).strokes).toMatchObject([{ tool: 'monoline' }]);
 });
 
+test('still offers removal after a short stroke has made little room', async () => {
+  await renderCanvasWithPoints(MAX_POINT_COUNT);
+
+  await pressButton('Remove last stroke');
+
+  expect(screen.getByLabelText('Remove last stroke')).toBeEnabled();
+});
+
 test('"Done" works on a full canvas', async () => {
   await renderCanvasWithPoints(MAX_POINT_COUNT - 4);
   await drawStroke(ZIGZAG_POINTS);

@@ -94,6 +94,15 @@ test('stores the thumbnail on going to the background', async () => {
   expect(await services.fileStorage.documents.readBytes(thumbnailPath)).not.toBeNull();
 });
 
+test('caches the stroke layer on leaving', async () => {
+  const services = await renderCanvas();
+  await drawStroke();
+
+  await pressButton('Back');
+
+  expect(await services.fileStorage.cache.listFileNames('stroke-layers')).toHaveLength(1);
+});
+
 test('offers a new drawing on Today after every stroke is undone', async () => {
   await renderCanvas();
   await drawStroke();

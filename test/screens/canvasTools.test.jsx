@@ -1,6 +1,7 @@
 /** Tools, colours, size and opacity on the Canvas. */
 import { fireEvent, screen } from '@testing-library/react-native';
 import { colord } from 'colord';
+import { impactAsync } from 'expo-haptics';
 import { Image } from 'react-native';
 import { DEFAULT_TOOL_SIZES } from '../../src/drawing/tools';
 import {
@@ -14,6 +15,8 @@ import {
 } from '../support/canvasInput';
 import { pressButton, pressControl, restartApp } from '../support/renderApp';
 
+jest.mock('expo-haptics');
+
 const RED = '#d9483b';
 
 async function readBrightness(point) {
@@ -26,6 +29,15 @@ test('starts with the default tool from the settings', async () => {
   await drawStroke();
 
   expect((await readAutosavedDrawing(services)).strokes).toMatchObject([{ tool: 'pencil' }]);
+});
+
+test('a tool change gives a light haptic', async () => {
+  await renderCanvas();
+  impactAsync.mockClear();
+
+  await pressControl('radio', 'Crayon');
+
+  expect(impactAsync.mock.calls).toEqual([['light']]);
 });
 
 test('a colour chosen while erasing draws with the previous tool', async () => {

@@ -17,7 +17,7 @@ import {
 import { useDrawingValue } from '../../hooks/useCanvasState';
 import { RADIUS, SIZE } from '../../theme';
 import { Card, SpringPressable } from '../shared';
-import { ToolbarText } from './ToolbarText';
+import { ControlLabel } from './ControlLabel';
 
 const ROTATION_STEP_DEG = 90;
 
@@ -32,7 +32,7 @@ function BlotButton({ icon: Icon, caption, label = caption, isSelected, onPress,
       style={[styles.button, isSelected && styles.selectedButton, style]}
     >
       <Icon size={SIZE.icon} color={isSelected ? colours.onAccent : colours.text} />
-      <ToolbarText tone={isSelected ? 'onAccent' : 'secondaryText'}>{caption}</ToolbarText>
+      <ControlLabel tone={isSelected ? 'onAccent' : 'secondaryText'}>{caption}</ControlLabel>
     </SpringPressable>
   );
 }

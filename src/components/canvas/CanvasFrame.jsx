@@ -2,30 +2,36 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../context/ColoursContext';
+import { MaxFontScaleContext } from './ControlLabel';
+
+/** Larger labels would take the page's space. The sheets' labels grow in full. */
+const MAX_TOOLBAR_FONT_SCALE = 1.3;
 
 export function CanvasFrame({ layout, topBar, toolbar, children }) {
   const styles = useThemedStyles(createStyles);
   const { top, right, bottom, left } = useSafeAreaInsets();
   const railDirection = layout.isLeftHanded ? 'row-reverse' : 'row';
   return (
-    <View
-      style={[
-        styles.screen,
-        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
-      ]}
-    >
-      {!layout.hasWideRail && topBar}
+    <MaxFontScaleContext value={MAX_TOOLBAR_FONT_SCALE}>
       <View
-        testID="canvas-body"
-        style={[styles.fill, { flexDirection: layout.hasRail ? railDirection : 'column' }]}
+        style={[
+          styles.screen,
+          { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+        ]}
       >
-        {children}
-        <View style={styles.fill}>
-          {layout.hasWideRail && topBar}
-          {toolbar}
+        {!layout.hasWideRail && topBar}
+        <View
+          testID="canvas-body"
+          style={[styles.fill, { flexDirection: layout.hasRail ? railDirection : 'column' }]}
+        >
+          {children}
+          <View style={styles.fill}>
+            {layout.hasWideRail && topBar}
+            {toolbar}
+          </View>
         </View>
       </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -1,14 +1,16 @@
 /** The toolbar's messages: a failed save, the point meter and "Canvas full". */
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MAX_POINT_COUNT } from '../../drawing/constants';
 import { countPoints, removeLastStroke } from '../../drawing/edits';
 import { useDrawingValue, useHasSaveFailed } from '../../hooks/useCanvasState';
 import { SPACING } from '../../theme';
 import { Button, Notice, ProgressBar } from '../shared';
-import { ToolbarText } from './ToolbarText';
+import { ControlLabel } from './ControlLabel';
 
 const MIN_METER_PERCENTAGE = 80;
+/** The last stroke may be a single point, so removal stays on offer until there is real room. */
+const MIN_REMOVAL_PERCENTAGE = 95;
 const SAVE_FAILURE_MESSAGE = "Couldn't save. Your device may be full. Blotling will keep trying.";
 
 /** Returns null while the meter is hidden. */
@@ -29,6 +31,9 @@ export function CanvasStatus({ session, isNarrow }) {
   const hasSaveFailed = useHasSaveFailed(session);
   const percentage = useDrawingValue(session.editor, getMeterPercentage);
   const isFull = percentage === 100;
+  const [hasBeenFull, setHasBeenFull] = useState(false);
+  if (isFull && !hasBeenFull) setHasBeenFull(true);
+  const offersRemoval = hasBeenFull && percentage >= MIN_REMOVAL_PERCENTAGE;
   return (
     <>
       {hasSaveFailed && (
@@ -38,9 +43,9 @@ export function CanvasStatus({ session, isNarrow }) {
           style={isNarrow && styles.narrowNotice}
         />
       )}
-      {isFull && (
+      {offersRemoval && (
         <AnnouncedNotice
-          message="Canvas full"
+          message={isFull ? 'Canvas full' : `${percentage}% used`}
           style={isNarrow ? styles.narrowNotice : styles.fullNotice}
         >
           <Button
@@ -51,10 +56,10 @@ export function CanvasStatus({ session, isNarrow }) {
           />
         </AnnouncedNotice>
       )}
-      {percentage !== null && !isFull && (
+      {percentage !== null && !offersRemoval && (
         <View style={styles.meter}>
           <ProgressBar label="Canvas used" fraction={percentage / 100} style={styles.meterBar} />
-          <ToolbarText>{percentage}% used</ToolbarText>
+          <ControlLabel>{percentage}% used</ControlLabel>
         </View>
       )}
     </>

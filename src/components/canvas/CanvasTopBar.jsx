@@ -7,25 +7,31 @@ import { useThemedStyles } from '../../context/ColoursContext';
 import { useDrawingValue, useUndoState } from '../../hooks/useCanvasState';
 import { RADIUS, SIZE, SPACING } from '../../theme';
 import { BackButton, IconButton, SpringPressable } from '../shared';
-import { ToolbarText } from './ToolbarText';
+import { ControlLabel } from './ControlLabel';
 import { TOP_BAR_HEIGHT } from './getCanvasLayout';
 
 export function CanvasTopBar({ editor, onDonePress }) {
   const styles = useThemedStyles(createStyles);
   const blotLabel = useDrawingValue(editor, formatBlotLabel);
+  const isCode = useDrawingValue(editor, (drawing) => drawing.blotKind === 'random');
   const { canUndo, canRedo } = useUndoState(editor);
   return (
     <View style={styles.bar}>
       <BackButton />
-      <ToolbarText role="heading" variant="smallBlotNumber" tone="text" style={styles.title}>
+      <ControlLabel
+        role="heading"
+        variant="smallBlotNumber"
+        tone="text"
+        style={[styles.title, isCode && styles.code]}
+      >
         {blotLabel}
-      </ToolbarText>
+      </ControlLabel>
       <IconButton icon={Undo} label="Undo" disabled={!canUndo} onPress={editor.undoEdit} />
       <IconButton icon={Redo} label="Redo" disabled={!canRedo} onPress={editor.redoEdit} />
       <SpringPressable label="Done" onPress={onDonePress} style={styles.doneButton}>
-        <ToolbarText variant="button" tone="onAccent">
+        <ControlLabel variant="button" tone="onAccent">
           Done
-        </ToolbarText>
+        </ControlLabel>
       </SpringPressable>
     </View>
   );
@@ -41,6 +47,8 @@ const createStyles = (colours) =>
       paddingHorizontal: SPACING.sm,
     },
     title: { flex: 1, marginLeft: SPACING.xs },
+    // Seven capitals are wider than a number, and must fit on a 320 dp screen.
+    code: { fontSize: 15 },
     doneButton: {
       height: SIZE.touchTarget,
       justifyContent: 'center',

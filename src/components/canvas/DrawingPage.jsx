@@ -77,7 +77,11 @@ export function DrawingPage({ session, picture, viewSize, brush, canvasMode, onC
 
 const createStyles = (colours) =>
   StyleSheet.create({
-    view: { overflow: 'hidden', backgroundColor: colours.border },
+    view: {
+      overflow: 'hidden',
+      backgroundColor: colours.border,
+      boxShadow: `0 0 0 1px ${colours.border}`,
+    },
     picture: { pointerEvents: 'none' },
     resetButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   });

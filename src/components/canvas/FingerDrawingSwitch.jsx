@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useFingerDrawing } from '../../hooks/useStylus';
 import { SIZE, SPACING } from '../../theme';
 import { SpringPressable, SwitchIndicator } from '../shared';
-import { ToolbarText } from './ToolbarText';
+import { ControlLabel } from './ControlLabel';
 
 const LABEL = 'Draw with finger';
 
@@ -18,9 +18,9 @@ export function FingerDrawingSwitch() {
       onPress={() => setEnabled(!isEnabled)}
       style={styles.row}
     >
-      <ToolbarText variant="small" numberOfLines={2} style={styles.label}>
+      <ControlLabel variant="small" numberOfLines={2} style={styles.label}>
         {LABEL}
-      </ToolbarText>
+      </ControlLabel>
       <SwitchIndicator isOn={isEnabled} />
     </SpringPressable>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColours } from '../../context/ColoursContext';
 import { clamp } from '../../drawing/interpolation';
 import { SIZE } from '../../theme';
-import { ToolbarText } from './ToolbarText';
+import { ControlLabel } from './ControlLabel';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** In dp. The track's touch target extends this far over the label, and below the component. */
@@ -53,8 +53,8 @@ export function LabelledSlider({ label, unit = '', value, range, onPreview, onCh
       style={style}
     >
       <View style={styles.labels}>
-        <ToolbarText>{label}</ToolbarText>
-        <ToolbarText tone="text">{valueText}</ToolbarText>
+        <ControlLabel>{label}</ControlLabel>
+        <ControlLabel tone="text">{valueText}</ControlLabel>
       </View>
       <View aria-hidden style={styles.track}>
         <Slider

@@ -6,7 +6,7 @@ import { DEFAULT_TOOL_SIZES, TOOL_LABELS } from '../../drawing/tools';
 import { RADIUS } from '../../theme';
 import { SpringPressable } from '../shared';
 import { ToolSample } from './ToolSample';
-import { ToolbarText } from './ToolbarText';
+import { ControlLabel } from './ControlLabel';
 
 /** Each tool has its own colour, so that it can be found at a glance. */
 const SAMPLE_COLOUR_NAMES = {
@@ -49,9 +49,9 @@ export function ToolButton({ tool, width, height, isSelected, onPress }) {
           />
         </View>
       </View>
-      <ToolbarText isCentred tone={isSelected ? 'accentText' : 'secondaryText'}>
+      <ControlLabel isCentred tone={isSelected ? 'accentText' : 'secondaryText'}>
         {TOOL_LABELS[tool]}
-      </ToolbarText>
+      </ControlLabel>
     </SpringPressable>
   );
 }

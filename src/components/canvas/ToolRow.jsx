@@ -1,5 +1,5 @@
 /** The tools in one row, for a short screen: the brushes scroll and the eraser stays in view. */
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ColoursContext';
 import { TOOLS } from '../../drawing/tools';
@@ -13,10 +13,16 @@ const ERASER_WIDTH = 52;
 
 export function ToolRow({ selectedTool, onSelect, toolHeight }) {
   const styles = useThemedStyles(createStyles);
-  const [initialOffset] = useState(() => ({
-    x: Math.max(0, BRUSH_TOOLS.indexOf(selectedTool) - 2) * BRUSH_WIDTH,
-    y: 0,
-  }));
+  const scrollViewRef = useRef(null);
+  const [visibleWidth, setVisibleWidth] = useState(0);
+  const selectedIndex = BRUSH_TOOLS.indexOf(selectedTool);
+
+  useEffect(() => {
+    if (selectedIndex < 0 || visibleWidth === 0) return;
+    const centredOffset = (selectedIndex + 0.5) * BRUSH_WIDTH - visibleWidth / 2;
+    scrollViewRef.current.scrollTo({ x: Math.max(0, centredOffset) });
+  }, [selectedIndex, visibleWidth]);
+
   const renderButton = (tool, width) => (
     <ToolButton
       key={tool}
@@ -32,7 +38,8 @@ export function ToolRow({ selectedTool, onSelect, toolHeight }) {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentOffset={initialOffset}
+        ref={scrollViewRef}
+        onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
         style={styles.brushes}
       >
         {BRUSH_TOOLS.map((tool) => renderButton(tool, BRUSH_WIDTH))}

@@ -2,8 +2,6 @@
 import { clamp } from '../../drawing/interpolation';
 
 export const TOP_BAR_HEIGHT = 52;
-/** Toolbar captions grow this far with the text size; the sheets repeat them at full size. */
-export const MAX_TOOLBAR_FONT_SCALE = 1.3;
 
 const MIN_TABLET_WIDTH = 700;
 /** Three swatches. */
@@ -13,19 +11,20 @@ const MIN_WIDE_RAIL_WIDTH = 320;
 const MAX_WIDE_RAIL_WIDTH = 400;
 /** A shorter sheet would show little more than its title. */
 const MIN_SHEET_HEIGHT = 260;
+const FINGER_SWITCH_HEIGHT = 48;
 
 // In descending order of `minHeight`. Without `toolColumnCount` the tools scroll in one row.
 const TOOLBAR_LAYOUTS = [
-  { minHeight: 620, toolColumnCount: 2, toolHeight: 60, colourRowCount: 2, hasSliderRow: false },
-  { minHeight: 350, toolColumnCount: 4, toolHeight: 42, colourRowCount: 2, hasSliderRow: true },
-  { minHeight: 302, toolColumnCount: 4, toolHeight: 34, colourRowCount: 2, hasSliderRow: true },
-  { minHeight: 200, toolHeight: 32, colourRowCount: 1, hasSliderRow: true },
+  { minHeight: 570, toolColumnCount: 2, toolHeight: 60, colourRowCount: 2, hasSliderRow: false },
+  { minHeight: 330, toolColumnCount: 4, toolHeight: 42, colourRowCount: 2, hasSliderRow: true },
+  { minHeight: 304, toolColumnCount: 4, toolHeight: 34, colourRowCount: 2, hasSliderRow: true },
+  { minHeight: 202, toolHeight: 32, colourRowCount: 1, hasSliderRow: true },
 ];
 const SHORTEST_TOOLBAR = TOOLBAR_LAYOUTS[TOOLBAR_LAYOUTS.length - 1];
 const NARROW_RAIL_TOOLBAR = {
   toolColumnCount: 1,
   toolHeight: 38,
-  colourRowCount: 4,
+  colourRowCount: 5,
   hasSliderRow: false,
   isNarrow: true,
 };
@@ -35,27 +34,27 @@ function getToolbarLayout(height) {
 }
 
 // The top bar joins the rail, which leaves the whole height to the page.
-function getLandscapeLayout(width, height) {
+function getLandscapeLayout(width, height, switchHeight) {
   const railWidth = clamp(width - height, MIN_WIDE_RAIL_WIDTH, MAX_WIDE_RAIL_WIDTH);
   return {
     viewSize: { width: width - railWidth, height },
-    toolbar: getToolbarLayout(height - TOP_BAR_HEIGHT),
+    toolbar: getToolbarLayout(height - TOP_BAR_HEIGHT - switchHeight),
     hasRail: true,
     hasWideRail: true,
     sheet: { height: height - TOP_BAR_HEIGHT, margins: [width - railWidth, 0] },
   };
 }
 
-function getPortraitLayout(width, height) {
+function getPortraitLayout(width, height, switchHeight) {
   const bodyHeight = height - TOP_BAR_HEIGHT;
   const hasRail = width >= MIN_TABLET_WIDTH;
   const viewSize = hasRail
     ? { width: width - NARROW_RAIL_WIDTH, height: bodyHeight }
-    : { width, height: Math.min(width, bodyHeight - SHORTEST_TOOLBAR.minHeight) };
+    : { width, height: Math.min(width, bodyHeight - SHORTEST_TOOLBAR.minHeight - switchHeight) };
   const heightBelowPage = bodyHeight - Math.min(viewSize.width, viewSize.height);
   return {
     viewSize,
-    toolbar: hasRail ? NARROW_RAIL_TOOLBAR : getToolbarLayout(heightBelowPage),
+    toolbar: hasRail ? NARROW_RAIL_TOOLBAR : getToolbarLayout(heightBelowPage - switchHeight),
     hasRail,
     hasWideRail: false,
     sheet: {
@@ -69,6 +68,9 @@ function getPortraitLayout(width, height) {
  * The page is the largest square in `viewSize`, and fills it when zoomed. `sheet.margins` are the
  * left and right margins with the rail on the right.
  */
-export function getCanvasLayout({ width, height, isWide }) {
-  return isWide ? getLandscapeLayout(width, height) : getPortraitLayout(width, height);
+export function getCanvasLayout({ width, height, isWide, hasFingerSwitch }) {
+  const switchHeight = hasFingerSwitch ? FINGER_SWITCH_HEIGHT : 0;
+  return isWide
+    ? getLandscapeLayout(width, height, switchHeight)
+    : getPortraitLayout(width, height, switchHeight);
 }
