@@ -52,6 +52,17 @@ test('a double press sends the number once, although the first share has resolve
   expect(sharing.sharedTexts).toHaveLength(1);
 });
 
+test('a text share that never settles does not block the next one', async () => {
+  const { sharing } = await openShareSheet();
+  jest.spyOn(sharing, 'shareText').mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Send number');
+  await advanceTime(1000);
+
+  await pressButton('Send number');
+
+  expect(sharing.shareText).toHaveBeenCalledTimes(2);
+});
+
 test('a failed share gives a plain message and can be repeated', async () => {
   const services = await openShareSheet();
   jest.spyOn(services.sharing, 'shareImage').mockRejectedValueOnce(new Error('ERR_SHARING_FAILED'));

@@ -20,7 +20,7 @@ export function ShareSheet({ subject, onClose }) {
   const [format, setFormat] = useState('square');
   const { isLocked, hasWatermark, setHasWatermark } = useWatermark();
   const { preview, retryExport, getExport } = useExport({ subject, format, hasWatermark });
-  const { activeShare, shareImage, sendNumber } = useShareActions();
+  const { isSharingImage, shareImage, sendNumber } = useShareActions();
   return (
     <Sheet title={isDrawing ? 'Share' : `Share your ${subject.kind}`} onClose={onClose}>
       <View style={[styles.stack, hasColumns && styles.columns]}>
@@ -37,7 +37,7 @@ export function ShareSheet({ subject, onClose }) {
           <AnchoredButton
             label="Share image"
             icon={Share}
-            isBusy={activeShare === 'image'}
+            isBusy={isSharingImage}
             disabled={preview.hasFailed}
             onPress={(anchor) => shareImage(getExport, anchor)}
           />

@@ -3,7 +3,8 @@ import { Mutex } from 'async-mutex';
 import { renderImage } from '../../rendering/renderImage';
 import { writeFileAtomically } from '../atomicFiles';
 import { formatEntryName, getStrokeLayerKey, parseEntryName } from './imageKeys';
-import { decodePng, readPngFile, tryCacheUpdate } from './pngFiles';
+import { decodePng, readPngFile } from './pngFiles';
+import { tryCacheUpdate } from './tryCacheUpdate';
 
 const DIRECTORY_PATH = 'stroke-layers';
 const MAX_BYTE_COUNT = 100_000_000;

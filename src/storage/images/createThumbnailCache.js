@@ -7,7 +7,8 @@ import { createStore } from 'zustand/vanilla';
 import { getThumbnailPath } from '../../drawing/createDrawing';
 import { writeFileAtomically } from '../atomicFiles';
 import { formatEntryName, getPageKey, parseEntryName } from './imageKeys';
-import { readPngFile, tryCacheUpdate } from './pngFiles';
+import { readPngFile } from './pngFiles';
+import { tryCacheUpdate } from './tryCacheUpdate';
 
 const IMAGE_DIRECTORY_PATH = 'thumbnails';
 const KEY_DIRECTORY_PATH = 'index/thumbnails';

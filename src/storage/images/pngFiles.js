@@ -1,4 +1,4 @@
-/** Reads and writes the PNG files of the image caches. A failure is only ever a cache miss. */
+/** Reads the PNG files of the image caches. A failure is only ever a cache miss. */
 import { Skia } from '@shopify/react-native-skia';
 
 const SIGNATURE_BYTE_COUNT = 8;
@@ -30,12 +30,4 @@ export function decodePng(bytes) {
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   return image;
-}
-
-/** Returns whether `updateFiles` succeeded. What it failed to write is rendered again later. */
-export function tryCacheUpdate(updateFiles) {
-  return updateFiles().then(
-    () => true,
-    () => false,
-  );
 }
