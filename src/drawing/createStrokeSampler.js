@@ -1,12 +1,8 @@
 /** Turns pointer samples into a stroke, dropping those that add nothing to the line. */
-import { PAGE_SIZE } from './constants';
+import { MAX_COORDINATE, MAX_TILT_DEG, MIN_COORDINATE } from './drawingSchema';
 import { clamp, getDistance } from './interpolation';
 import { isRedundantPoint } from './isRedundantPoint';
 import { smoothSample } from './smoothSample';
-
-const MIN_COORDINATE = -PAGE_SIZE / 2;
-const MAX_COORDINATE = PAGE_SIZE * 1.5;
-const MAX_TILT_DEG = 90;
 
 /** A dropped sample is at most this far from the line on screen: under one physical pixel. */
 const POSITION_TOLERANCE_DP = 0.3;

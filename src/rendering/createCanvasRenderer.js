@@ -35,12 +35,15 @@ export function createCanvasRenderer({ onPicture, onProgress }) {
     layers.drawPage(canvas, page);
   }
 
-  function reportProgress() {
+  /** Returns the rendered fraction of the strokes, rounded down to a step; null when complete. */
+  function getProgress() {
     const fraction = layers.getPageLayer().getProgress();
-    isOpening = fraction < 1;
-    const progress = isOpening
-      ? Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT
-      : null;
+    return fraction < 1 ? Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT : null;
+  }
+
+  function reportProgress() {
+    const progress = getProgress();
+    isOpening = progress !== null;
     if (progress !== reportedProgress) onProgress?.(progress);
     reportedProgress = progress;
   }
@@ -61,7 +64,9 @@ export function createCanvasRenderer({ onPicture, onProgress }) {
     const deadlineMs = performance.now() + SLICE_DURATION_MS;
     const hasChanged =
       layers.renderDisplayedLayers(deadlineMs) || layers.renderIdleWork(page, deadlineMs);
-    if (hasChanged) publishPage();
+    // Each picture costs tile uploads, so an opening page is shown once for each progress step.
+    const isThrottled = isOpening && getProgress() === reportedProgress;
+    if (hasChanged && !isThrottled) publishPage();
     else scheduleSlice();
   }
 

@@ -189,6 +189,13 @@ describe('a drawing with no cached layer', () => {
     expect(progressValues).toEqual([0, 0.1, 0.25, 0.35, 0.5, 0.6, 0.75, 0.85, null]);
   });
 
+  test('emits one picture for each progress step', () => {
+    jest.runAllTimers();
+
+    // The last picture follows the merging of the blot.
+    expect(renderer.getPictureCount()).toBe(progressValues.length + 1);
+  });
+
   test('has no snapshot until it is rendered', () => {
     expect(renderer.snapshotStrokeLayer()).toBeNull();
   });

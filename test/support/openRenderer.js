@@ -39,16 +39,19 @@ export function openRenderer({
   onProgress,
 } = {}) {
   let latestPicture = null;
+  let pictureCount = 0;
   const renderer = createCanvasRenderer({
     onProgress,
     onPicture(picture) {
       latestPicture = picture;
+      pictureCount++;
     },
   });
   renderer.setDrawing({ ...page, strokes }, { strokeLayer });
 
   return {
     ...renderer,
+    getPictureCount: () => pictureCount,
     setStrokes: (nextStrokes) => renderer.setDrawing({ ...page, strokes: nextStrokes }),
     drawPointByPoint(stroke) {
       for (let pointCount = 1; pointCount <= stroke.points.length; pointCount++) {

@@ -2,7 +2,7 @@
 import { Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
 
 /** A mesh's antialiased edge and its curve tolerance together stay within this. */
-export const EDGE_MARGIN_PX = 1.25;
+export const EDGE_MARGIN_PX = 1;
 
 /** Returns the area that `spans` of a stroke can mark, in pixels. The caller disposes the path. */
 export function createFootprintPath(spans, pixelsPerUnit) {
