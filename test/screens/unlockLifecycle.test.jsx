@@ -1,5 +1,6 @@
 /** The unlock across restarts, refunds and an abandoned purchase. */
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createUnlockedServices } from '../support/createUnlockedServices';
 import { createDrawingFixture } from '../support/fixtures';
 import { renderLibrary } from '../support/libraryFixtures';
@@ -41,6 +42,18 @@ test('"Draw it again" on a past number opens the Canvas after the purchase', asy
   await pressButton('Buy');
 
   expect(await screen.findByLabelText('Drawing page')).toBeOnTheScreen();
+});
+
+test('a link to a past number that arrives on another screen opens after the purchase', async () => {
+  Linking.addEventListener.mockClear();
+  await renderApp();
+  await pressButton('Settings');
+  const listeners = Linking.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener({ url: 'blotling://blot/123' })));
+
+  await pressButton('Buy');
+
+  expect(await findHeading('No. 123')).toBeOnTheScreen();
 });
 
 describe('a refund', () => {
