@@ -1,10 +1,13 @@
 /** The cost of the screens with ten years of drawings. */
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LAUNCH_DAY_KEY } from '../../src/blot/getBlotNumber';
+import * as statisticsModule from '../../src/calendar/computeStatistics';
 import { addDays, getDayStart } from '../../src/calendar/dayKeys';
+import * as weeksModule from '../../src/calendar/getCalendarWeeks';
+import { drawStroke } from '../support/canvasInput';
 import { createTestServices } from '../support/createTestServices';
 import { createDayDrawing, storeLibrary } from '../support/libraryFixtures';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
+import { advanceTime, pressButton, readStoredDrawings, renderApp } from '../support/renderApp';
 
 const DRAWING_COUNT = 3650;
 const MAX_MOUNTED_ROW_COUNT = 20;
@@ -64,4 +67,19 @@ test('the Gallery unmounts the rows that have scrolled away', async () => {
 
   expect(screen.queryByText('No. 3650')).toBeNull();
   expect(screen.getAllByText(/^No\. \d+$/).length).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+});
+
+test('an autosave recomputes neither the streak nor the Calendar under the Canvas', async () => {
+  const computeStatistics = jest.spyOn(statisticsModule, 'computeStatistics');
+  const getCalendarWeeks = jest.spyOn(weeksModule, 'getCalendarWeeks');
+  const freshServices = await renderApp();
+  await pressButton('Calendar');
+  await pressButton('7 January, today');
+
+  await drawStroke();
+  await advanceTime(6000);
+
+  expect(await readStoredDrawings(freshServices)).toHaveLength(1);
+  expect(computeStatistics).toHaveBeenCalledTimes(1);
+  expect(getCalendarWeeks).toHaveBeenCalledTimes(1);
 });
