@@ -18,6 +18,11 @@ const LEG_LENGTH = 170;
 const GROUND_Y_RANGE = [850, 905];
 const PROP_MARGINS = [135, 165, 195];
 
+// Weights in the scores that select an attachment point, relative to its distance along an axis.
+const HEAD_WIDTH_WEIGHT = 12;
+const HIP_ALIGNMENT_WEIGHT = 1 / 16;
+const SHOULDER_ALIGNMENT_WEIGHT = 1.5;
+
 function findMaximum(elements, getScore) {
   return elements.reduce((best, element) => (getScore(element) > getScore(best) ? element : best));
 }
@@ -49,7 +54,7 @@ function createPose(inkCircles, rotationDeg, heading) {
     (circle) =>
       getDotProduct(circle, heading) +
       circle.radius +
-      12 * Math.min(circle.radius, MIN_HEAD_RADIUS),
+      HEAD_WIDTH_WEIGHT * Math.min(circle.radius, MIN_HEAD_RADIUS),
   );
   const isBesideHead = (circle) =>
     getDotProduct(circle, heading) > getDotProduct(head, heading) &&
@@ -88,7 +93,10 @@ export function fitCreature(contours, headingDeg) {
 
   const side = findMaximum([-1, 1], (sign) => findFreeCorner(circles, sign).clearance);
   const hips = [-HIP_OFFSET, HIP_OFFSET].map((offset) =>
-    findMaximum(limbCircles, ({ x, y }) => y - (x - centroid.x - offset) ** 2 / 16),
+    findMaximum(
+      limbCircles,
+      ({ x, y }) => y - (x - centroid.x - offset) ** 2 * HIP_ALIGNMENT_WEIGHT,
+    ),
   );
   const lowestY = findMaximum(circles, ({ y }) => y).y;
   const faceRadius = clampToRange(head.radius, FACE_RADIUS_RANGE);
@@ -98,7 +106,10 @@ export function fitCreature(contours, headingDeg) {
     face: { x: head.x, y: head.y - Math.max(0, head.radius - faceRadius) / 2, radius: faceRadius },
     headTop: { x: head.x, y: head.y - Math.max(head.radius, faceRadius) * 0.9, radius: faceRadius },
     head,
-    shoulder: findMaximum(limbCircles, ({ x, y }) => x * side - Math.abs(y - centroid.y) * 1.5),
+    shoulder: findMaximum(
+      limbCircles,
+      ({ x, y }) => x * side - Math.abs(y - centroid.y) * SHOULDER_ALIGNMENT_WEIGHT,
+    ),
     hips,
     groundY: clampToRange(
       Math.max(lowestY, ...hips.map(({ y }) => y + LEG_LENGTH)),

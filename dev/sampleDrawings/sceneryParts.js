@@ -103,8 +103,8 @@ export function addBalloon(sketch, frame, hand, colour) {
 
 export function addUmbrella(sketch, frame, hand, colour) {
   sketch.addLine(PAGE_FRAME, parsePath(`${frame.x},${frame.y} ${hand.x},${hand.y}`));
-  const angleDeg = (Math.atan2(frame.x - hand.x, hand.y - frame.y) * 180) / Math.PI;
-  const canopy = { ...frame, angleDeg };
+  const shaftAngleDeg = (Math.atan2(frame.x - hand.x, hand.y - frame.y) * 180) / Math.PI;
+  const canopy = { ...frame, angleDeg: shaftAngleDeg / 2 };
   const dome = createSpline('-1,0.15 -0.7,-0.48 0,-0.75 0.7,-0.48 1,0.15');
   const hem = parsePath('0.68,0.03 0.35,0.17 0,0.03 -0.35,0.17 -0.68,0.03');
   sketch.addOutlinedFill(canopy, [...dome, ...hem], { colour });

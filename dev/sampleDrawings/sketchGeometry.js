@@ -4,7 +4,7 @@
  * rotation, and -1 to mirror it.
  */
 
-const ELLIPSE_VERTEX_COUNT = 14;
+const ELLIPSE_VERTEX_COUNT = 18;
 const SPLINE_FRACTIONS = [0, 0.25, 0.5, 0.75];
 
 export const PAGE_FRAME = { x: 0, y: 0, radius: 1 };
