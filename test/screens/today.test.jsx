@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { drawStroke } from '../support/canvasInput';
+import { createTestServices } from '../support/createTestServices';
+import { createDrawingFixture } from '../support/fixtures';
+import { advanceTime, pressButton, readStoredDrawings, renderApp } from '../support/renderApp';
+
+test("shows today's date and number", async () => {
+  await renderApp();
+
+  expect(screen.getByText('Thursday 7 January')).toBeOnTheScreen();
+  expect(screen.getByText('No. 372')).toBeOnTheScreen();
+});
+
+test('offers Draw when only another blot has a drawing', async () => {
+  await renderApp({ drawings: [createDrawingFixture({ blot: { blotNumber: 371 } })] });
+
+  expect(screen.getByRole('button', { name: 'Draw' })).toBeOnTheScreen();
+});
+
+test("shows the drawing and Continue when today's blot has one", async () => {
+  await renderApp({ drawings: [createDrawingFixture()] });
+
+  expect(await screen.findByRole('img', { name: 'Your drawing of No. 372' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+test.each([
+  [['Turn'], { rotationDeg: 90, flipH: false }],
+  [['Flip'], { rotationDeg: 0, flipH: true }],
+  [['Turn', 'Flip'], { rotationDeg: 270, flipH: true }],
+  [['Flip', 'Turn'], { rotationDeg: 90, flipH: true }],
+])('pressing %j carries %j into the new drawing', async (buttonNames, expectedTransform) => {
+  const services = await renderApp();
+  for (const buttonName of buttonNames) await pressButton(buttonName);
+
+  await pressButton('Draw');
+  await drawStroke();
+  await pressButton('Done');
+
+  expect(await readStoredDrawings(services)).toMatchObject([expectedTransform]);
+});
+
+test("a turn does not carry over midnight into the next day's blot", async () => {
+  const services = await renderApp({ date: new Date(2027, 0, 7, 23, 59) });
+  await pressButton('Turn');
+
+  await advanceTime(60_000);
+  await pressButton('Draw');
+  await drawStroke();
+  await pressButton('Done');
+
+  expect(await readStoredDrawings(services)).toMatchObject([{ blotNumber: 373, rotationDeg: 0 }]);
+});
+
+test('tells the user about a drawing file that cannot be read', async () => {
+  const services = createTestServices();
+  await services.fileStorage.documents.writeFile(`drawings/${createDrawingFixture().id}.json`, '{');
+
+  await renderApp({ services });
+
+  expect(screen.getByText(/One drawing couldn't be opened/)).toBeOnTheScreen();
+});
