@@ -14,7 +14,7 @@ const APP_GROUP = 'group.app.blotling';
 const ICLOUD_CONTAINER = 'iCloud.app.blotling';
 const LOCAL_MODULES = {
   apple: ['icloud-storage', 'store-billing', 'stylus'],
-  android: ['document-metadata', 'store-billing', 'stylus'],
+  android: ['document-tree', 'store-billing', 'stylus'],
 };
 const USED_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',

@@ -1,7 +1,7 @@
 /** The Android `cloudStorage`: a directory that the user picks once. */
 import { Directory } from 'expo-file-system';
 import * as v from 'valibot';
-import { documentMetadataModule } from '../../modules/document-metadata';
+import { documentTreeModule } from '../../modules/document-tree';
 import { createPreferenceStore } from '../storage/createPreferenceStore';
 import { CloudError } from '../sync/CloudError';
 import { openDocumentTree } from './openDocumentTree';
@@ -14,7 +14,7 @@ const directorySchema = v.object({
 
 function getErrorCode(error) {
   if (error.code === 'ERR_ACCESS_REVOKED') return 'signedOut';
-  // expo-file-system passes the errno on only in the message.
+  // An IOException reaches JavaScript with its errno only in the message.
   return /ENOSPC|EDQUOT|No space left|Quota exceeded/.test(error.message)
     ? 'quotaExceeded'
     : 'unavailable';
@@ -53,7 +53,7 @@ export function createDirectoryCloudStorage({ preferenceStorage }) {
   async function chooseDirectory() {
     try {
       const { uri } = await Directory.pickDirectoryAsync();
-      const { name } = await documentMetadataModule.getDirectory(uri);
+      const { name } = await documentTreeModule.getDirectory(uri);
       await directoryStore.updateState({ uri, name });
     } catch (error) {
       if (error.code !== 'ERR_PICKER_CANCELLED') throw error;

@@ -1,6 +1,5 @@
 /** Files by name in one Android document tree, where a file is addressed by an opaque URI. */
-import { Directory, File, FileMode } from 'expo-file-system';
-import { documentMetadataModule } from '../../modules/document-metadata';
+import { documentTreeModule } from '../../modules/document-tree';
 import { MAX_FILE_BYTE_COUNT } from '../drawing/drawingFormat';
 
 /**
@@ -18,7 +17,7 @@ export function openDocumentTree(treeUri) {
   let listedAtMs = -Infinity;
 
   async function refreshListing() {
-    const documents = await documentMetadataModule.listDocuments(treeUri);
+    const documents = await documentTreeModule.listDocuments(treeUri);
     documentsByName = new Map();
     // Some providers allow duplicate names. The newest counts, as if it had replaced the others.
     for (const metadata of documents) {
@@ -36,12 +35,11 @@ export function openDocumentTree(treeUri) {
 
   async function createDocument(fileName) {
     const mimeType = fileName.endsWith('.png') ? 'image/png' : 'application/json';
-    const file = new Directory(treeUri).createFile(fileName, mimeType);
-    const metadata = await documentMetadataModule.getDocument(file.uri);
+    const metadata = await documentTreeModule.createDocument(treeUri, fileName, mimeType);
     // A provider picks another name when a file with this one has arrived since the listing.
     if (metadata.name !== fileName) {
       listedAtMs = -Infinity;
-      file.delete();
+      await documentTreeModule.deleteDocument(metadata.uri);
       throw new Error(`fileName ${fileName} was created as ${metadata.name}`);
     }
     documentsByName.set(fileName, metadata);
@@ -61,26 +59,24 @@ export function openDocumentTree(treeUri) {
     const uri = await findDocumentUri(fileName);
     if (!uri) return null;
     // Metadata first: if the file changes in between, the older tag causes another read.
-    const metadata = await documentMetadataModule.getDocument(uri);
-    const content = metadata.byteCount > MAX_FILE_BYTE_COUNT ? null : await new File(uri).text();
+    const metadata = await documentTreeModule.getDocument(uri);
+    // Opening a file makes its provider download all of it.
+    const isOversized = metadata.byteCount > MAX_FILE_BYTE_COUNT;
+    const content = isOversized
+      ? null
+      : await documentTreeModule.readText(uri, MAX_FILE_BYTE_COUNT);
     return { content, versionTag: getVersionTag(metadata) };
   }
 
   async function writeFile(fileName, content) {
-    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
     const uri = (await findDocumentUri(fileName)) ?? (await createDocument(fileName));
-    // `File.write` opens with mode "w", which may leave the tail of longer content in place.
-    const handle = new File(uri).open(FileMode.Truncate);
-    try {
-      handle.writeBytes(bytes);
-    } finally {
-      handle.close();
-    }
+    if (typeof content === 'string') await documentTreeModule.writeText(uri, content);
+    else await documentTreeModule.writeBytes(uri, content);
   }
 
   async function removeFile(fileName) {
     const uri = await findDocumentUri(fileName);
-    if (uri) new File(uri).delete();
+    if (uri) await documentTreeModule.deleteDocument(uri);
     documentsByName.delete(fileName);
   }
 

@@ -7,6 +7,11 @@ import { createNativeCloudStorage } from '../../src/native/createNativeCloudStor
 import { LISTING_MAX_AGE_MS } from '../../src/native/openDocumentTree';
 import { createFakePreferenceStorage } from '../support/createFakePreferenceStorage';
 import { createDrawingFixture } from '../support/fixtures';
+import {
+  documentTreeModule,
+  mockProvider,
+  resetMockProvider,
+} from '../support/mockDocumentTreeModule';
 import { mockDevice, resetMockDevice } from '../support/mockExpoFileSystem';
 import {
   iCloudStorageModule,
@@ -16,13 +21,14 @@ import {
 import { advanceClock, readListedDrawings, startDevice } from '../support/syncFixtures';
 
 jest.mock('expo-file-system', () => require('../support/mockExpoFileSystem'));
-jest.mock('../../modules/document-metadata', () => require('../support/mockExpoFileSystem'));
+jest.mock('../../modules/document-tree', () => require('../support/mockDocumentTreeModule'));
 jest.mock('../../modules/icloud-storage', () => require('../support/mockICloudStorageModule'));
 
 beforeEach(() => {
   jest.useFakeTimers();
   resetMockDevice();
   resetMockContainer();
+  resetMockProvider();
 });
 afterEach(() => jest.useRealTimers());
 
@@ -68,14 +74,14 @@ async function setUpDirectory() {
     cloudStorage,
     otherDeviceStorage: await connectDirectory(),
     getStoredBytes: (fileName) =>
-      [...mockDevice.files.values()].find(({ name }) => name === fileName).bytes,
+      [...mockProvider.documents.values()].find(({ name }) => name === fileName).data,
     changeLocation() {
       mockDevice.pickedUri = 'content://cloud/tree/second/';
       return cloudStorage.chooseDirectory();
     },
-    signOut: () => (mockDevice.queryError = createNativeError('ERR_ACCESS_REVOKED')),
-    startOutage: () => (mockDevice.queryError = createNativeError('ERR_UNEXPECTED')),
-    fillQuota: () => (mockDevice.writeError = new Error('write failed: ENOSPC')),
+    signOut: () => (mockProvider.error = createNativeError('ERR_ACCESS_REVOKED')),
+    startOutage: () => (mockProvider.error = createNativeError('ERR_UNEXPECTED')),
+    fillQuota: () => (mockProvider.writeError = new Error('write failed: ENOSPC')),
   };
 }
 
@@ -237,7 +243,7 @@ describe('the chosen directory', () => {
     await cloudStorage.disconnectDirectory();
 
     await expect(cloudStorage.getLocation()).rejects.toMatchObject({ code: 'signedOut' });
-    expect(mockDevice.files.size).toBe(1);
+    expect(mockProvider.documents.size).toBe(1);
   });
 
   test('is listed again for an unknown name once the listing is old', async () => {
@@ -248,6 +254,28 @@ describe('the chosen directory', () => {
     jest.advanceTimersByTime(LISTING_MAX_AGE_MS);
 
     expect((await cloudStorage.readFile('a.json')).content).toBe('[1]');
+  });
+
+  test('reads an oversized file without its content when the provider reports no size', async () => {
+    const cloudStorage = await connectDirectory();
+    await cloudStorage.writeFile('a.json', new Uint8Array(MAX_FILE_BYTE_COUNT + 1));
+    jest
+      .spyOn(documentTreeModule, 'getDocument')
+      .mockResolvedValueOnce({ byteCount: 0, modifiedAt: 1 });
+
+    expect((await cloudStorage.readFile('a.json')).content).toBeNull();
+  });
+
+  test('receives a drawing after a write that its provider never finished', async () => {
+    const { cloudStorage, otherDeviceStorage } = await setUpDirectory();
+    const { drawingStore } = await startDevice({ cloudStorage });
+    jest.spyOn(documentTreeModule, 'writeText').mockReturnValueOnce(new Promise(() => {}));
+
+    const { id, strokes } = await drawingStore.saveDrawing(createDrawingFixture());
+    await advanceClock(120_000);
+
+    const { content } = await otherDeviceStorage.readFile(`${id}.json`);
+    expect(JSON.parse(content).strokes).toEqual(strokes);
   });
 
   test('gains no duplicate when another device has just created the same name', async () => {
