@@ -4,10 +4,8 @@ import { preventAutoHideAsync as keepSplashScreen } from 'expo-splash-screen';
 import { App } from './App';
 import { createNativeServices } from './src/native/createNativeServices';
 import { registerWidgetTask } from './src/native/registerWidgetTask';
-import { reloadOnTimeZoneChange } from './src/native/timeZone';
 
 // Services are created on render: Android also runs this file, with no screen, for its widgets.
 registerRootComponent(() => <App services={createNativeServices()} />);
 registerWidgetTask();
 keepSplashScreen();
-reloadOnTimeZoneChange();

@@ -6,7 +6,7 @@ import { parseBlotLink } from '../blot/blotLinks';
 import { isSameBlot } from '../blot/blotReference';
 import { getBlotNumber } from '../blot/getBlotNumber';
 import { getFutureBlotMessage } from '../blot/getFutureBlotMessage';
-import { getDayKey } from '../calendar/getDayKey';
+import { getTodayKey } from '../calendar/getTodayKey';
 import { useRuntime } from '../context/RuntimeContext';
 import { useDisplayToast } from '../context/ToastsContext';
 import { useOpenBlot } from './useOpenBlot';
@@ -66,7 +66,7 @@ export function useIncomingLinks() {
   }
 
   useUrlListener((url) => {
-    const todayNumber = getBlotNumber(getDayKey(new Date()));
+    const todayNumber = getBlotNumber(getTodayKey());
     const blot = url && parseBlotLink(url, todayNumber);
     if (!blot) return;
     const refusalMessage = blot.errorCode

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { getBlotNumber } from '../blot/getBlotNumber';
 import { getFutureBlotMessage } from '../blot/getFutureBlotMessage';
 import { createRandomSeed } from '../blot/randomSeeds';
-import { getDayKey } from '../calendar/getDayKey';
+import { getTodayKey } from '../calendar/getTodayKey';
 import { useRuntime } from '../context/RuntimeContext';
 import { useDisplayToast } from '../context/ToastsContext';
 import { findLatestDrawing } from '../drawing/findLatestDrawing';
@@ -37,7 +37,7 @@ export function useOpenBlot() {
     ({ blotNumber, randomSeed }, { transform, startsNewDrawing, replacesScreen } = {}) => {
       const blot = randomSeed ? { randomSeed } : { blotNumber };
       // Reads the clock: a link can arrive before the foreground event updates `todayNumber`.
-      const currentNumber = getBlotNumber(getDayKey(new Date()));
+      const currentNumber = getBlotNumber(getTodayKey());
       const futureMessage = getFutureBlotMessage(blot, currentNumber);
       const { drawingId, needsUnlock } = planOpening(blot, {
         summaries: drawingStore.getState().summaries,

@@ -4,13 +4,12 @@ import pTimeout from 'p-timeout';
 import { requestWidgetUpdate } from 'react-native-android-widget';
 import * as v from 'valibot';
 import { ANDROID_WIDGET_NAMES, renderAndroidWidget } from '../../widgets/AndroidBlotWidget';
-import { getDayKey } from '../calendar/getDayKey';
+import { getTodayKey } from '../calendar/getTodayKey';
 import { loadBlotAssets } from '../rendering/blot/loadBlotAssets';
 import { readCacheFile, writeFileAtomically } from '../storage/atomicFiles';
 import { UNDATED_ENTRY, planWidgetTimeline } from '../widgetTimeline/planWidgetTimeline';
 import { renderBlotImage } from '../widgetTimeline/widgetImages';
 import { createDirectoryStorage } from './createNativeFileStorage';
-import { hasTimeZoneChanged } from './timeZone';
 
 /** Rename it when an entry's shape changes: the task can run before an updated app is opened. */
 const TIMELINE_PATH = 'timeline-v1.json';
@@ -32,8 +31,7 @@ export function createAndroidWidget() {
   const directory = createDirectoryStorage(new Directory(Paths.document, 'widget'));
 
   async function loadCurrentEntry() {
-    if (hasTimeZoneChanged()) return UNDATED_ENTRY;
-    const todayKey = getDayKey(new Date());
+    const todayKey = getTodayKey();
     const entries = await readCacheFile(directory, TIMELINE_PATH, timelineSchema);
     const entry = entries?.find(({ dayKey, imagePath }) => dayKey === todayKey && imagePath);
     if (entry) return { ...entry, imageUri: directory.getFileUri(entry.imagePath) };

@@ -1,10 +1,10 @@
 /** The observable facts that background work reacts to: the day, the foreground and the Canvas. */
 import { createStore } from 'zustand/vanilla';
-import { getDayKey } from '../calendar/getDayKey';
+import { getTodayKey } from '../calendar/getTodayKey';
 
 export function createLifecycleStore() {
   return createStore(() => ({
-    todayKey: getDayKey(new Date()),
+    todayKey: getTodayKey(),
     isForeground: true,
     isCanvasOpen: false,
   }));

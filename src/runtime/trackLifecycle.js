@@ -1,6 +1,6 @@
 /** Keeps a lifecycle store in step with the app state and the local clock. */
 import { AppState } from 'react-native';
-import { getDayKey } from '../calendar/getDayKey';
+import { getTodayKey } from '../calendar/getTodayKey';
 
 const MINUTE_MS = 60_000;
 
@@ -8,9 +8,9 @@ const MINUTE_MS = 60_000;
 export function trackLifecycle(lifecycleStore) {
   let timeoutId;
 
-  // Checked at every minute boundary, not only at midnight: the clock can be changed meanwhile.
+  // Checked every minute, not only at midnight: the clock or the time zone can change meanwhile.
   function updateTodayKey() {
-    const todayKey = getDayKey(new Date());
+    const todayKey = getTodayKey();
     if (todayKey !== lifecycleStore.getState().todayKey) lifecycleStore.setState({ todayKey });
     clearTimeout(timeoutId);
     timeoutId = setTimeout(updateTodayKey, MINUTE_MS - (Date.now() % MINUTE_MS));

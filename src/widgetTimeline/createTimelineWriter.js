@@ -1,4 +1,5 @@
 /** Hands a timeline to the `widget` service in steps of one image each. */
+import { getDayStart } from '../calendar/dayKeys';
 import { writeFileAtomically } from '../storage/atomicFiles';
 import { IMAGE_DIRECTORY } from './planWidgetTimeline';
 import { renderBlotImage, resizeThumbnail } from './widgetImages';
@@ -26,7 +27,8 @@ export function createTimelineWriter({ widget, drawingStore, drawingImages }) {
   }
 
   async function publishTimeline(entries, storedPaths) {
-    const json = JSON.stringify(entries);
+    // In another time zone, the same entries start at other instants.
+    const json = JSON.stringify(entries.map((entry) => [getDayStart(entry.dayKey), entry]));
     if (json === publishedJson) return;
     await widget.setTimeline(entries);
     publishedJson = json;

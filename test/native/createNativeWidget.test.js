@@ -2,7 +2,6 @@ import { Skia } from '@shopify/react-native-skia';
 import { Platform } from 'react-native';
 import appConfig from '../../app.json';
 import { createNativeWidget } from '../../src/native/createNativeWidget';
-import { hasTimeZoneChanged } from '../../src/native/timeZone';
 import { THEME_COLOURS } from '../../src/theme/colours';
 import { planWidgetTimeline } from '../../src/widgetTimeline/planWidgetTimeline';
 import { TEST_DATE } from '../support/fixtures';
@@ -21,7 +20,6 @@ jest.mock('expo-widgets', () => require('../support/mockWidgetPackages').expoWid
 jest.mock('react-native-android-widget', () =>
   require('../support/mockWidgetPackages').createAndroidWidgetPackage(),
 );
-jest.mock('../../src/native/timeZone');
 
 const UNDATED_TEXTS = ['Blotling', 'A new blot is waiting.'];
 
@@ -29,7 +27,6 @@ beforeEach(() => {
   jest.useFakeTimers({ now: TEST_DATE });
   resetMockDevice();
   resetWidgetSystem();
-  hasTimeZoneChanged.mockReturnValue(false);
 });
 
 /** Each image file holds its blot number. */
@@ -105,15 +102,6 @@ test.each([
   expect((await readHomeScreen()).texts).toContain(expectedText);
 });
 
-test('shows no blot after a change of time zone that the app has not seen', async () => {
-  await publishTimeline();
-
-  setTimeZone('Pacific/Chatham');
-  hasTimeZoneChanged.mockReturnValue(true);
-
-  expect(await readHomeScreen()).toMatchObject({ texts: UNDATED_TEXTS, imageUri: undefined });
-});
-
 if (Platform.OS === 'ios') {
   test('uses the widget name in app.json', () => {
     createNativeWidget();
@@ -125,6 +113,14 @@ if (Platform.OS === 'ios') {
     await publishTimeline();
 
     jest.setSystemTime(new Date(2027, 0, 22));
+
+    expect(await readHomeScreen()).toMatchObject({ texts: UNDATED_TEXTS, imageUri: undefined });
+  });
+
+  test('shows no blot after a change of time zone that the app has not seen', async () => {
+    await publishTimeline();
+
+    setTimeZone('Pacific/Chatham');
 
     expect(await readHomeScreen()).toMatchObject({ texts: UNDATED_TEXTS, imageUri: undefined });
   });
@@ -174,6 +170,16 @@ if (Platform.OS === 'android') {
     const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(imageUri.split(',')[1]));
     expect(texts).toContain('No. 387');
     expect(image.width()).toBe(420);
+  });
+
+  test("shows the new zone's blot after a change of time zone that the app has not seen", async () => {
+    setTimeZone('Europe/London');
+    jest.setSystemTime(new Date('2027-01-07T20:00:00Z'));
+    await publishTimeline();
+
+    setTimeZone('Asia/Tokyo');
+
+    expect((await readHomeScreen()).texts).toContain('No. 373');
   });
 
   test("shows today's blot before the app's first launch", async () => {

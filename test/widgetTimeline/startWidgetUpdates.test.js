@@ -8,6 +8,7 @@ import { startWidgetUpdates } from '../../src/widgetTimeline/startWidgetUpdates'
 import { renderBlotImage } from '../../src/widgetTimeline/widgetImages';
 import { loadDrawingStore } from '../support/drawingStoreFixtures';
 import { TEST_DATE, createDrawingFixture } from '../support/fixtures';
+import { setTimeZone } from '../support/setTimeZone';
 
 // These tests count blot images; test/screens/homeScreenWidget.test.jsx checks their pixels.
 jest.mock('../../src/widgetTimeline/widgetImages', () => ({
@@ -149,4 +150,17 @@ test('does nothing once stopped', async () => {
   await waitUntilIdle();
 
   expect(renderBlotImage).not.toHaveBeenCalled();
+});
+
+test('publishes the same days again in another time zone', async () => {
+  setTimeZone('Europe/London');
+  const { widget, lifecycleStore } = await startUpdates();
+  await waitUntilIdle();
+  const setTimeline = jest.spyOn(widget, 'setTimeline');
+
+  setTimeZone('Europe/Paris');
+  lifecycleStore.setState({ isForeground: false });
+  await waitUntilIdle();
+
+  expect(setTimeline).toHaveBeenCalledTimes(1);
 });
