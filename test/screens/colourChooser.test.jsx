@@ -1,5 +1,6 @@
 /** Every source of colour, for the brush and for the blot's ink, without leaving the Canvas. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { drawStroke } from '../support/canvasInput';
 import { createUnlockedServices } from '../support/createUnlockedServices';
 import {
@@ -113,4 +114,16 @@ test('a palette created on the Canvas starts with the current colour', async () 
   expect(await readStoredPalettes(services)).toMatchObject([
     { name: 'Night', colours: ['#001a66'] },
   ]);
+});
+
+test("no scroll view around a dialog takes a button's press to dismiss the keyboard", async () => {
+  await renderSheet('Tool palette');
+
+  await pressButton('Mix');
+
+  const tapModes = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .filter((scrollView) => scrollView.findAllByProps({ label: 'Use colour' }).length > 0)
+    .map((scrollView) => scrollView.props.keyboardShouldPersistTaps);
+  expect(new Set(tapModes)).toEqual(new Set(['handled']));
 });

@@ -50,6 +50,8 @@ export function Sheet({ title, maxHeight, hasScrim = true, style, onClose, child
         handleIndicatorStyle={styles.handle}
       >
         <BottomSheetScrollView
+          // Otherwise it captures the first press in a child Dialog to dismiss the keyboard.
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <View style={styles.header}>
