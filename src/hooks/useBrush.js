@@ -16,6 +16,7 @@ export function useBrush() {
 
   return {
     style,
+    eraserStyle: { tool: 'eraser', colour, ...toolSettings.eraser },
     previewStore,
     selectTool(nextTool) {
       setIsErasing(nextTool === 'eraser');

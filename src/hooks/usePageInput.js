@@ -8,10 +8,11 @@ import { useFingerDrawing } from './useStylus';
 const UNDO_POINTER_COUNT = 2;
 const REDO_POINTER_COUNT = 3;
 
-export function usePageInput({ session, pageViewport, viewSize, brush, isRotating }) {
+export function usePageInput({ session, pageViewport, viewSize, brush, canvasMode }) {
+  const { isRotating, isSheetOpen, isPickingColour } = canvasMode;
   const fingerDrawing = useFingerDrawing();
 
-  function handleDragEvent(source, { phase, samples }) {
+  function handleDragEvent(source, { phase, samples, isEraser }) {
     const viewport = pageViewport.viewport.get();
     const pageSamples = samples.map((sample) => ({
       ...sample,
@@ -21,7 +22,7 @@ export function usePageInput({ session, pageViewport, viewSize, brush, isRotatin
       if (isRotating) return createRotationDrag(drawing);
       if (source === 'finger' && !fingerDrawing.isEnabled) return null;
       return createStrokeDrag(drawing, {
-        style: brush.style,
+        style: isEraser ? brush.eraserStyle : brush.style,
         pageUnitsPerDp: 1 / getDpPerPageUnit(viewport, viewSize),
         startDate: new Date(),
       });
@@ -46,5 +47,8 @@ export function usePageInput({ session, pageViewport, viewSize, brush, isRotatin
     if (event.phase === 'end' && fingerDrawing.isAutomatic) fingerDrawing.setEnabled(false);
   }
 
-  return { fingerGesture: gesture, handleStylusInput };
+  // On Android, Gesture Handler passes touches through any covering view that has no background.
+  const isPageCovered = isSheetOpen || isPickingColour;
+
+  return { fingerGesture: gesture.enabled(!isPageCovered), handleStylusInput };
 }

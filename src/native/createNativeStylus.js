@@ -8,13 +8,14 @@ export function createNativeStylus() {
   /**
    * Calls `onInput({ phase, samples })` for a stylus contact on its children. `phase` is 'start',
    * 'move', 'end' or 'cancel'; a sample is `{ x, y, timeMs, pressure, tilt }` with x and y in dp.
+   * The event also has `isEraser`, true for a contact with the stylus's eraser end.
    */
   function InputView({ onInput, ...viewProps }) {
     return (
       <StylusView
         {...viewProps}
-        onStylusInput={({ nativeEvent: { phase, readings } }) =>
-          onInput({ phase, samples: readings.map(toStylusSample) })
+        onStylusInput={({ nativeEvent: { phase, readings, isEraser } }) =>
+          onInput({ phase, samples: readings.map(toStylusSample), isEraser })
         }
         onStylusGesture={({ nativeEvent: { gestureName } }) =>
           listeners.forEach((listener) => listener(gestureName))

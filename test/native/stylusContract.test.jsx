@@ -40,24 +40,24 @@ const nativePlatform = {
   },
 };
 
-describe.each([fakePlatform, nativePlatform])('$name stylus', (platform) => {
-  function renderInputView() {
-    const stylus = platform.createStylus();
-    const events = [];
-    render(
-      <stylus.InputView onInput={(event) => events.push(event)}>
-        <Text>Page</Text>
-      </stylus.InputView>,
-    );
-    return { stylus, events };
-  }
+function renderInputView(platform) {
+  const stylus = platform.createStylus();
+  const events = [];
+  render(
+    <stylus.InputView onInput={(event) => events.push(event)}>
+      <Text>Page</Text>
+    </stylus.InputView>,
+  );
+  return { stylus, events };
+}
 
+describe.each([fakePlatform, nativePlatform])('$name stylus', (platform) => {
   function sendReading(phase, reading = READING) {
     return act(async () => platform.sendReading(phase, reading));
   }
 
   test('reports position, time, pressure, and tilt in degrees from upright', async () => {
-    const { events } = renderInputView();
+    const { events } = renderInputView(platform);
 
     await sendReading('start', { ...READING, altitudeAngle: Math.PI / 6 });
 
@@ -67,7 +67,7 @@ describe.each([fakePlatform, nativePlatform])('$name stylus', (platform) => {
   });
 
   test.each(['end', 'cancel'])('reports a contact from start to %s', async (lastPhase) => {
-    const { events } = renderInputView();
+    const { events } = renderInputView(platform);
 
     for (const phase of ['start', 'move', lastPhase]) await sendReading(phase);
 
@@ -75,7 +75,7 @@ describe.each([fakePlatform, nativePlatform])('$name stylus', (platform) => {
   });
 
   test('gives medium pressure to a stylus without a sensor', async () => {
-    const { events } = renderInputView();
+    const { events } = renderInputView(platform);
 
     await sendReading('start', { ...READING, pressure: undefined });
 
@@ -83,7 +83,7 @@ describe.each([fakePlatform, nativePlatform])('$name stylus', (platform) => {
   });
 
   test.each(['doubleTap', 'squeeze'])('passes %s to a listener', (gestureName) => {
-    const { stylus } = renderInputView();
+    const { stylus } = renderInputView(platform);
     const listener = jest.fn();
     stylus.addGestureListener(listener);
 
@@ -93,7 +93,7 @@ describe.each([fakePlatform, nativePlatform])('$name stylus', (platform) => {
   });
 
   test('does not call a listener after it unsubscribes', () => {
-    const { stylus } = renderInputView();
+    const { stylus } = renderInputView(platform);
     const listener = jest.fn();
     const unsubscribe = stylus.addGestureListener(listener);
 
@@ -102,4 +102,13 @@ describe.each([fakePlatform, nativePlatform])('$name stylus', (platform) => {
 
     expect(listener).not.toHaveBeenCalled();
   });
+});
+
+test('the native stylus reports a contact with its eraser end', () => {
+  const { events } = renderInputView(nativePlatform);
+  const nativeEvent = { phase: 'start', readings: [READING], isEraser: true };
+
+  fireEvent(screen.getByText('Page'), 'stylusInput', { nativeEvent });
+
+  expect(events).toMatchObject([{ isEraser: true }]);
 });

@@ -1,5 +1,6 @@
 /** The stylus: pressure and tilt, palm rejection, double-tap and squeeze. */
 import { act, screen } from '@testing-library/react-native';
+import { DEFAULT_TOOL_SIZES } from '../../src/drawing/tools';
 import {
   DEFAULT_POINTS,
   createPageInput,
@@ -110,4 +111,18 @@ test('squeeze opens the tool palette', async () => {
   await emitGesture(services, 'squeeze');
 
   expect(screen.getByRole('heading', { name: 'Tool palette' })).toBeOnTheScreen();
+});
+
+test("the eraser end erases at the eraser's size, and the tip keeps its tool", async () => {
+  const services = await renderCanvas();
+  await drawStroke();
+
+  await drawStroke([{ ...STYLUS_LINE.start, isEraser: true }], { isStylus: true });
+  await drawStroke(DEFAULT_POINTS, { isStylus: true });
+
+  const { strokes } = await readAutosavedDrawing(services);
+  expect(strokes.slice(1)).toMatchObject([
+    { tool: 'eraser', size: DEFAULT_TOOL_SIZES.eraser },
+    { tool: 'pen' },
+  ]);
 });

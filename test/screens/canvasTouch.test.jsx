@@ -156,3 +156,14 @@ test('a three-finger tap redoes', async () => {
 
   expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(BLACK);
 });
+
+test('a tap on the page behind an open sheet leaves no dot', async () => {
+  const services = await renderCanvas();
+  const [finger] = (await createPageInput()).fingers;
+  await pressButton('Tool palette');
+
+  await finger.pressAt(DEFAULT_POINTS[0]);
+  await finger.releaseAt(DEFAULT_POINTS[0]);
+
+  expect(await readAutosavedDrawing(services)).toBeUndefined();
+});

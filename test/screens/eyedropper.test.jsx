@@ -21,7 +21,7 @@ async function renderRedStroke(settings) {
 async function pickColourAt(point) {
   await pressButton('Eyedropper');
   await sendEyedropperEvent('onBegin', point);
-  await sendEyedropperEvent('onFinalize', point);
+  await sendEyedropperEvent('onTouchesUp', point);
 }
 
 async function saveDrawing(services) {
@@ -57,7 +57,7 @@ test('picks where the finger lifts', async () => {
 
   await sendEyedropperEvent('onBegin', PAPER_POINT);
   await sendEyedropperEvent('onUpdate', STROKE_POINT);
-  await sendEyedropperEvent('onFinalize', STROKE_POINT);
+  await sendEyedropperEvent('onTouchesUp', STROKE_POINT);
 
   expect(screen.getByRole('radio', { name: 'Red' })).toBeChecked();
 });
@@ -86,5 +86,16 @@ test('cancelling keeps the brush colour', async () => {
   await pressButton('Cancel eyedropper');
 
   expect(screen.queryByLabelText('Pick a colour from the page')).toBeNull();
+  expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
+});
+
+test('a touch that the system cancels picks nothing', async () => {
+  await renderRedStroke();
+  await pressButton('Eyedropper');
+
+  await sendEyedropperEvent('onBegin', STROKE_POINT);
+  await sendEyedropperEvent('onFinalize', STROKE_POINT);
+
+  expect(screen.getByText('Touch the page to pick a colour')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
 });

@@ -40,10 +40,11 @@ export async function readAutosavedDrawing(services) {
   return drawing;
 }
 
-function getGestureCallbacks(page) {
-  let ancestor = page;
+/** Returns the gesture of the nearest detector around `element`. */
+export function getGesture(element) {
+  let ancestor = element;
   while (ancestor.type !== GestureDetector) ancestor = ancestor.parent;
-  return ancestor.props.gesture.handlers;
+  return ancestor.props.gesture;
 }
 
 /** Returns `{ translateX, translateY, scale }`, from page units to dp, as the page is displayed. */
@@ -79,14 +80,14 @@ export async function createPageInput(app = screen) {
       changedTouches: [{ id, ...toViewPoint(point) }],
     };
     return runInputFrame(() => {
-      const callbacks = getGestureCallbacks(page);
-      callbacks[callbackName](event, { fail: callbacks.onFinalize });
+      const { config, handlers } = getGesture(page);
+      if (config.enabled !== false) handlers[callbackName](event, { fail: handlers.onFinalize });
     });
   }
 
-  function sendStylusInput(phase, { pressure = 0.5, tilt = 0, ...point }) {
+  function sendStylusInput(phase, { pressure = 0.5, tilt = 0, isEraser, ...point }) {
     const sample = { ...toViewPoint(point), timeMs: Date.now(), pressure, tilt };
-    return runInputFrame(() => fireEvent(page, 'input', { phase, samples: [sample] }));
+    return runInputFrame(() => fireEvent(page, 'input', { phase, samples: [sample], isEraser }));
   }
 
   return {
@@ -105,7 +106,7 @@ export async function createPageInput(app = screen) {
   };
 }
 
-/** `points` are in page units; with `isStylus` they may carry `pressure` and `tilt`. */
+/** `points` are in page units; with `isStylus` they may carry `pressure`, `tilt` and `isEraser`. */
 export async function drawStroke(points = DEFAULT_POINTS, { app, isStylus } = {}) {
   const { fingers, stylus } = await createPageInput(app);
   const pointer = isStylus ? stylus : fingers[0];

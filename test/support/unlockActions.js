@@ -1,7 +1,6 @@
 /** Drives Unlock, Enter number and the eyedropper. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { findPage, getDisplayedTransform } from './canvasInput';
+import { findPage, getDisplayedTransform, getGesture } from './canvasInput';
 import { advanceTime, pressButton } from './renderApp';
 
 // Fake milliseconds.
@@ -33,8 +32,7 @@ export async function submitBlotInput(text, app) {
 export async function sendEyedropperEvent(callbackName, { x, y }) {
   await advanceTime(RENDER_TIME_MS);
   const { translateX, translateY, scale } = getDisplayedTransform(await findPage());
-  let detector = screen.getByLabelText('Pick a colour from the page');
-  while (detector.type !== GestureDetector) detector = detector.parent;
-  const event = { x: translateX + x * scale, y: translateY + y * scale };
-  await act(async () => detector.props.gesture.handlers[callbackName](event));
+  const { handlers } = getGesture(screen.getByLabelText('Pick a colour from the page'));
+  const touch = { x: translateX + x * scale, y: translateY + y * scale };
+  await act(async () => handlers[callbackName]({ ...touch, changedTouches: [touch] }));
 }

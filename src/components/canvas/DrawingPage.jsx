@@ -21,7 +21,7 @@ export function DrawingPage({ session, picture, viewSize, brush, canvasMode, onC
   const styles = useThemedStyles(createStyles);
   const stylus = useStylus();
   const pageViewport = usePageViewport(session, viewSize);
-  const input = usePageInput({ session, pageViewport, viewSize, brush, isRotating });
+  const input = usePageInput({ session, pageViewport, viewSize, brush, canvasMode });
   const { viewport, settledViewport, resetViewport } = pageViewport;
   const pageTransform = useDerivedValue(() => getPageTransform(viewport.get(), viewSize));
 

@@ -35,14 +35,14 @@ export function EyedropperOverlay({ picture, toPagePoint, readColour, onPick, on
     return { touch: { x, y }, pagePoint, pageUnitsPerDp, colour: readColour(pagePoint) };
   }
 
-  // A tap never activates a Pan, so the colour is picked in onFinalize.
+  // A tap never activates a Pan, and onFinalize cannot tell it from a cancelled touch.
   const gesture = Gesture.Pan()
-    .withTestId('eyedropper')
     .runOnJS(true)
     .minDistance(0)
     .onBegin((event) => setSample(readSample(event)))
     .onUpdate((event) => setSample(readSample(event)))
-    .onFinalize((event) => onPick((sample ?? readSample(event)).colour));
+    .onTouchesUp(({ changedTouches }) => onPick((sample ?? readSample(changedTouches[0])).colour))
+    .onFinalize(() => setSample(null));
 
   return (
     <View
