@@ -65,6 +65,7 @@ export function createDrawingRecords({ documents, summaryIndex }) {
 
   return {
     getUnreadableFiles: () => unreadableFiles,
+    checkSuperseded,
 
     /** Returns `{ drawing }`, `{ error }` for an unreadable file, or `{}` for none. */
     async readRecord(drawingId) {
@@ -94,8 +95,9 @@ export function createDrawingRecords({ documents, summaryIndex }) {
       return [...new Set([...journalIds, ...addedIds, ...removedIds])];
     },
 
+    /** An inaccessible file counts as stale: reading it again reports the error. */
     async isSummaryStale({ id, fileTag }) {
-      return (await drawingFiles.readFileTag(id)) !== fileTag;
+      return (await drawingFiles.readFileTag(id).catch(() => null)) !== fileTag;
     },
 
     async writeIndex() {

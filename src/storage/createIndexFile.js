@@ -4,6 +4,7 @@
  */
 import * as v from 'valibot';
 import { readCacheFile, writeCacheFile } from './atomicFiles';
+import { tryCacheUpdate } from './images/tryCacheUpdate';
 
 const INDEX_PATH = 'index/summaries.json';
 const JOURNAL_DIRECTORY = 'index/journal';
@@ -43,7 +44,8 @@ export function createIndexFile(documents) {
     if (!(await writeCacheFile(documents, INDEX_PATH, index))) return false;
     for (const drawingId of [...journalIds]) {
       journalIds.delete(drawingId);
-      await documents.removeFile(`${JOURNAL_DIRECTORY}/${drawingId}`);
+      // An entry that remains only makes the next launch read that drawing.
+      await tryCacheUpdate(() => documents.removeFile(`${JOURNAL_DIRECTORY}/${drawingId}`));
     }
     return true;
   }

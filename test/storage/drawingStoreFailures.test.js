@@ -158,3 +158,28 @@ test('a drawing is listed again once a failed read succeeds', async () => {
 
   expect(store.getState()).toMatchObject({ summaries: [{ id: drawing.id }], unreadableFiles: [] });
 });
+
+test('verifyIndex reports a file that the system cannot access, and checks the rest', async () => {
+  const drawings = [createDrawingFixture(), createDrawingFixture()];
+  const fileStorage = await createFileStorageWithDrawings(drawings);
+  const store = await loadDrawingStore(fileStorage);
+  jest.spyOn(fileStorage.documents, 'getFileInfo').mockRejectedValue(new Error('EACCES'));
+
+  await store.verifyIndex();
+
+  expect(store.getState().unreadableFiles).toMatchObject([
+    { errorCode: 'inaccessible' },
+    { errorCode: 'inaccessible' },
+  ]);
+});
+
+test('a journal entry that cannot be removed fails neither writeIndex nor a launch', async () => {
+  const fileStorage = await createFileStorageWithDrawings([]);
+  const store = await loadDrawingStore(fileStorage);
+  const { id } = await store.saveDrawing(createDrawingFixture());
+  jest.spyOn(fileStorage.documents, 'removeFile').mockRejectedValue(new Error('EIO'));
+
+  await store.writeIndex();
+
+  expect(getListedIds(await loadDrawingStore(fileStorage))).toEqual([id]);
+});
