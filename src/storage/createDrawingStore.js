@@ -2,6 +2,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { createSummary } from '../drawing/createSummary';
 import { DrawingError } from '../drawing/DrawingError';
 import { hasUnsavedChanges } from '../drawing/hasUnsavedChanges';
 import {
@@ -67,7 +68,7 @@ export function createDrawingStore({ fileStorage, createUuid }) {
 
   /**
    * Rereads files that changed outside the app, as after a restored backup. This reads every
-   * file's metadata, so it runs after launch.
+   * file's metadata, so it runs after launch. Like `writeIndex`, it rejects for no file error.
    */
   async function verifyIndex() {
     await forEachTimeSliced(summaryIndex.getAllSummaries(), async (summary) => {
@@ -133,12 +134,26 @@ export function createDrawingStore({ fileStorage, createUuid }) {
     await saveDrawing({ ...drawing, ...DELETED_FIELDS });
   }
 
+  /** Stores `remoteDrawing` as a conflict copy beside its damaged file, which stays untouched. */
+  async function restoreAsCopy(remoteDrawing) {
+    const copy = createConflictCopy(remoteDrawing);
+    if (copy.id !== remoteDrawing.id) return storeConflictCopy(copy);
+    // The damaged file is itself that copy, so only a new revision has a free id.
+    if (!(await records.checkSuperseded(createSummary(copy)))) await saveDrawing(copy);
+  }
+
   /**
    * Applies the sync decision for `remoteDrawing`, which is undefined when the cloud has none.
-   * Returns the decision and the `drawing` that is stored afterwards.
+   * Returns the decision and the `drawing` that is stored afterwards, or `{ isRestored: true }`.
    */
   async function mergeRemoteDrawing(drawingId, remoteDrawing) {
-    const localDrawing = await findRecord(drawingId);
+    const { drawing: localDrawing, error } = await records.readRecord(drawingId);
+    if (error?.code === 'damaged' && remoteDrawing) {
+      await restoreAsCopy(remoteDrawing);
+      return { isRestored: true };
+    }
+    if (error) throw error;
+
     const decision = decideSyncAction(localDrawing, remoteDrawing);
     if (decision.conflictCopy) await storeConflictCopy(decision.conflictCopy);
     if (decision.action !== 'download') return { ...decision, drawing: localDrawing };

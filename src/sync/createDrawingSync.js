@@ -66,6 +66,8 @@ export function createDrawingSync({
       const decision = await drawingStore.mergeRemoteDrawing(drawingId, remoteFile.drawing);
       if (decision.conflictCopy) onConflictCopy(decision.conflictCopy.id);
       if (decision.drawing) await applyDecision(decision, versionTag);
+      else if (decision.isRestored)
+        remoteIndex.setEntry(drawingId, { versionTag, isRestored: true });
       else if (!errorCode) remoteIndex.removeEntry(drawingId);
     } catch (error) {
       if (!(error instanceof DrawingError)) throw error;

@@ -1,7 +1,8 @@
 /**
  * What this device last saw of each remote drawing file, by drawing id. An entry is
- * `{ versionTag, headRevisionId, thumbnailRevisionId }`, or `{ versionTag, errorCode }` for a
- * skipped file. A null `versionTag` makes the next pass read the file again.
+ * `{ versionTag, headRevisionId, thumbnailRevisionId }`; `{ versionTag, errorCode }` for a skipped
+ * file; or `{ versionTag, isRestored }` for one that is stored beside a damaged local file.
+ * A null `versionTag` makes the next pass read the file again.
  */
 import * as v from 'valibot';
 import { FORMAT_VERSION } from '../drawing/constants';

@@ -30,14 +30,19 @@ export function planSync({ remoteFiles, remoteIndex, drawingStore, hasThumbnail 
     );
   }
 
-  const unreadableNames = drawingStore.getState().unreadableFiles.map((file) => file.fileName);
+  // A damaged local file counts as missing, so that its cloud version is restored.
+  const skippedNames = drawingStore
+    .getState()
+    .unreadableFiles.filter((file) => file.errorCode !== 'damaged')
+    .map((file) => file.fileName);
   for (const { fileName, versionTag, modifiedAt } of remoteFiles) {
     const drawingId = parseDrawingFileName(fileName);
     if (!drawingId) continue;
     listedIds.add(drawingId);
-    if (unreadableNames.includes(fileName)) continue;
+    if (skippedNames.includes(fileName)) continue;
     const entry = remoteIndex.getEntry(drawingId);
-    const isMissingLocally = !entry?.errorCode && !drawingStore.getSummary(drawingId);
+    const isMissingLocally =
+      !entry?.errorCode && !entry?.isRestored && !drawingStore.getSummary(drawingId);
     if (versionTag !== entry?.versionTag || isMissingLocally) incoming.set(drawingId, modifiedAt);
   }
 
