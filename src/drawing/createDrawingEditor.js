@@ -64,5 +64,7 @@ export function createDrawingEditor(initialDrawing) {
     applyEdit: (edit) => runCommand((history) => recordStep(history, edit(history.present))),
     undoEdit: () => runCommand(undoStep),
     redoEdit: () => runCommand(redoStep),
+    /** Also clears the undo history, whose versions lack what `drawing` has added. */
+    replaceDrawing: (drawing) => updateHistory(() => createHistory(drawing)),
   };
 }

@@ -35,6 +35,7 @@ export function createCanvasSession({ runtime, drawing, strokeLayer, onPicture }
   const unsubscribeFromLifecycle = lifecycleStore.subscribe((state, previousState) => {
     if (previousState.isForeground && !state.isForeground) saveAll();
   });
+  const unsubscribeFromLibrary = drawingStore.subscribe(autosave.loadNewerRevision);
 
   // Both images are caches: when they are skipped here, their next reader renders them.
   function storeImages(savedDrawing) {
@@ -74,6 +75,7 @@ export function createCanvasSession({ runtime, drawing, strokeLayer, onPicture }
     /** Resolves to whether the drawing is saved. If it is not, the autosave keeps retrying. */
     closeSession() {
       unsubscribeFromLifecycle();
+      unsubscribeFromLibrary();
       return saveAll().finally(disposeRenderer);
     },
   };

@@ -1,7 +1,9 @@
 /** Saves an open drawing soon after each change, and retries until the save succeeds. */
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { appendStroke } from '../drawing/edits';
 import { hasUnsavedChanges } from '../drawing/hasUnsavedChanges';
+import { getHeadRevisionId } from '../drawing/revisions';
 
 export const AUTOSAVE_INTERVAL_MS = 5000;
 
@@ -16,10 +18,13 @@ export function createAutosave({ editor, drawingStore }) {
   let timeoutId = null;
   let isStopped = false;
 
-  /** Returns the edited drawing on top of the revision that was last loaded or saved. */
+  /** Returns the edits, with the stroke in progress, on the revision last loaded or saved. */
   function getNextDrawing() {
-    const { revisionIds, updatedAt } = savedDrawing;
-    return { ...editor.getDrawing(), revisionIds, updatedAt };
+    const { history, liveStroke } = editor.getState();
+    const drawing = liveStroke
+      ? appendStroke(history.present, liveStroke, new Date())
+      : history.present;
+    return { ...drawing, revisionIds: savedDrawing.revisionIds, updatedAt: savedDrawing.updatedAt };
   }
 
   function isStored() {
@@ -33,9 +38,7 @@ export function createAutosave({ editor, drawingStore }) {
   }
 
   function scheduleSave() {
-    if (timeoutId !== null) return;
-    const isFirstSave = !isStored() && !getState().hasFailed;
-    timeoutId = setTimeout(saveChanges, isFirstSave ? 0 : AUTOSAVE_INTERVAL_MS);
+    timeoutId ??= setTimeout(saveChanges, AUTOSAVE_INTERVAL_MS);
   }
 
   /** Resolves to the stored drawing, or to null when the save failed. Never rejects. */
@@ -55,8 +58,26 @@ export function createAutosave({ editor, drawingStore }) {
     });
   }
 
+  /**
+   * Gives the editor a stored revision that continues the saved one, as a download from another
+   * device does, so that the next edit makes no conflict copy. Unsaved changes prevent it.
+   */
+  function loadNewerRevision() {
+    return mutex.runExclusive(async () => {
+      const savedHeadId = getHeadRevisionId(savedDrawing);
+      if (drawingStore.getSummary(savedDrawing.id)?.headRevisionId === savedHeadId) return;
+      // A deleted or unreadable drawing stays on screen, and the next edit stores it again.
+      const storedDrawing = await drawingStore.readDrawing(savedDrawing.id).catch(() => null);
+      if (!storedDrawing?.revisionIds.includes(savedHeadId) || isSaveNeeded()) return;
+      savedDrawing = storedDrawing;
+      editor.replaceDrawing(storedDrawing);
+    });
+  }
+
   editor.subscribe((state, previousState) => {
-    if (state.history !== previousState.history) scheduleSave();
+    const isFirstEdit = state.history !== previousState.history && !isStored();
+    if (isFirstEdit) setTimeout(saveChanges, 0);
+    else scheduleSave();
   });
 
   return {
@@ -65,6 +86,7 @@ export function createAutosave({ editor, drawingStore }) {
     subscribe,
     isSaveNeeded,
     saveChanges,
+    loadNewerRevision,
     stopSaving() {
       isStopped = true;
     },

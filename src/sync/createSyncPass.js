@@ -7,6 +7,8 @@ import { planSync } from './planSync';
 
 /** A kill during a long first sync repeats at most this many transfers. */
 const TRANSFERS_PER_CHECKPOINT = 50;
+/** In each direction. Few enough to be over before a user who has paused draws again. */
+export const MAX_CANVAS_TRANSFER_COUNT = 3;
 
 export function createSyncPass({
   cloudStorage,
@@ -45,17 +47,25 @@ export function createSyncPass({
     return planSync({ remoteFiles, remoteIndex, drawingStore, hasThumbnail });
   }
 
-  /**
-   * Resolves to `{ isComplete, skippedFiles }` and rejects with the first failure. While the Canvas
-   * is open, only what this device changed is synced: listing and downloads would cost frames.
-   */
+  /** Listing and downloads cost frames, so they wait for a pass that has no autosave to upload. */
+  async function planForOpenCanvas() {
+    const autosavedIds = [...changedIds].filter(needsUpload);
+    if (autosavedIds.length > 0) return { incomingIds: [], outgoingIds: autosavedIds };
+    const { incomingIds, outgoingIds } = await planWholeLibrary();
+    return {
+      incomingIds: incomingIds.slice(0, MAX_CANVAS_TRANSFER_COUNT),
+      outgoingIds: outgoingIds.filter(needsUpload).slice(0, MAX_CANVAS_TRANSFER_COUNT),
+    };
+  }
+
+  /** Resolves to `{ isComplete, skippedFiles }` and rejects with the first failure. */
   async function runPass({ location, isCancelled, onProgress }) {
     await remoteIndex.selectLocation(location.id);
     hasNewConflictCopy = false;
     const isWholeLibrary = !isCanvasOpen();
     const { incomingIds, outgoingIds } = isWholeLibrary
       ? await planWholeLibrary()
-      : { incomingIds: [], outgoingIds: [...changedIds].filter(needsUpload) };
+      : await planForOpenCanvas();
 
     const totalCount = incomingIds.length + outgoingIds.length;
     let completedCount = 0;

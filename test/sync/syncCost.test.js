@@ -1,5 +1,6 @@
 import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
 import { POLL_INTERVAL_MS } from '../../src/sync/createSyncEngine';
+import { MAX_CANVAS_TRANSFER_COUNT } from '../../src/sync/createSyncPass';
 import { MAX_CONCURRENT_TRANSFER_COUNT } from '../../src/sync/createTransferQueue';
 import { createDrawingFixture, TEST_DATE } from '../support/fixtures';
 import {
@@ -101,12 +102,14 @@ describe('a first sync', () => {
     expect(syncEngine.getState().progress.totalCount).toBeLessThanOrEqual(40);
   });
 
-  test('pauses while the Canvas is open and resumes when it closes', async () => {
+  test('slows to a few files a pass while the Canvas is open, and resumes after it', async () => {
     const { device } = await startFirstSync(20);
 
     device.lifecycleStore.setState({ isCanvasOpen: true });
-    await advanceClock(3 * POLL_INTERVAL_MS);
-    expect(device.drawingStore.getState().summaries).toHaveLength(MAX_CONCURRENT_TRANSFER_COUNT);
+    await advanceClock(POLL_INTERVAL_MS);
+    expect(device.drawingStore.getState().summaries).toHaveLength(
+      MAX_CONCURRENT_TRANSFER_COUNT + MAX_CANVAS_TRANSFER_COUNT,
+    );
     device.lifecycleStore.setState({ isCanvasOpen: false });
     await advanceClock(10 * LATENCY_MS);
 
@@ -129,7 +132,7 @@ describe('an autosave on the open Canvas', () => {
     const calls = recordCloudCalls(cloudStorage);
 
     await drawStroke(device, id);
-    await advanceClock(2 * POLL_INTERVAL_MS);
+    await advanceClock(POLL_INTERVAL_MS - 1);
 
     expect(calls).toEqual([`readFile ${id}.json`, `writeFile ${id}.json`]);
   });
