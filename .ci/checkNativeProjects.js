@@ -18,6 +18,7 @@ const LOCAL_MODULES = {
 };
 const USED_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.INTERNET',
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.VIBRATE',
@@ -171,13 +172,6 @@ test('Android removes the unused permissions of Maven libraries', async () => {
   assert.deepEqual(
     UNUSED_MAVEN_PERMISSIONS.filter((permission) => !removedPermissions.includes(permission)),
     [],
-  );
-});
-
-test('an Android debug build can reach Metro', async () => {
-  const manifest = await readManifest('android/app/src/debug/AndroidManifest.xml');
-  assert.ok(
-    listPermissions(manifest, { isRemoved: false }).includes('android.permission.INTERNET'),
   );
 });
 
