@@ -34,7 +34,8 @@ export function openDocumentTree(treeUri) {
   }
 
   async function createDocument(fileName) {
-    const mimeType = fileName.endsWith('.png') ? 'image/png' : 'application/json';
+    // A provider appends an extension when `mimeType` does not match the name's own.
+    const mimeType = fileName.endsWith('.json') ? 'application/json' : 'image/jpeg';
     const metadata = await documentTreeModule.createDocument(treeUri, fileName, mimeType);
     // A provider picks another name when a file with this one has arrived since the listing.
     if (metadata.name !== fileName) {

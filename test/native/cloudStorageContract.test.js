@@ -131,9 +131,9 @@ describe.each([
   test('stores bytes unchanged', async () => {
     const { cloudStorage, getStoredBytes } = await setUpCloud();
 
-    await cloudStorage.writeFile('a.png', Uint8Array.of(137, 0, 255));
+    await cloudStorage.writeFile('a.jpg', Uint8Array.of(137, 0, 255));
 
-    expect([...getStoredBytes('a.png')]).toEqual([137, 0, 255]);
+    expect([...getStoredBytes('a.jpg')]).toEqual([137, 0, 255]);
   });
 
   test('reads an oversized file without its content', async () => {

@@ -1,5 +1,7 @@
 /** modules/document-tree in memory, with the Kotlin module's return values. */
 
+const EXTENSIONS = { 'application/json': '.json', 'image/jpeg': '.jpg' };
+
 /** `documents` maps a URI to `{ name, data, modifiedAt }`. */
 export const mockProvider = {};
 
@@ -45,8 +47,10 @@ export const documentTreeModule = {
   getDirectory: async (treeUri) => ({ name: treeUri.split('/').at(-2) }),
   listDocuments: async (treeUri) => listMetadata(treeUri),
   getDocument: async (uri) => getMetadata(uri),
-  /** Like a cloud provider it assigns an opaque id, and like local storage it renames a duplicate. */
-  async createDocument(treeUri, fileName) {
+  /** Like a cloud provider it assigns an opaque id, and like local storage it corrects a name. */
+  async createDocument(treeUri, requestedName, mimeType) {
+    const extension = EXTENSIONS[mimeType];
+    const fileName = requestedName.endsWith(extension) ? requestedName : requestedName + extension;
     const isTaken = listMetadata(treeUri).some(({ name }) => name === fileName);
     const uri = `${treeUri}document-${mockProvider.writeCount}`;
     storeDocument(uri, isTaken ? fileName.replace('.', ' (1).') : fileName, '');
