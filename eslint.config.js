@@ -3,7 +3,13 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const PURE_DIRECTORIES = ['src/blot', 'src/drawing', 'src/calendar', 'src/colour'];
+const PURE_DIRECTORIES = [
+  'src/blot',
+  'src/drawing',
+  'src/calendar',
+  'src/colour',
+  'src/scheduling',
+];
 const FEATURE_DIRECTORIES = [
   'src/rendering',
   'src/storage',

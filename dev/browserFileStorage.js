@@ -32,8 +32,7 @@ async function createBrowserDirectory(name) {
     // Each version of a file gets its own object URL, so no cache key is needed.
     getFileUri(path) {
       if (files.has(path) && !objectUrls.has(path)) {
-        const type = path.endsWith('.png') ? 'image/png' : '';
-        objectUrls.set(path, URL.createObjectURL(new Blob([files.get(path).content], { type })));
+        objectUrls.set(path, URL.createObjectURL(new Blob([files.get(path).content])));
       }
       return objectUrls.get(path) ?? directory.getFileUri(path);
     },

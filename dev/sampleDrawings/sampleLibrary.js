@@ -4,7 +4,7 @@ import { getBlotNumber } from '../../src/blot/getBlotNumber';
 import { createRandom } from '../../src/blot/random/createRandom';
 import { getDayKey } from '../../src/calendar/getDayKey';
 import { createDrawingFiles } from '../../src/storage/createDrawingFiles';
-import { forEachTimeSliced } from '../../src/storage/forEachTimeSliced';
+import { forEachTimeSliced } from '../../src/scheduling/forEachTimeSliced';
 import { createSampleDrawing } from './createSampleDrawing';
 
 const LIBRARY_DIRECTORIES = [

@@ -13,7 +13,7 @@ export const DEFAULT_BLOT_SETTINGS = {
 
 /** Returns the path relative to the documents directory, whose absolute path can change. */
 export function getThumbnailPath(drawingId) {
-  return `thumbnails/${drawingId}.png`;
+  return `thumbnails/${drawingId}.jpg`;
 }
 
 /** `blot` is `{ blotNumber }` or `{ randomSeed }`; `creationDate` is a Date. */

@@ -1,7 +1,7 @@
 /** The `fileStorage` service, on expo-file-system. Paths are relative to a root directory. */
 import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
-import { forEachTimeSliced } from '../storage/forEachTimeSliced';
+import { forEachTimeSliced } from '../scheduling/forEachTimeSliced';
 
 export function createDirectoryStorage(rootDirectory) {
   const getFile = (path) => new File(rootDirectory, path);

@@ -1,18 +1,10 @@
 /** Renders a drawing's strokes to one image, in time slices. */
 import { PAGE_SIZE } from '../drawing/constants';
+import { throwIfAborted, yieldToEventLoop } from '../scheduling/yieldToEventLoop';
 import { SLICE_DURATION_MS, STROKE_LAYER_SIZE } from './constants';
 import { PAGE_RECT } from './geometry/rects';
 import { createTileLayer } from './tiles/createTileLayer';
 import { limitUndoMemory } from './tiles/limitUndoMemory';
-
-function throwIfAborted(signal) {
-  // React Native's AbortSignal has no throwIfAborted().
-  if (signal?.aborted) {
-    throw Object.assign(new Error('renderStrokeLayer was aborted by its signal'), {
-      name: 'AbortError',
-    });
-  }
-}
 
 /**
  * Resolves to a transparent image of the page, `pixelSize` pixels square, which the caller disposes.
@@ -31,7 +23,7 @@ export async function renderStrokeLayer(
       limitUndoMemory(layer.tiles, 0);
       onProgress?.(layer.getProgress());
       if (layer.isComplete()) return layer.createImage({ width: pixelSize, height: pixelSize });
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
   } finally {
     layer.dispose();

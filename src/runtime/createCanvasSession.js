@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { createDragRouter } from '../drawing/createDragRouter';
 import { createDrawingEditor } from '../drawing/createDrawingEditor';
 import { createCanvasRenderer } from '../rendering/createCanvasRenderer';
+import { throttleToFrameRate } from '../scheduling/throttleToFrameRate';
 import { createAutosave } from '../storage/createAutosave';
-import { throttleToFrameRate } from './throttleToFrameRate';
 
 function getDisplayedDrawing({ history, previewDrawing }) {
   return previewDrawing ?? history.present;
@@ -16,6 +16,7 @@ export function createCanvasSession({ runtime, drawing, strokeLayer, onPicture }
   const editor = createDrawingEditor(drawing);
   const autosave = createAutosave({ editor, drawingStore });
   const progressStore = createStore(() => ({ fraction: null }));
+  let drawingWithImages = null;
   let renderer = createCanvasRenderer({
     onPicture,
     onProgress: (fraction) => progressStore.setState({ fraction }),
@@ -39,9 +40,12 @@ export function createCanvasSession({ runtime, drawing, strokeLayer, onPicture }
 
   // Both images are caches: when they are skipped here, their next reader renders them.
   function storeImages(savedDrawing) {
+    // Leaving saves twice, before the navigation and on unmount.
+    if (savedDrawing === drawingWithImages) return;
     const matchesRenderer = savedDrawing.strokes.length > 0 && !autosave.isSaveNeeded();
     const image = matchesRenderer && renderer?.snapshotStrokeLayer();
     if (!image) return;
+    drawingWithImages = savedDrawing;
     drawingImages.storeImages(savedDrawing, image);
     image.dispose();
   }

@@ -5,8 +5,8 @@
 import { loadShareFonts } from '../rendering/share/loadShareFonts';
 import { renderDrawingImage } from '../rendering/share/renderDrawingImage';
 import { renderGridImage } from '../rendering/share/renderGridImage';
+import { yieldToEventLoop } from '../scheduling/yieldToEventLoop';
 import { getPageKey } from '../storage/images/imageKeys';
-import { yieldToEventLoop } from '../storage/images/yieldToEventLoop';
 
 async function renderDrawing({ subject, format, hasWatermark }, drawingImages, options) {
   const { summary } = subject;

@@ -5,10 +5,11 @@ import { createSummary } from '../drawing/createSummary';
 import { renderImage } from '../rendering/renderImage';
 import { renderPage } from '../rendering/renderPage';
 import { renderStrokeLayer } from '../rendering/renderStrokeLayer';
+import { yieldToEventLoop } from '../scheduling/yieldToEventLoop';
 import { createStrokeLayerCache } from './images/createStrokeLayerCache';
 import { createThumbnailCache } from './images/createThumbnailCache';
-import { decodePng } from './images/pngFiles';
-import { yieldToEventLoop } from './images/yieldToEventLoop';
+import { decodeImage } from './images/decodeImage';
+import { encodeThumbnail, encodeThumbnailUri } from './images/thumbnailFormat';
 
 /** In pixels: two for each point of Today's card on a phone. */
 export const THUMBNAIL_SIZE = 640;
@@ -47,14 +48,17 @@ export function createDrawingImages({ fileStorage, drawingStore }) {
     }
   });
 
-  /** Reads `strokeLayer` before it returns, and skips images that are already current. */
+  /**
+   * Reads `strokeLayer` before it returns, and skips images that are already current. The thumbnail
+   * waits for no timer, because a widget needs it once the app is in the background.
+   */
   async function storeImages(drawing, strokeLayer) {
     const summary = createSummary(drawing);
     if (isDeleted(summary.id)) return;
     const writes = [layerCache.writeLayer(summary, strokeLayer)];
     if (!thumbnailCache.getUri(summary)) {
       const thumbnail = renderThumbnail(summary, strokeLayer);
-      writes.push(thumbnailCache.writeBytes(summary, thumbnail.encodeToBytes()));
+      writes.push(thumbnailCache.writeBytes(summary, encodeThumbnail(thumbnail)));
       thumbnail.dispose();
     }
     await Promise.all(writes);
@@ -100,16 +104,17 @@ export function createDrawingImages({ fileStorage, drawingStore }) {
   async function rebuildThumbnail(requestedSummary, signal) {
     await yieldToEventLoop(signal);
     const { summary, strokeLayer } = await loadThumbnailSource(requestedSummary, signal);
+    await yieldToEventLoop();
     const thumbnail = renderThumbnail(summary, strokeLayer);
     strokeLayer.dispose();
-    await yieldToEventLoop();
-    if (!isDeleted(summary.id)) await thumbnailCache.writeBytes(summary, thumbnail.encodeToBytes());
+    if (!isDeleted(summary.id))
+      await thumbnailCache.writeBytes(summary, encodeThumbnail(thumbnail));
     return thumbnail;
   }
 
   async function readThumbnail(summary) {
     const bytes = await thumbnailCache.readBytes(summary);
-    return bytes && decodePng(bytes);
+    return bytes && decodeImage(bytes);
   }
 
   async function loadThumbnail(summary, { signal } = {}) {
@@ -124,8 +129,7 @@ export function createDrawingImages({ fileStorage, drawingStore }) {
   /** Resolves to a data URI when the file cannot be written. */
   async function loadThumbnailUri(summary, options) {
     const thumbnail = await loadThumbnail(summary, options);
-    const uri =
-      thumbnailCache.getUri(summary) ?? `data:image/png;base64,${thumbnail.encodeToBase64()}`;
+    const uri = thumbnailCache.getUri(summary) ?? encodeThumbnailUri(thumbnail);
     thumbnail.dispose();
     return uri;
   }
@@ -145,7 +149,7 @@ export function createDrawingImages({ fileStorage, drawingStore }) {
     removeThumbnail: (drawingId) => thumbnailCache.removeThumbnails((id) => id === drawingId),
     createBlankThumbnailBytes() {
       const image = renderImage({ width: 1, height: 1 }, () => {});
-      const bytes = image.encodeToBytes();
+      const bytes = encodeThumbnail(image);
       image.dispose();
       return bytes;
     },

@@ -12,10 +12,10 @@ import {
   isSupersededBy,
   toSyncedDrawing,
 } from '../drawing/revisions';
+import { forEachTimeSliced } from '../scheduling/forEachTimeSliced';
 import { decideSyncAction } from '../sync/decideSyncAction';
 import { createDrawingRecords } from './createDrawingRecords';
 import { createSummaryIndex } from './createSummaryIndex';
-import { forEachTimeSliced } from './forEachTimeSliced';
 
 /** A kill during a long index rebuild repeats at most this many reads. */
 const DRAWINGS_PER_CHECKPOINT = 250;

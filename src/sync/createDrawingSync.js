@@ -28,7 +28,7 @@ export function createDrawingSync({
       ? drawingImages.createBlankThumbnailBytes()
       : drawingImages.readThumbnailBytes(summary));
     if (!bytes) return;
-    await cloudStorage.writeFile(`${drawingId}.png`, bytes);
+    await cloudStorage.writeFile(`${drawingId}.jpg`, bytes);
     remoteIndex.setEntry(drawingId, { ...entry, thumbnailRevisionId: entry.headRevisionId });
   }
 

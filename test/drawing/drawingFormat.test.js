@@ -109,12 +109,12 @@ test('reports a newer formatVersion whatever its other fields are', () => {
 test('derives thumbnailPath from the id', () => {
   const drawing = parseWithFields({ thumbnailPath: '../index/summaries.json' });
 
-  expect(drawing.thumbnailPath).toBe(`thumbnails/${drawing.id}.png`);
+  expect(drawing.thumbnailPath).toBe(`thumbnails/${drawing.id}.jpg`);
 });
 
 test.each([
   'notes.json',
-  '9b1deb4d-3b7d-4bad-9bdd-2b0d7b3dcb6d.png',
+  '9b1deb4d-3b7d-4bad-9bdd-2b0d7b3dcb6d.jpg',
   '9b1deb4d-3b7d-4bad-9bdd-2b0d7b3dcb6d (1).json',
   '../9b1deb4d-3b7d-4bad-9bdd-2b0d7b3dcb6d.json',
 ])('%s is not the name of a drawing file', (fileName) => {

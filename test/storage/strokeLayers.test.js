@@ -149,3 +149,16 @@ test("removes a deleted drawing's layer from the disk and from memory", async ()
   expect(await fileStorage.cache.listFileNames(DIRECTORY_PATH)).toEqual([]);
   expect(await drawingImages.readCachedStrokeLayer(summary)).toBeNull();
 });
+
+test('stores a layer that another replaces in memory before it is encoded', async () => {
+  const drawings = [createDotDrawing(), createDotDrawing({ colour: '#0000ff' })];
+  const { drawingImages, drawingStore } = await createImageLibrary(drawings);
+  const layers = await Promise.all(drawings.map(({ strokes }) => renderStrokeLayer(strokes)));
+
+  await Promise.all(
+    drawings.map((drawing, index) => drawingImages.storeImages(drawing, layers[index])),
+  );
+
+  const summary = drawingStore.getSummary(drawings[0].id);
+  expect(readDotColour(await drawingImages.readCachedStrokeLayer(summary))).toBe(DOT_COLOUR);
+});

@@ -22,6 +22,13 @@ export function getColour({ width, pixels }, { x, y }) {
   return colord({ r, g, b }).toHex();
 }
 
+/** Rounds each channel to one hex digit, which hides the error of JPEG compression. */
+export function roundColour(colour) {
+  const { r, g, b } = colord(colour).toRgb();
+  const roundChannel = (value) => Math.round(value / 0x11) * 0x11;
+  return colord({ r: roundChannel(r), g: roundChannel(g), b: roundChannel(b) }).toHex();
+}
+
 export function isOpaque({ pixels }) {
   for (let offset = CHANNEL_COUNT - 1; offset < pixels.length; offset += CHANNEL_COUNT) {
     if (pixels[offset] !== 255) return false;

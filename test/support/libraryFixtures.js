@@ -2,6 +2,7 @@
 import { getBlotNumber } from '../../src/blot/getBlotNumber';
 import { getDayStart } from '../../src/calendar/dayKeys';
 import { createThumbnailCache } from '../../src/storage/images/createThumbnailCache';
+import { encodeThumbnail } from '../../src/storage/images/thumbnailFormat';
 import { renderImage } from '../../src/rendering/renderImage';
 import { createTestServices } from './createTestServices';
 import { loadDrawingStore } from './drawingStoreFixtures';
@@ -21,7 +22,7 @@ export async function storeLibrary(services, drawings) {
   await storeDrawings(services, drawings);
   const drawingStore = await loadDrawingStore(services.fileStorage);
   const thumbnailCache = createThumbnailCache(services.fileStorage.documents);
-  const thumbnailBytes = renderImage({ width: 1, height: 1 }, () => {}).encodeToBytes();
+  const thumbnailBytes = encodeThumbnail(renderImage({ width: 1, height: 1 }, () => {}));
   for (const summary of drawingStore.getState().summaries) {
     await thumbnailCache.writeBytes(summary, thumbnailBytes);
   }

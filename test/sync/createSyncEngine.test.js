@@ -36,7 +36,7 @@ describe('triggers', () => {
 
     const id = await saveNewDrawing(device);
 
-    expect([...device.cloudStorage.getFiles().keys()]).toEqual([`${id}.json`, `${id}.png`]);
+    expect([...device.cloudStorage.getFiles().keys()]).toEqual([`${id}.json`, `${id}.jpg`]);
     expect(device.drawingStore.getSummary(id).syncState).toBe('synced');
   });
 
@@ -48,7 +48,7 @@ describe('triggers', () => {
     device.drawingImages.isRendered = true;
     await advanceClock(POLL_INTERVAL_MS);
 
-    expect(getRemoteContent(device.cloudStorage, `${id}.png`)).toEqual(Uint8Array.of(1));
+    expect(getRemoteContent(device.cloudStorage, `${id}.jpg`)).toEqual(Uint8Array.of(1));
   });
 
   test.each([
@@ -218,7 +218,7 @@ describe('a change of account or directory', () => {
     device.cloudStorage.switches.setState({ locationNumber: 2 });
     await device.syncEngine.requestSync();
 
-    expect([...device.cloudStorage.getFiles().keys()]).toEqual([`${id}.json`, `${id}.png`]);
+    expect([...device.cloudStorage.getFiles().keys()]).toEqual([`${id}.json`, `${id}.jpg`]);
   });
 
   test('while the app is closed forgets version tags, which can coincide', async () => {

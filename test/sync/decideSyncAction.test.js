@@ -26,7 +26,7 @@ test('the older of two concurrent versions becomes a copy named after its head',
 
   expect(decision).toEqual({
     action: 'download',
-    conflictCopy: { ...UPDATE, id: 'b', thumbnailPath: 'thumbnails/b.png', syncState: 'conflict' },
+    conflictCopy: { ...UPDATE, id: 'b', thumbnailPath: 'thumbnails/b.jpg', syncState: 'conflict' },
   });
 });
 

@@ -51,7 +51,7 @@ describe('with 3,650 synced drawings', () => {
       `readFile ${id}.json`,
       `writeFile ${id}.json`,
       `readFile ${id}.json`,
-      `writeFile ${id}.png`,
+      `writeFile ${id}.jpg`,
       'listFiles',
     ]);
   });

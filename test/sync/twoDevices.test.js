@@ -179,7 +179,7 @@ test('a delete is a flag with a blank thumbnail, and removes no file', async () 
   await advanceClock(MINUTE_MS);
 
   expect(getRemoteDrawing(cloudStorage, id)).toMatchObject({ deleted: true, strokes: [] });
-  expect(getRemoteContent(cloudStorage, `${id}.png`)).toEqual(BLANK_THUMBNAIL);
+  expect(getRemoteContent(cloudStorage, `${id}.jpg`)).toEqual(BLANK_THUMBNAIL);
   expect(removeFile).not.toHaveBeenCalled();
 });
 

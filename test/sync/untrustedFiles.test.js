@@ -154,7 +154,7 @@ test('a thumbnailPath that points elsewhere is replaced', async () => {
   await device.syncEngine.requestSync();
 
   expect(await readListedDrawings(device)).toMatchObject([
-    { title: 'Heron', thumbnailPath: `thumbnails/${drawing.id}.png` },
+    { title: 'Heron', thumbnailPath: `thumbnails/${drawing.id}.jpg` },
   ]);
 });
 

@@ -1,9 +1,9 @@
-/** Rendered stroke layers in the cache directory: one PNG a drawing, named by its strokes. */
+/** Rendered stroke layers in the cache directory: one file a drawing, named by its strokes. */
 import { Mutex } from 'async-mutex';
 import { renderImage } from '../../rendering/renderImage';
 import { writeFileAtomically } from '../atomicFiles';
 import { formatEntryName, getStrokeLayerKey, parseEntryName } from './imageKeys';
-import { decodePng, readPngFile } from './pngFiles';
+import { decodeStrokeLayer, encodeStrokeLayer } from './strokeLayerFormat';
 import { tryCacheUpdate } from './tryCacheUpdate';
 
 const DIRECTORY_PATH = 'stroke-layers';
@@ -12,7 +12,7 @@ const MAX_BYTE_COUNT = 100_000_000;
 const EVICTION_TARGET_BYTE_COUNT = 90_000_000;
 
 function getLayerPath(summary) {
-  return `${DIRECTORY_PATH}/${formatEntryName(summary.id, getStrokeLayerKey(summary))}.png`;
+  return `${DIRECTORY_PATH}/${formatEntryName(summary.id, getStrokeLayerKey(summary))}`;
 }
 
 function copyImage(image) {
@@ -32,8 +32,9 @@ export function createStrokeLayerCache(cacheDirectory) {
     recentLayer = layer;
   }
 
+  /** Takes ownership of `image`. */
   function keepInMemory(summary, image) {
-    setRecentLayer({ drawingId: summary.id, path: getLayerPath(summary), image: copyImage(image) });
+    setRecentLayer({ drawingId: summary.id, path: getLayerPath(summary), image });
   }
 
   async function removeFiles(matchesDrawingId) {
@@ -67,11 +68,10 @@ export function createStrokeLayerCache(cacheDirectory) {
     async readLayer(summary) {
       const path = getLayerPath(summary);
       if (recentLayer?.path !== path) {
-        const bytes = await readPngFile(cacheDirectory, path);
-        const image = bytes && decodePng(bytes);
+        const bytes = await cacheDirectory.readBytes(path).catch(() => null);
+        const image = bytes && decodeStrokeLayer(bytes);
         if (!image) return null;
         keepInMemory(summary, image);
-        image.dispose();
       }
       return copyImage(recentLayer.image);
     },
@@ -79,9 +79,11 @@ export function createStrokeLayerCache(cacheDirectory) {
     /** Reads `image` before it returns, so the caller may dispose of it without waiting. */
     async writeLayer(summary, image) {
       if (recentLayer?.path === getLayerPath(summary)) return;
-      keepInMemory(summary, image);
-      const bytes = image.encodeToBytes();
+      keepInMemory(summary, copyImage(image));
+      // Another drawing's layer can replace the one in memory while this one is being encoded.
+      const imageCopy = copyImage(image);
       await updateFiles(async () => {
+        const bytes = await encodeStrokeLayer(imageCopy).finally(() => imageCopy.dispose());
         await removeFiles((drawingId) => drawingId === summary.id);
         await reserveBytes(bytes.length);
         await writeFileAtomically(cacheDirectory, getLayerPath(summary), bytes);

@@ -7,7 +7,7 @@ import { createStore } from 'zustand/vanilla';
 import { getThumbnailPath } from '../../drawing/createDrawing';
 import { writeFileAtomically } from '../atomicFiles';
 import { formatEntryName, getPageKey, parseEntryName } from './imageKeys';
-import { readPngFile } from './pngFiles';
+import { isCompleteThumbnail } from './thumbnailFormat';
 import { tryCacheUpdate } from './tryCacheUpdate';
 
 const IMAGE_DIRECTORY_PATH = 'thumbnails';
@@ -53,10 +53,13 @@ export function createThumbnailCache(documents) {
       return documents.getFileUri(getThumbnailPath(summary.id), getPageKey(summary));
     },
 
+    /** Resolves to null when the file is stale, missing, unreadable or incomplete. */
     readBytes: (summary) =>
-      mutex.runExclusive(() =>
-        isCurrent(summary) ? readPngFile(documents, getThumbnailPath(summary.id)) : null,
-      ),
+      mutex.runExclusive(async () => {
+        if (!isCurrent(summary)) return null;
+        const bytes = await documents.readBytes(getThumbnailPath(summary.id)).catch(() => null);
+        return bytes && isCompleteThumbnail(bytes) ? bytes : null;
+      }),
 
     writeBytes: (summary, bytes) =>
       updateFiles(async () => {

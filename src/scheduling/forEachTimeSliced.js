@@ -1,4 +1,5 @@
 /** Iterates over a long list without holding the JavaScript thread for a whole frame. */
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const TIME_SLICE_MS = 4;
 
@@ -7,7 +8,7 @@ export async function forEachTimeSliced(items, visitItem) {
   let sliceStartMs = Date.now();
   for (const [index, item] of items.entries()) {
     if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartMs = Date.now();
     }
     await visitItem(item, index);

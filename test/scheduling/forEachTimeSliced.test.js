@@ -1,4 +1,4 @@
-import { forEachTimeSliced } from '../../src/storage/forEachTimeSliced';
+import { forEachTimeSliced } from '../../src/scheduling/forEachTimeSliced';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
