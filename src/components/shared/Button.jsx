@@ -1,4 +1,5 @@
 /** A labelled button. */
+import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useColours, useThemedStyles } from '../../context/ColoursContext';
 import { RADIUS, SIZE, SPACING } from '../../theme';
@@ -21,18 +22,32 @@ export function Button({
   isBusy,
   isLocked,
   disabled,
+  onPress,
   style,
   ...pressableProps
 }) {
   const styles = useThemedStyles(createStyles);
   const tone = CONTENT_TONES[variant];
   const contentColour = useColours()[tone];
+  const isPressPendingRef = useRef(false);
+
+  // A busy thread receives both presses of a double press in one task, before the next render.
+  function handlePress() {
+    if (isPressPendingRef.current) return;
+    isPressPendingRef.current = true;
+    Promise.resolve().then(() => {
+      isPressPendingRef.current = false;
+    });
+    onPress();
+  }
+
   return (
     <SpringPressable
       label={label}
       isLocked={isLocked}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
+      onPress={handlePress}
       style={[styles.button, styles[variant], style]}
       {...pressableProps}
     >

@@ -1,4 +1,6 @@
 /** The base of every control: a press scales it down and gives a light haptic. */
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { Pressable } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -17,6 +19,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** `label` is the accessibility label; `isLocked` appends ", locked" to it. */
 export function SpringPressable({ label, isLocked, disabled, onPress, style, ...pressableProps }) {
+  const navigation = useContext(NavigationContext);
   const playHaptic = useHaptics();
   const pressedScale = useReducedMotion() ? 1 : PRESSED_SCALE;
   const pressProgress = useSharedValue(0);
@@ -26,6 +29,8 @@ export function SpringPressable({ label, isLocked, disabled, onPress, style, ...
   }));
 
   function handlePress() {
+    // A screen that a first press has left can still receive a second one.
+    if (navigation && !navigation.isFocused()) return;
     playHaptic();
     onPress();
   }

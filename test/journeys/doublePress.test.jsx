@@ -1,0 +1,77 @@
+/** Two presses that arrive before the next render, as when the JavaScript thread is busy. */
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { findPage } from '../support/canvasInput';
+import { createUnlockedServices } from '../support/createUnlockedServices';
+import { createDrawingFixture } from '../support/fixtures';
+import { renderLibrary } from '../support/libraryFixtures';
+import { pressButton } from '../support/renderApp';
+import { findHeading, typeText } from '../support/unlockActions';
+
+const GALLERY_ROW = 'No. 372, 7 January 2027';
+
+/** Starts an unlocked app with one drawing, and presses each of `buttonNames` once. */
+async function openScreen(buttonNames) {
+  await renderLibrary([createDrawingFixture()], { services: createUnlockedServices() });
+  for (const buttonName of buttonNames) await pressButton(buttonName);
+}
+
+async function pressTogether(...buttonNames) {
+  const buttons = buttonNames.map((name) => screen.getByRole('button', { name }));
+  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+}
+
+test.each([
+  [['Settings'], 'Blotling'],
+  [['Settings', 'Licences'], 'Settings'],
+  [['Gallery', GALLERY_ROW], 'Gallery'],
+  [['Gallery', GALLERY_ROW, 'Edit'], 'Gallery'],
+])('after %j, "Back" twice closes one screen', async (buttonNames, expectedHeading) => {
+  await openScreen(buttonNames);
+
+  await pressTogether('Back', 'Back');
+
+  expect(await findHeading(expectedHeading)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Continue', [], 'Blotling'],
+  ['Random blot', [], 'Blotling'],
+  ['Edit', ['Gallery', GALLERY_ROW], 'Gallery'],
+  ['Draw it again', ['Gallery', GALLERY_ROW, 'More'], 'Gallery'],
+])('"%s" twice opens one Canvas', async (buttonName, buttonNames, expectedHeading) => {
+  await openScreen(buttonNames);
+
+  await pressTogether(buttonName, buttonName);
+
+  await findPage();
+  await pressButton('Back');
+  expect(await findHeading(expectedHeading)).toBeOnTheScreen();
+});
+
+test('"Done" twice opens one Result', async () => {
+  await openScreen(['Continue']);
+  await findPage();
+
+  await pressTogether('Done', 'Done');
+
+  await screen.findByLabelText('Title');
+  await pressButton('Back');
+  expect(await findHeading('Blotling')).toBeOnTheScreen();
+});
+
+test('of two tiles pressed together, only the first opens', async () => {
+  await openScreen([]);
+
+  await pressTogether('Calendar', 'Gallery');
+
+  expect(await findHeading('Calendar')).toBeOnTheScreen();
+});
+
+test('confirming a new palette twice creates one', async () => {
+  await openScreen(['Palettes', 'New palette']);
+  await typeText('Palette name', 'Harbour');
+
+  await pressTogether('Create', 'Create');
+
+  expect(screen.getAllByText('Harbour')).toHaveLength(1);
+});
