@@ -28,6 +28,8 @@ const EQUIVALENT_CHARACTERS = [
 const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff]/g;
 // Variation selectors and the enclosing keycap, which turn a digit into an emoji.
 const EMOJI_MODIFIERS = /[\ufe00-\ufe0f]|\u20e3/g;
+// Symbols, dingbats and the emoji blocks, which decorate a chat message.
+const PICTOGRAPHS = /[\u2600-\u27bf\u2b00-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff]/g;
 // Hyphens, dashes, minus signs, and the long-vowel mark on a Japanese keyboard's hyphen key.
 const DASHES =
   /[\u02d7\u058a\u05be\u0640\u1806\u2010-\u2015\u2043\u2212\u2796\u2e3a\u2e3b\u301c\u30fc]/g;
@@ -53,6 +55,7 @@ export function normalizeTypedText(text) {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(EMOJI_MODIFIERS, '')
     .replace(DASHES, '-')
+    .replace(PICTOGRAPHS, ' ')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -13,10 +13,11 @@ const BARE_CODE = /^R(?: ?[-_]+ ?| |(?=\w{5}$)|(?=\w*\d))([A-Z\d ]*)$/;
 const CODE_WITHOUT_PREFIX = /^(?=.*\d)[A-Z\d]{5}$/;
 const DIGITS_IN_THOUSANDS = /^[1-9]\d{0,2}(?:[.,' ]\d{3})+$/;
 
-const CODE_IN_MESSAGE = /\bR-([A-Z\d]+)/g;
+// Without its hyphen, a code needs a digit to differ from a word.
+const CODE_IN_MESSAGE = /\bR(?:-|(?: - )?(?=\w{5}\b)(?=\w*\d))([A-Z\d]+)/g;
 // A number counts only after a marker ("No. 12", "#12", "blot/12"), so a time or date does not.
 const NUMBER_IN_MESSAGE =
-  /(?:#|\b(?:N[OR°]\.?|NUMBER|BLOT)[:/]?) ?(-?\d\w*(?:[.,']\d+| \d{3}\b)*)/g;
+  /(?:#|\b(?:N[OR°]\.?|NUMBER|BLOT(?:LING(?=-))?)[:/-]?) ?(-?\d\w*(?:[.,']\d+| \d{3}\b)*)/g;
 
 function parseNumber(numberText) {
   if (numberText.startsWith('-')) return { errorCode: 'belowMinimum' };

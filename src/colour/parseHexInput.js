@@ -2,11 +2,17 @@
 import { colord } from 'colord';
 import { normalizeTypedText } from '../blot/normalizeTypedText';
 
+const CODE_IN_TEXT = /#[0-9A-F]{6}\b/g;
+
 /** Returns `{ colour }` as `#rrggbb`, or the user's `{ errorMessage }`. */
 export function parseHexInput(text) {
-  const digits = normalizeTypedText(text)
+  const normalizedText = normalizeTypedText(text);
+  const codes = normalizedText.match(CODE_IN_TEXT) ?? [];
+  if (codes.length > 1) return { errorMessage: 'Paste one hex code at a time.' };
+
+  const digits = (codes[0] ?? normalizedText)
     .replace(/[ "';]/g, '')
-    .replace(/^#*(?:0X)?/, '')
+    .replace(/^(?:HEX:?)?#*(?:0X)?/, '')
     // No hex digit is the letter O, so it can only be a mistyped zero.
     .replace(/O/g, '0');
 

@@ -7,6 +7,8 @@ import { drawingSchema } from './drawingSchema';
 export const MAX_FILE_BYTE_COUNT = 8 * 1024 * 1024;
 
 const FILE_EXTENSION = '.json';
+/** Some editors add it when they save a file, and JSON.parse refuses it. */
+const BYTE_ORDER_MARK = /^\ufeff/;
 // The file is ordinary JSON, written with each stroke on a line of its own.
 const STROKES_PREFIX = ',"strokes":[\n';
 const STROKE_SEPARATOR = ',\n';
@@ -64,7 +66,7 @@ function parseStrokeLines(text) {
 
 function parseJson(drawingId, text) {
   try {
-    return parseStrokeLines(text) ?? JSON.parse(text);
+    return parseStrokeLines(text) ?? JSON.parse(text.replace(BYTE_ORDER_MARK, ''));
   } catch (error) {
     throw new DrawingError('damaged', `drawing ${drawingId}: text is not JSON`, error);
   }

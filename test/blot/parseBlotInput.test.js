@@ -25,6 +25,9 @@ const NUMBER_CASES = [
   ['a chat line with a time', '[07/01/2027, 18:05] Ana: try blot No. 123, 5 minutes tops'],
   ['a link', 'blotling://blot/123'],
   ['the same number twice', 'No. 123! blotling://blot/123'],
+  ['a message with emoji', '👉🏽 123 ❤️'],
+  ['a hyphen after the marker', 'blot-123'],
+  ["a shared image's file name", 'Blotling-123-square.png'],
 ];
 
 const CODE_CASES = [
@@ -43,6 +46,8 @@ const CODE_CASES = [
   ['bold markup', '*R-7K2Q9*'],
   ['a sentence', 'Ready? Mine is R-7K2Q9.'],
   ['words after it', 'R-7K2Q9 is mine'],
+  ['no hyphen in a sentence', 'try r7k2q9 🎨'],
+  ['a spaced hyphen in a sentence', 'try R - 7K2Q9'],
   ['a link', 'blotling://blot/R-7K2Q9'],
 ];
 
@@ -72,6 +77,7 @@ const ERROR_CASES = [
   ['No. 12 or No. 34', 'ambiguous'],
   ['No. 12 or R-7K2Q9', 'ambiguous'],
   ['see you at 5', 'unrecognized'],
+  ['I would rather not', 'unrecognized'],
   ['0x10', 'unrecognized'],
   ['?', 'unrecognized'],
 ];

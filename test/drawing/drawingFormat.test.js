@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_POINT_COUNT } from '../../src/drawing/constants';
 import {
   parseDrawing,
   parseDrawingFileName,
@@ -20,7 +19,7 @@ test.each([
   ['a random drawing', { blot: { randomSeed: 'R-7K2Q9' } }],
   ['a deleted drawing', { strokeCount: 0, deleted: true }],
   ['a title of 60 emoji', { title: '🐦'.repeat(60) }],
-  ['a full page', { strokes: [createStrokeFixture({ pointCount: MAX_POINT_COUNT })] }],
+  ['a full page', { strokes: [createStrokeFixture({ pointCount: 20_000 })] }],
 ])('%s survives serializing and parsing', (_description, overrides) => {
   const drawing = createDrawingFixture(overrides);
 
@@ -36,10 +35,16 @@ test('a parsed drawing with a stroke undone is written as ordinary JSON', () => 
   expect(JSON.parse(text)).toEqual({ ...drawing, strokes: drawing.strokes.slice(0, 2) });
 });
 
-test('accepts JSON whose line breaks fall inside a stroke', () => {
-  const drawing = createDrawingFixture();
+test.each([
+  ['a line break inside a stroke', (text) => text.replace(',"points"', ',\n"points"')],
+  ['a byte order mark', (text) => `\ufeff${text}`],
+  ['CRLF line endings', (text) => text.replaceAll('\n', '\r\n')],
+  ['a final line break', (text) => `${text}\n`],
+  ['indentation', (text) => JSON.stringify(JSON.parse(text), null, 4)],
+])('accepts a file saved again with %s', (_description, rewriteText) => {
+  const drawing = createDrawingFixture({ strokeCount: 2 });
 
-  const text = serializeDrawing(drawing).replace(',"points"', ',\n"points"');
+  const text = rewriteText(serializeDrawing(drawing));
 
   expect(parseDrawing(drawing.id, text)).toEqual(drawing);
 });
@@ -95,7 +100,7 @@ test.each([
 });
 
 test('refuses one point more than a full page', () => {
-  const strokes = [MAX_POINT_COUNT, 1].map((pointCount) => createStrokeFixture({ pointCount }));
+  const strokes = [20_000, 1].map((pointCount) => createStrokeFixture({ pointCount }));
 
   expect(() => parseWithFields({ strokes })).toThrow(DAMAGED_ERROR);
 });
