@@ -2,10 +2,9 @@
 import { fireEvent } from '@testing-library/react-native';
 import { drawStroke, readCanvasHash } from '../support/canvasInput';
 import { createDrawingFixture } from '../support/fixtures';
-import { advanceTime, pressButton } from '../support/renderApp';
+import { waitForSync } from '../support/journeyActions';
+import { pressButton, readStoredDrawings } from '../support/renderApp';
 import { renderSyncedApps } from '../support/renderSyncedApps';
-
-const MINUTE_MS = 60_000;
 
 test('a drawing made on the phone opens on the tablet with the same pixels', async () => {
   const { phone, tablet } = await renderSyncedApps();
@@ -14,11 +13,22 @@ test('a drawing made on the phone opens on the tablet with the same pixels', asy
   const expectedHash = await readCanvasHash(phone);
 
   await pressButton('Done', phone);
-  await advanceTime(MINUTE_MS);
+  await waitForSync();
 
   expect(tablet.getByLabelText('Day streak: 1')).toBeOnTheScreen();
   await pressButton('Continue', tablet);
   expect(await readCanvasHash(tablet)).toBe(expectedHash);
+});
+
+test('the drawing also reaches a tablet that was left on the Canvas', async () => {
+  const { phone, tablet } = await renderSyncedApps();
+  await pressButton('Draw', tablet);
+  await pressButton('Draw', phone);
+
+  await drawStroke(undefined, { app: phone });
+  await waitForSync();
+
+  expect(await readStoredDrawings(tablet.services)).toHaveLength(1);
 });
 
 test('deleting a drawing on the tablet removes it on the phone', async () => {
@@ -29,7 +39,7 @@ test('deleting a drawing on the tablet removes it on the phone', async () => {
 
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   await pressButton('Delete', tablet);
-  await advanceTime(MINUTE_MS);
+  await waitForSync();
 
   expect(phone.getByRole('button', { name: 'Draw' })).toBeOnTheScreen();
   expect(phone.getByLabelText('Day streak: 0')).toBeOnTheScreen();

@@ -1,21 +1,15 @@
 /** Acceptance check 12: a drawing saves offline, and syncs when the connection returns. */
-import { act } from '@testing-library/react-native';
 import { drawStroke } from '../support/canvasInput';
 import { createDrawingFixture } from '../support/fixtures';
-import { advanceTime, pressButton, readStoredDrawings } from '../support/renderApp';
+import { setConnected, waitForSync } from '../support/journeyActions';
+import { pressButton, readStoredDrawings } from '../support/renderApp';
 import { renderSyncedApps } from '../support/renderSyncedApps';
-
-const MINUTE_MS = 60_000;
-
-function setConnected(app, isConnected) {
-  return act(async () => app.services.network.setConnected(isConnected));
-}
 
 async function drawAndGoBack(app, buttonName) {
   await pressButton(buttonName, app);
   await drawStroke(undefined, { app });
   await pressButton('Back', app);
-  await advanceTime(MINUTE_MS);
+  await waitForSync();
 }
 
 test('a drawing made in airplane mode is saved, and syncs after reconnecting', async () => {
@@ -26,7 +20,7 @@ test('a drawing made in airplane mode is saved, and syncs after reconnecting', a
   expect(await readStoredDrawings(phone.services)).toMatchObject([{ syncState: 'local' }]);
   expect(await cloudStorage.listFiles()).toEqual([]);
   await setConnected(phone, true);
-  await advanceTime(MINUTE_MS);
+  await waitForSync();
 
   expect(await readStoredDrawings(phone.services)).toMatchObject([{ syncState: 'synced' }]);
   expect(tablet.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
@@ -40,7 +34,7 @@ test('a drawing edited on both devices meanwhile shows one conflict copy on each
   await drawAndGoBack(tablet, 'Continue');
 
   await setConnected(phone, true);
-  await advanceTime(MINUTE_MS);
+  await waitForSync();
 
   for (const app of [phone, tablet]) {
     await pressButton('Gallery', app);

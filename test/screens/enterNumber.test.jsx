@@ -21,6 +21,14 @@ test.each([
   expect(await findHeading(expectedHeading)).toBeOnTheScreen();
 });
 
+test("yesterday's number opens Unlock while locked", async () => {
+  await renderApp();
+
+  await submitBlotInput('371');
+
+  expect(await findHeading('Unlock')).toBeOnTheScreen();
+});
+
 test('a past number opens while unlocked', async () => {
   await renderApp({ services: createUnlockedServices() });
 

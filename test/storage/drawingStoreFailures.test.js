@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createFakeFileStorage } from '../../dev/fakeFileStorage';
 import { MAX_FILE_BYTE_COUNT } from '../../src/drawing/drawingFormat';
 import { createKillableFileStorage } from '../support/createKillableFileStorage';
@@ -51,6 +52,31 @@ describe('a kill during a save and the index write after it', () => {
     const expectedIds = killStep < FIRST_STEP_WITH_WHOLE_TEMPORARY_FILE ? [] : [drawing.id];
     expect(getListedIds(store)).toEqual(expectedIds);
     expect(await fileStorage.documents.listFileNames('drawings')).toHaveLength(expectedIds.length);
+  });
+});
+
+describe('a kill while a concurrent remote version replaces the local one', () => {
+  // The conflict copy and the remote version take 6 steps each.
+  const KILL_STEPS = Array.from({ length: 13 }, (_, step) => step);
+
+  test.each(KILL_STEPS)('after %i steps lists the local version once', async (killStep) => {
+    const localVersion = createDrawingFixture({ title: 'Local' });
+    const remoteVersion = createDrawingFixture({
+      id: localVersion.id,
+      updatedAt: '2027-02-01T00:00:00.000Z',
+    });
+    const rootRevisionId = randomUUID();
+    localVersion.revisionIds.unshift(rootRevisionId);
+    remoteVersion.revisionIds.unshift(rootRevisionId);
+    const fileStorage = await createFileStorageWithDrawings([localVersion]);
+    const killable = createKillableFileStorage(fileStorage);
+    const store = await loadDrawingStore(killable);
+
+    const killed = killable.killAfterSteps(killStep);
+    await Promise.race([killed, store.mergeRemoteDrawing(localVersion.id, remoteVersion)]);
+
+    const { summaries } = (await loadDrawingStore(fileStorage)).getState();
+    expect(summaries.filter(({ title }) => title === 'Local')).toHaveLength(1);
   });
 });
 
