@@ -1,7 +1,7 @@
 /** Pen: solid ink that swells with pressure, thins with speed and tapers at both ends. */
 import { BlendMode } from '@shopify/react-native-skia';
 import { clamp, interpolate } from '../../drawing/interpolation';
-import { getSpeedFraction, getSolidRamps } from './responses';
+import { getSpeedFraction } from './responses';
 
 // Widths are fractions of the stroke's size.
 const LIGHT_WIDTH = 0.25;
@@ -32,6 +32,5 @@ function getTaperLength(size) {
 export const pen = {
   getNib,
   getTaperLength,
-  getRamps: getSolidRamps,
   blendMode: BlendMode.SrcOver,
 };

@@ -28,10 +28,6 @@ export function getNibAxis(angleDeg) {
   return { x: Math.cos(angle), y: -Math.sin(angle) };
 }
 
-export function getSolidRamps() {
-  return [{ weight: 1, coverage: 1 }];
-}
-
 /**
  * Returns the ramp that sharpens a nib edge `softnessPx` wide into an antialiased outline where
  * coverage equals `level`. Grain moves the outline by `roughness` of the edge's width.

@@ -14,29 +14,37 @@ function getMatrixRow({ coverage = 0, deposit = 0, grain = 0, offset = 0 }, isTe
   return [2 * coverage, 2 * deposit, 2 * (grain - coverage - deposit), 0, offset];
 }
 
-/**
- * The first colour matrix evaluates one of the brush's ramps in each colour channel, and the second
- * adds them up as alpha. The caller disposes the paint.
- */
-export function createBrushPaint({ tool, colour, size, opacity }, pixelsPerUnit) {
-  const { getRamps, texture, blendMode } = BRUSHES[tool];
-  const [first, second = UNUSED_RAMP, third = UNUSED_RAMP] = getRamps(size * pixelsPerUnit);
-  const ramps = [first, second, third];
+/** Returns a filter that outputs `colour`, with the alpha that the matrix row `alphaRow` gives. */
+function createColourFilter(colour, alphaRow) {
   const [red, green, blue] = Skia.Color(colour);
-  const rampRows = [...ramps.map((ramp) => getMatrixRow(ramp, Boolean(texture))), OPAQUE_ALPHA_ROW];
-  const sumRows = [
-    [0, 0, 0, 0, red],
-    [0, 0, 0, 0, green],
-    [0, 0, 0, 0, blue],
-    [...ramps.map(({ weight }) => weight * opacity), 0, 0],
-  ];
-  const rampFilter = Skia.ColorFilter.MakeMatrix(rampRows.flat());
-  const sumFilter = Skia.ColorFilter.MakeMatrix(sumRows.flat());
-  const composedFilter = Skia.ColorFilter.MakeCompose(sumFilter, rampFilter);
+  const colourRows = [red, green, blue].map((channel) => [0, 0, 0, 0, channel]);
+  return Skia.ColorFilter.MakeMatrix([...colourRows, alphaRow].flat());
+}
 
+/** The first matrix evaluates one ramp in each colour channel; the second adds them up as alpha. */
+function createRampFilter({ colour, opacity }, brushRamps, isTextured) {
+  const [first, second = UNUSED_RAMP, third = UNUSED_RAMP] = brushRamps;
+  const ramps = [first, second, third];
+  const rampRows = [...ramps.map((ramp) => getMatrixRow(ramp, isTextured)), OPAQUE_ALPHA_ROW];
+  const rampFilter = Skia.ColorFilter.MakeMatrix(rampRows.flat());
+  const sumRow = [...ramps.map(({ weight }) => weight * opacity), 0, 0];
+  const sumFilter = createColourFilter(colour, sumRow);
+  const composedFilter = Skia.ColorFilter.MakeCompose(sumFilter, rampFilter);
+  rampFilter.dispose();
+  sumFilter.dispose();
+  return composedFilter;
+}
+
+/** The caller disposes the paint. */
+export function createBrushPaint(stroke, pixelsPerUnit) {
+  const { getRamps, texture, blendMode } = BRUSHES[stroke.tool];
+  // Solid ink needs one matrix, which shades a third faster than two.
+  const filter = getRamps
+    ? createRampFilter(stroke, getRamps(stroke.size * pixelsPerUnit), Boolean(texture))
+    : createColourFilter(stroke.colour, [stroke.opacity, 0, 0, 0, 0]);
   const paint = Skia.Paint();
-  paint.setColorFilter(composedFilter);
+  paint.setColorFilter(filter);
   paint.setBlendMode(blendMode);
-  for (const filter of [rampFilter, sumFilter, composedFilter]) filter.dispose();
+  filter.dispose();
   return paint;
 }

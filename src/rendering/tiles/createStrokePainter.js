@@ -3,11 +3,14 @@ import { BlendMode, ClipOp, Skia } from '@shopify/react-native-skia';
 import QuickLRU from 'quick-lru';
 import { BRUSHES } from '../brushes';
 import { drawBrushTexture } from '../brushTextures';
+import { TILE_SIZE } from '../constants';
 import { hasSameStyle } from './compareStrokes';
 import { createBrushPaint } from './createBrushPaint';
 
 const EMPTY_MASK_COLOUR = Float32Array.of(0, 0, 0, 1);
-/** QuickLRU holds up to twice this: the three textures of a whole page layer, 14 MB. */
+/** A narrower stroke covers too little of a tile to repay sampling the tile's whole texture. */
+const MIN_CACHED_TEXTURE_SIZE_PX = TILE_SIZE / 3;
+/** In tiles. QuickLRU holds up to twice this many, 14 MB. */
 const TEXTURE_CACHE_SIZE = 54;
 
 /** The caller disposes every image that a method returns. A null image is read as blank. */
@@ -43,16 +46,32 @@ export function createStrokePainter({ renderTile, replacePixels }, pixelsPerUnit
     });
   }
 
-  function addTexture(rect, maskImage, textureName) {
-    const key = `${textureName}:${rect.x}:${rect.y}`;
-    if (!textureImages.has(key)) {
-      const drawTexture = (canvas) => drawBrushTexture(canvas, textureName, rect, pixelsPerUnit);
-      textureImages.set(key, renderTile(rect, drawTexture));
-    }
+  function renderTexture(rect, textureName, clipPath) {
     return renderTile(rect, (canvas) => {
-      replacePixels(rect, maskImage);
-      canvas.drawImage(textureImages.get(key), rect.x, rect.y, averagingPaint);
+      if (clipPath) canvas.clipPath(clipPath, ClipOp.Intersect, false);
+      drawBrushTexture(canvas, textureName, rect, pixelsPerUnit);
     });
+  }
+
+  function getCachedTexture(rect, textureName) {
+    const key = `${textureName}:${rect.x}:${rect.y}`;
+    if (!textureImages.has(key)) textureImages.set(key, renderTexture(rect, textureName));
+    return textureImages.get(key);
+  }
+
+  /** The returned image is valid only inside `footprint`. */
+  function addTexture(rect, maskImage, { tool, size }, footprint) {
+    const { texture } = BRUSHES[tool];
+    const usesCache = size * pixelsPerUnit >= MIN_CACHED_TEXTURE_SIZE_PX;
+    const textureImage = usesCache
+      ? getCachedTexture(rect, texture)
+      : renderTexture(rect, texture, footprint);
+    const image = renderTile(rect, (canvas) => {
+      replacePixels(rect, maskImage);
+      canvas.drawImage(textureImage, rect.x, rect.y, averagingPaint);
+    });
+    if (!usesCache) textureImage.dispose();
+    return image;
   }
 
   /**
@@ -61,7 +80,7 @@ export function createStrokePainter({ renderTile, replacePixels }, pixelsPerUnit
    */
   function renderStroke(rect, { stroke, footprint, maskImage, backdropImage, previousImage }) {
     const { texture } = BRUSHES[stroke.tool];
-    const texturedMask = texture ? addTexture(rect, maskImage, texture) : null;
+    const texturedMask = texture ? addTexture(rect, maskImage, stroke, footprint) : null;
     const image = renderTile(rect, (canvas) => {
       replacePixels(rect, previousImage);
       canvas.clipPath(footprint, ClipOp.Intersect, false);
