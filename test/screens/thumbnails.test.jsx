@@ -49,3 +49,13 @@ test('a thumbnail that fails to load is rebuilt', async () => {
 
   expect(await fileStorage.documents.getFileInfo(drawing.thumbnailPath)).not.toBeNull();
 });
+
+test('a placeholder shows only until a missing thumbnail is rendered', async () => {
+  await renderApp({ drawings: [createDotDrawing({ creationDate: new Date(2026, 5, 1) })] });
+  await pressButton(/^Gallery/);
+  expect(screen.getByTestId('thumbnail-placeholder')).toBeOnTheScreen();
+
+  await findThumbnail();
+
+  expect(screen.queryByTestId('thumbnail-placeholder')).toBeNull();
+});

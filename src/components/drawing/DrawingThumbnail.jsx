@@ -1,4 +1,5 @@
 /** A drawing's thumbnail on a square of paper. The control around it carries the label. */
+import Droplet from 'lucide-react-native/icons/droplet';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { Image, StyleSheet, View } from 'react-native';
 import { useColours, useThemedStyles } from '../../context/ColoursContext';
@@ -9,6 +10,7 @@ export function DrawingThumbnail({ summary, style }) {
   const colours = useColours();
   const styles = useThemedStyles(createStyles);
   const { uri, hasFailed, handleImageError } = useThumbnailUri(summary);
+  const inkColour = summary.blotStyle.colour;
   return (
     <View style={[styles.paper, style]}>
       {uri && (
@@ -22,6 +24,11 @@ export function DrawingThumbnail({ summary, style }) {
           onError={handleImageError}
           style={styles.image}
         />
+      )}
+      {!uri && !hasFailed && (
+        <View testID="thumbnail-placeholder" style={styles.placeholder}>
+          <Droplet size={SIZE.icon} color={inkColour} fill={inkColour} />
+        </View>
       )}
       {hasFailed && <ImageOff size={SIZE.icon} strokeWidth={1.5} color={colours.onPaper} />}
     </View>
@@ -37,5 +44,6 @@ const createStyles = (colours) =>
       overflow: 'hidden',
       backgroundColor: colours.paper,
     },
+    placeholder: { opacity: 0.4 },
     image: { width: '100%', height: '100%' },
   });
