@@ -1,14 +1,13 @@
 /** Opens the Canvas's drawing, and saves it on unmount. */
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { useEffect, useRef, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useDisplayToast } from '../context/ToastsContext';
 import { createDrawing } from '../drawing/createDrawing';
 import { createSummary } from '../drawing/createSummary';
 import { getDrawingErrorMessage } from '../drawing/getDrawingErrorMessage';
-import { createEmptyPicture } from '../rendering/recordPicture';
 import { createCanvasSession } from '../runtime/createCanvasSession';
+import { useSharedPicture } from './useSharedPicture';
 
 const UNSAVED_MESSAGE = "Your drawing isn't saved yet. Free up some space and keep Blotling open.";
 
@@ -29,7 +28,7 @@ async function loadDrawing({ drawingStore, drawingImages }, { drawingId, blot, t
 export function useCanvasSession(routeParams) {
   const runtime = useRuntime();
   const displayToast = useDisplayToast();
-  const picture = useSharedValue(useMemo(() => createEmptyPicture(), []));
+  const [picture, setPicture] = useSharedPicture();
   const [result, setResult] = useState({});
   // A link can reopen the same drawing, which must first be saved by the session that it replaces.
   const closePromiseRef = useRef(null);
@@ -38,7 +37,8 @@ export function useCanvasSession(routeParams) {
     let isCancelled = false;
     let session = null;
     const onPicture = (nextPicture) => {
-      if (!isCancelled) picture.set(nextPicture);
+      if (isCancelled) nextPicture.dispose();
+      else setPicture(nextPicture);
     };
     Promise.resolve(closePromiseRef.current)
       .then(() => loadDrawing(runtime, routeParams))
@@ -60,7 +60,7 @@ export function useCanvasSession(routeParams) {
         if (!isSaved) displayToast(UNSAVED_MESSAGE, 'error');
       });
     };
-  }, [runtime, routeParams, picture, displayToast]);
+  }, [runtime, routeParams, setPicture, displayToast]);
 
   const { session, errorMessage } = result.routeParams === routeParams ? result : {};
   return { session, errorMessage, picture };

@@ -1,19 +1,17 @@
 /** Plays a stored drawing for as long as the caller is mounted. */
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { useEffect, useEffectEvent } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useDisplayToast } from '../context/ToastsContext';
 import { getDrawingErrorMessage } from '../drawing/getDrawingErrorMessage';
-import { createEmptyPicture } from '../rendering/recordPicture';
 import { startReplay } from '../sharing/startReplay';
 import { useAsyncTask } from './useAsyncTask';
+import { useSharedPicture } from './useSharedPicture';
 
 /** Returns a shared value that holds the current frame's picture. */
 export function useReplay(drawingId, onEnd) {
   const { drawingStore } = useRuntime();
   const displayToast = useDisplayToast();
-  const [emptyPicture] = useState(createEmptyPicture);
-  const picture = useSharedValue(emptyPicture);
+  const [picture, setPicture] = useSharedPicture();
   const endReplay = useEffectEvent(onEnd);
   const { value: drawing, error } = useAsyncTask(drawingId, () =>
     drawingStore.readDrawing(drawingId),
@@ -21,11 +19,8 @@ export function useReplay(drawingId, onEnd) {
 
   useEffect(() => {
     if (!drawing) return undefined;
-    return startReplay(drawing, {
-      onPicture: (nextPicture) => picture.set(nextPicture),
-      onEnd: () => endReplay(),
-    });
-  }, [drawing, picture]);
+    return startReplay(drawing, { onPicture: setPicture, onEnd: () => endReplay() });
+  }, [drawing, setPicture]);
 
   useEffect(() => {
     if (!error) return;

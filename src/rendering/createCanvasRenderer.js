@@ -4,7 +4,7 @@ import { colord } from 'colord';
 import { PAGE_SIZE } from '../drawing/constants';
 import { clamp } from '../drawing/interpolation';
 import { SLICE_DURATION_MS, STROKE_LAYER_SIZE } from './constants';
-import { createPicturePublisher } from './createPicturePublisher';
+import { recordPicture } from './recordPicture';
 import { renderImage } from './renderImage';
 import { getBlotKey } from './tiles/createCompositeCache';
 import { createLayerStack } from './tiles/createLayerStack';
@@ -20,12 +20,11 @@ const SINGLE_PIXEL = {
 };
 
 /**
- * `onPicture(picture)` receives the whole page in page units; the renderer disposes it.
+ * `onPicture(picture)` receives the whole page in page units, and must dispose it.
  * `onProgress(fraction)` reports on a first drawing that takes several slices, and ends with null.
  */
 export function createCanvasRenderer({ onPicture, onProgress }) {
   const layers = createLayerStack();
-  const publisher = createPicturePublisher(onPicture);
   let page = null;
   let sliceTimer = null;
   let isOpening = true;
@@ -54,7 +53,7 @@ export function createCanvasRenderer({ onPicture, onProgress }) {
 
   function publishPage() {
     if (!page) return;
-    publisher.publishPicture(drawPage);
+    onPicture(recordPicture(drawPage));
     if (isOpening) reportProgress();
     scheduleSlice();
   }
@@ -127,7 +126,6 @@ export function createCanvasRenderer({ onPicture, onProgress }) {
   function dispose() {
     clearTimeout(sliceTimer);
     layers.dispose();
-    publisher.dispose();
   }
 
   return {

@@ -42,19 +42,16 @@ function createErasedBand(width, height) {
   return { tool: 'monoline', colour: ERASED_BAND_COLOUR, size, opacity: 1, points };
 }
 
-/** Returns a PNG data URI of `width` by `height` pixels with a transparent background. */
+/** Returns a transparent image of `width` by `height` pixels, which the caller disposes. */
 export function renderToolSample({ width, height, pixelsPerUnit = 1, ...style }) {
   const unitWidth = width / pixelsPerUnit;
   const unitHeight = height / pixelsPerUnit;
   const stroke = { ...style, points: createWavePoints(unitWidth, unitHeight, style.size) };
   const strokes =
     style.tool === 'eraser' ? [createErasedBand(unitWidth, unitHeight), stroke] : [stroke];
-  const image = renderStrokes(strokes, {
+  return renderStrokes(strokes, {
     width: Math.round(width),
     height: Math.round(height),
     pixelsPerUnit,
   });
-  const base64 = image.encodeToBase64();
-  image.dispose();
-  return `data:image/png;base64,${base64}`;
 }

@@ -4,7 +4,7 @@ import { createReplayTimeline, getReplayPosition } from './replayTimeline';
 
 /**
  * Follows the clock, so a slow device shows fewer frames and still ends on time. Returns a function
- * that stops the replay and frees its pictures; call it after `onEnd` too.
+ * that stops the replay and frees its renderer; call it after `onEnd` too.
  */
 export function startReplay(drawing, { onPicture, onEnd }) {
   const renderer = createCanvasRenderer({ onPicture });

@@ -1,6 +1,5 @@
 import { trackSnapshots } from '../../dev/node/trackSnapshots';
 import { TOOLS } from '../../src/drawing/tools';
-import { createPicturePublisher } from '../../src/rendering/createPicturePublisher';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { openRenderer, shortenSlices } from '../support/openRenderer';
 import { createLoopingStroke, createStroke, getMaxDifference } from '../support/strokePixels';
@@ -63,30 +62,4 @@ test('frees every image when disposed during a zoom, a redraw and a live stroke'
 
   expect(openByteCount).toBeGreaterThan(0);
   expect(tracker.getByteCount()).toBe(0);
-});
-
-describe('pictures', () => {
-  function publishPictures(pictureCount) {
-    const disposeSpies = [];
-    const publisher = createPicturePublisher((picture) =>
-      disposeSpies.push(jest.spyOn(picture, 'dispose')),
-    );
-    for (let index = 0; index < pictureCount; index++) publisher.publishPicture(() => {});
-    return { publisher, getDisposalCounts: () => disposeSpies.map((spy) => spy.mock.calls.length) };
-  }
-
-  test('are freed eight pictures later', () => {
-    expect(publishPictures(10).getDisposalCounts()).toEqual([1, 1, 0, 0, 0, 0, 0, 0, 0, 0]);
-  });
-
-  test('outlive dispose() until the UI thread has stopped reading them', () => {
-    const { publisher, getDisposalCounts } = publishPictures(2);
-
-    publisher.dispose();
-    const immediateCounts = getDisposalCounts();
-    jest.runAllTimers();
-
-    expect(immediateCounts).toEqual([0, 0]);
-    expect(getDisposalCounts()).toEqual([1, 1]);
-  });
 });

@@ -1,13 +1,13 @@
 import { TOOLS } from '../../src/drawing/tools';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { renderToolSample } from '../../src/rendering/renderToolSample';
-import { decodeBitmap, getColour } from '../support/bitmaps';
+import { getColour, readBitmap } from '../support/bitmaps';
 import { countMarkedPixels, getMeanAlpha } from '../support/strokePixels';
 
 const CENTRE = { x: 120, y: 40, width: 1, height: 1 };
 
 function renderSampleBitmap(style) {
-  const uri = renderToolSample({
+  const image = renderToolSample({
     colour: '#c62f2f',
     size: 12,
     opacity: 1,
@@ -15,9 +15,7 @@ function renderSampleBitmap(style) {
     height: 80,
     ...style,
   });
-  return decodeBitmap(
-    Uint8Array.from(Buffer.from(uri.replace('data:image/png;base64,', ''), 'base64')),
-  );
+  return readBitmap(image);
 }
 
 beforeAll(loadRenderingAssets);

@@ -2,8 +2,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { colord } from 'colord';
 import { impactAsync } from 'expo-haptics';
-import { Image } from 'react-native';
+import { PAGE_SIZE } from '../../src/drawing/constants';
 import { DEFAULT_TOOL_SIZES } from '../../src/drawing/tools';
+import { renderImage } from '../../src/rendering/renderImage';
+import { readBitmap } from '../support/bitmaps';
 import {
   DEFAULT_POINTS,
   dragSlider,
@@ -14,6 +16,7 @@ import {
   setSlider,
 } from '../support/canvasInput';
 import { pressButton, pressControl, restartApp } from '../support/renderApp';
+import { countMarkedPixels } from '../support/strokePixels';
 
 jest.mock('expo-haptics');
 
@@ -75,15 +78,22 @@ test("remembers a tool's opacity after a restart", async () => {
   expect((await readAutosavedDrawing(services)).strokes).toMatchObject([{ opacity: 0.35 }]);
 });
 
+function countPreviewPixels() {
+  const picture = screen
+    .getByLabelText('Brush preview')
+    .findByType('skPicture')
+    .props.picture.get();
+  const size = { width: PAGE_SIZE, height: PAGE_SIZE };
+  return countMarkedPixels(readBitmap(renderImage(size, (canvas) => canvas.drawPicture(picture))));
+}
+
 test('previews the brush only while a slider is dragged', async () => {
   await renderCanvas();
-  const getPreviewUri = () =>
-    screen.getByLabelText('Brush preview').findByType(Image).props.source.uri;
   await dragSlider('Size', 20);
-  const smallPreviewUri = getPreviewUri();
+  const smallPixelCount = countPreviewPixels();
 
   const releaseSlider = await dragSlider('Size', 70);
-  expect(getPreviewUri()).not.toBe(smallPreviewUri);
+  expect(countPreviewPixels()).toBeGreaterThan(smallPixelCount);
 
   await releaseSlider();
   expect(screen.queryByLabelText('Brush preview')).toBeNull();

@@ -43,6 +43,7 @@ export function openRenderer({
   const renderer = createCanvasRenderer({
     onProgress,
     onPicture(picture) {
+      latestPicture?.dispose();
       latestPicture = picture;
       pictureCount++;
     },

@@ -6,7 +6,7 @@ import { useBrushPreview } from '../../hooks/useBrush';
 import { useRenderProgress } from '../../hooks/useCanvasState';
 import { SPACING } from '../../theme';
 import { AppText, Card, ProgressBar } from '../shared';
-import { ToolSample } from './ToolSample';
+import { BrushPreview } from './BrushPreview';
 
 /** Fractions of the page's side: room for the largest stroke on an unzoomed page. */
 const PREVIEW_WIDTH_RATIO = 0.48;
@@ -33,8 +33,8 @@ export function PageOverlay({ session, isRotating, brush, viewport, viewSize }) 
       )}
       {previewStyle && (
         <Card accessible role="img" aria-label="Brush preview" style={styles.preview}>
-          <ToolSample
-            {...previewStyle}
+          <BrushPreview
+            strokeStyle={previewStyle}
             width={pageSide * PREVIEW_WIDTH_RATIO}
             height={pageSide * PREVIEW_HEIGHT_RATIO}
             dpPerPageUnit={getDpPerPageUnit(viewport, viewSize)}
