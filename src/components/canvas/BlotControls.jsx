@@ -94,6 +94,7 @@ const createStyles = (colours) =>
       minHeight: SIZE.touchTarget,
       alignItems: 'center',
       justifyContent: 'center',
+      gap: 2,
       borderRadius: RADIUS.control,
     },
     grid: { flexWrap: 'wrap' },

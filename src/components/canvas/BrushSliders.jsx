@@ -6,9 +6,9 @@ import { LabelledSlider, OpacitySlider } from './LabelledSlider';
 
 const SIZE_RANGE = { minimumValue: MIN_STROKE_SIZE, maximumValue: MAX_STROKE_SIZE, step: 1 };
 
-export function BrushSliders({ brush, isRow }) {
+export function BrushSliders({ brush, isRow, style }) {
   return (
-    <View style={[styles.sliders, isRow && styles.row]}>
+    <View style={[styles.sliders, isRow && styles.row, style]}>
       <LabelledSlider
         label="Size"
         range={SIZE_RANGE}

@@ -79,7 +79,7 @@ const createStyles = (colours) =>
   StyleSheet.create({
     view: {
       overflow: 'hidden',
-      backgroundColor: colours.border,
+      backgroundColor: colours.canvasBackground,
       boxShadow: `0 0 0 1px ${colours.border}`,
     },
     picture: { pointerEvents: 'none' },

@@ -19,13 +19,19 @@ const SAMPLE_COLOUR_NAMES = {
   crayon: 'Red',
   eraser: 'Black',
 };
+const SHORT_CAPTIONS = {
+  ...TOOL_LABELS,
+  monoline: 'Mono',
+  fountain: 'Fountain',
+  watercolour: 'Water',
+};
 const SAMPLE_HEIGHT_IN_PAGE_UNITS = 130;
 const SAMPLE_ASPECT_RATIO = 2.6;
 const RING_WIDTH = 2;
 const RING_GAP = 1;
 
 /** `height` is that of the paper and its selection ring, in dp. */
-export function ToolButton({ tool, width, height, isSelected, onPress }) {
+export function ToolButton({ tool, width, height, hasShortCaption, isSelected, onPress }) {
   const styles = useThemedStyles(createStyles);
   const sampleHeight = height - 2 * (RING_WIDTH + RING_GAP);
   return (
@@ -50,7 +56,7 @@ export function ToolButton({ tool, width, height, isSelected, onPress }) {
         </View>
       </View>
       <ControlLabel isCentred tone={isSelected ? 'accentText' : 'secondaryText'}>
-        {TOOL_LABELS[tool]}
+        {hasShortCaption ? SHORT_CAPTIONS[tool] : TOOL_LABELS[tool]}
       </ControlLabel>
     </SpringPressable>
   );

@@ -6,12 +6,15 @@ import { ToolButton } from './ToolButton';
 
 const DEFAULT_TOOL_HEIGHT = 40;
 
+/** `children` take the rest of the last row. */
 export function ToolGrid({
   tools = TOOLS,
   selectedTool,
   onSelect,
   columnCount,
   toolHeight = DEFAULT_TOOL_HEIGHT,
+  hasShortCaptions,
+  children,
 }) {
   return (
     <View role="radiogroup" aria-label="Tools" style={styles.grid}>
@@ -21,10 +24,12 @@ export function ToolGrid({
           tool={tool}
           width={`${100 / columnCount}%`}
           height={toolHeight}
+          hasShortCaption={hasShortCaptions}
           isSelected={tool === selectedTool}
           onPress={() => onSelect(tool)}
         />
       ))}
+      {children}
     </View>
   );
 }

@@ -10,11 +10,11 @@ import { BrushSliders } from './BrushSliders';
 import { CanvasStatus } from './CanvasStatus';
 import { FingerDrawingSwitch } from './FingerDrawingSwitch';
 import { ToolGrid } from './ToolGrid';
-import { ToolRow } from './ToolRow';
+
+const COLOUR_ROW_COUNT = 2;
+const NARROW_COLOUR_ROW_COUNT = 5;
 
 export function Toolbar({ layout, session, brush, canvasMode }) {
-  const ToolSelector = layout.toolColumnCount ? ToolGrid : ToolRow;
-
   // Choosing a tool or a colour ends free rotation.
   function handleToolSelect(tool) {
     canvasMode.resetMode();
@@ -27,25 +27,31 @@ export function Toolbar({ layout, session, brush, canvasMode }) {
   }
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, { paddingHorizontal: layout.padding }]}
+    >
       <CanvasStatus session={session} isNarrow={layout.isNarrow} />
       <BlotControls editor={session.editor} canvasMode={canvasMode} isNarrow={layout.isNarrow} />
-      <ToolSelector
+      <ToolGrid
         selectedTool={brush.style.tool}
         onSelect={handleToolSelect}
         columnCount={layout.toolColumnCount}
         toolHeight={layout.toolHeight}
-      />
-      <BrushSliders brush={brush} isRow={layout.hasSliderRow} />
-      <View style={[styles.colourSection, !layout.isNarrow && styles.row]}>
+        hasShortCaptions={layout.isCompact}
+      >
+        {layout.isCompact && <BrushSliders brush={brush} isRow style={styles.compactSliders} />}
+      </ToolGrid>
+      {!layout.isCompact && <BrushSliders brush={brush} isRow={layout.hasSliderRow} />}
+      <View style={!layout.isNarrow && [styles.row, { gap: layout.padding }]}>
         <View style={!layout.isNarrow && styles.fill}>
           <ColourRow
             colour={brush.style.colour}
             onColourChange={handleColourChange}
-            rowCount={layout.colourRowCount}
+            rowCount={layout.isNarrow ? NARROW_COLOUR_ROW_COUNT : COLOUR_ROW_COUNT}
           />
         </View>
-        <View style={[styles.colourButtons, layout.colourRowCount !== 2 && styles.row]}>
+        <View style={[styles.colourButtons, layout.isNarrow && styles.row]}>
           <IconButton
             icon={SlidersHorizontal}
             label="Tool palette"
@@ -68,10 +74,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     gap: SPACING.xs,
     paddingVertical: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
   },
-  colourSection: { gap: SPACING.xs },
-  colourButtons: { justifyContent: 'space-evenly', gap: SPACING.xs },
+  compactSliders: { flexGrow: 1, flexBasis: '50%', marginLeft: SPACING.sm },
+  colourButtons: { justifyContent: 'space-evenly', gap: 2 },
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 /** Divides the safe area between the top bar, the page and the toolbar. All lengths are in dp. */
 import { clamp } from '../../drawing/interpolation';
+import { SIZE, SPACING } from '../../theme';
 
 export const TOP_BAR_HEIGHT = 52;
 
@@ -12,25 +13,32 @@ const MAX_WIDE_RAIL_WIDTH = 400;
 /** A shorter sheet would show little more than its title. */
 const MIN_SHEET_HEIGHT = 260;
 const FINGER_SWITCH_HEIGHT = 48;
+/** Six swatches and a button. */
+const MIN_TOOLBAR_CONTENT_WIDTH = 7 * SIZE.touchTarget;
 
-// In descending order of `minHeight`. Without `toolColumnCount` the tools scroll in one row.
+// In descending order of `minHeight`. Each shows every tool and twelve colours without scrolling.
 const TOOLBAR_LAYOUTS = [
-  { minHeight: 570, toolColumnCount: 2, toolHeight: 60, colourRowCount: 2, hasSliderRow: false },
-  { minHeight: 330, toolColumnCount: 4, toolHeight: 42, colourRowCount: 2, hasSliderRow: true },
-  { minHeight: 304, toolColumnCount: 4, toolHeight: 34, colourRowCount: 2, hasSliderRow: true },
-  { minHeight: 202, toolHeight: 32, colourRowCount: 1, hasSliderRow: true },
+  { minHeight: 660, toolColumnCount: 2, toolHeight: 72, hasSliderRow: false },
+  { minHeight: 570, toolColumnCount: 2, toolHeight: 60, hasSliderRow: false },
+  { minHeight: 330, toolColumnCount: 4, toolHeight: 42, hasSliderRow: true },
+  { minHeight: 300, toolColumnCount: 4, toolHeight: 34, hasSliderRow: true },
+  // The seven brushes fill one row, and the eraser shares the next with the sliders.
+  { minHeight: 244, toolColumnCount: 7, toolHeight: 30, isCompact: true },
 ];
 const SHORTEST_TOOLBAR = TOOLBAR_LAYOUTS[TOOLBAR_LAYOUTS.length - 1];
 const NARROW_RAIL_TOOLBAR = {
   toolColumnCount: 1,
   toolHeight: 38,
-  colourRowCount: 5,
   hasSliderRow: false,
   isNarrow: true,
+  padding: SPACING.sm,
 };
 
-function getToolbarLayout(height) {
-  return TOOLBAR_LAYOUTS.find(({ minHeight }) => height >= minHeight) ?? SHORTEST_TOOLBAR;
+function getToolbarLayout(width, height) {
+  const layout = TOOLBAR_LAYOUTS.find(({ minHeight }) => height >= minHeight) ?? SHORTEST_TOOLBAR;
+  // The free width is shared by both sides and the gap after the swatches.
+  const padding = clamp((width - MIN_TOOLBAR_CONTENT_WIDTH) / 3, 0, SPACING.sm);
+  return { ...layout, padding };
 }
 
 // The top bar joins the rail, which leaves the whole height to the page.
@@ -38,7 +46,7 @@ function getLandscapeLayout(width, height, switchHeight) {
   const railWidth = clamp(width - height, MIN_WIDE_RAIL_WIDTH, MAX_WIDE_RAIL_WIDTH);
   return {
     viewSize: { width: width - railWidth, height },
-    toolbar: getToolbarLayout(height - TOP_BAR_HEIGHT - switchHeight),
+    toolbar: getToolbarLayout(railWidth, height - TOP_BAR_HEIGHT - switchHeight),
     hasRail: true,
     hasWideRail: true,
     sheet: { height: height - TOP_BAR_HEIGHT, margins: [width - railWidth, 0] },
@@ -54,7 +62,9 @@ function getPortraitLayout(width, height, switchHeight) {
   const heightBelowPage = bodyHeight - Math.min(viewSize.width, viewSize.height);
   return {
     viewSize,
-    toolbar: hasRail ? NARROW_RAIL_TOOLBAR : getToolbarLayout(heightBelowPage - switchHeight),
+    toolbar: hasRail
+      ? NARROW_RAIL_TOOLBAR
+      : getToolbarLayout(width, heightBelowPage - switchHeight),
     hasRail,
     hasWideRail: false,
     sheet: {

@@ -7,7 +7,7 @@ import { SIZE } from '../../theme';
 import { SwatchGrid } from './SwatchGrid';
 
 /** The last `colour` from outside the palette stays available as the first swatch. */
-export function ColourRow({ colour, onColourChange, rowCount = 2 }) {
+export function ColourRow({ colour, onColourChange, rowCount }) {
   const scrollViewRef = useRef(null);
   const paletteColours = usePalettes().activePalette.colours;
   const [extraColour, setExtraColour] = useState(null);
