@@ -4,6 +4,7 @@ import { StatisticsRow } from '../src/components/calendar/StatisticsRow';
 import { FadeInView, Screen } from '../src/components/shared';
 import { DestinationTiles } from '../src/components/today/DestinationTiles';
 import { getTodayLayout } from '../src/components/today/getTodayLayout';
+import { RecentDaysCard } from '../src/components/today/RecentDaysCard';
 import { TodayCard } from '../src/components/today/TodayCard';
 import { TodayHeader } from '../src/components/today/TodayHeader';
 import { UnreadableFilesNotice } from '../src/components/today/UnreadableFilesNotice';
@@ -15,7 +16,7 @@ import { SIZE } from '../src/theme';
 export function TodayScreen() {
   const { todayKey, todayNumber } = useToday();
   const screenLayout = useScreenLayout();
-  const { maxWidth, paperWidth, pageSize } = getTodayLayout(screenLayout);
+  const { maxWidth, paperWidth, pageSize, hasRecentDays } = getTodayLayout(screenLayout);
   useIncomingLinks();
 
   return (
@@ -29,6 +30,11 @@ export function TodayScreen() {
           <FadeInView index={1}>
             <StatisticsRow />
           </FadeInView>
+          {hasRecentDays && (
+            <FadeInView index={1}>
+              <RecentDaysCard todayKey={todayKey} />
+            </FadeInView>
+          )}
           <DestinationTiles />
         </View>
       </View>

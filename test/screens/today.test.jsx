@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { drawStroke } from '../support/canvasInput';
 import { createTestServices } from '../support/createTestServices';
 import { createDrawingFixture } from '../support/fixtures';
-import { advanceTime, pressButton, readStoredDrawings, renderApp } from '../support/renderApp';
+import { createDayDrawing, renderLibrary } from '../support/libraryFixtures';
+import {
+  TABLET_WINDOW,
+  advanceTime,
+  pressButton,
+  readStoredDrawings,
+  renderApp,
+} from '../support/renderApp';
 
 test("shows today's date and number", async () => {
   await renderApp();
@@ -59,4 +66,21 @@ test('tells the user about a drawing file that cannot be read', async () => {
   await renderApp({ services });
 
   expect(screen.getByText(/One drawing couldn't be opened/)).toBeOnTheScreen();
+});
+
+describe('on a tablet in landscape', () => {
+  test('opens a drawing from the last seven days', async () => {
+    const drawing = createDayDrawing('2027-01-01', { title: 'Heron' });
+    await renderLibrary([drawing], { windowSize: TABLET_WINDOW });
+
+    await pressButton('Friday, No. 366');
+
+    expect(await screen.findByDisplayValue('Heron')).toBeOnTheScreen();
+  });
+
+  test('leaves out a drawing from before the last seven days', async () => {
+    await renderLibrary([createDayDrawing('2026-12-31')], { windowSize: TABLET_WINDOW });
+
+    expect(screen.queryByRole('button', { name: /No. 365/ })).not.toBeOnTheScreen();
+  });
 });

@@ -6,15 +6,18 @@ import { AppText } from './AppText';
 
 const ICON_SIZE = 36;
 
-export function MessageView({ icon: Icon, title, message, children }) {
+/** `picture` is an element that takes the place of `icon`. */
+export function MessageView({ icon: Icon, picture, title, message, children }) {
   const colours = useColours();
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon size={ICON_SIZE} strokeWidth={1.5} color={colours.accentText} />
-      </View>
-      <AppText variant="subheading" isCentred>
+      {picture ?? (
+        <View style={styles.iconCircle}>
+          <Icon size={ICON_SIZE} strokeWidth={1.5} color={colours.accentText} />
+        </View>
+      )}
+      <AppText variant="subheading" isCentred style={styles.title}>
         {title}
       </AppText>
       <AppText tone="secondaryText" isCentred>
@@ -37,10 +40,10 @@ const createStyles = (colours) =>
       padding: SPACING.xl,
     },
     iconCircle: {
-      marginBottom: SPACING.md,
       padding: SPACING.xxl,
       borderRadius: RADIUS.round,
       backgroundColor: colours.accentTint,
     },
+    title: { marginTop: SPACING.md },
     actions: { gap: SPACING.sm, marginTop: SPACING.lg },
   });

@@ -1,23 +1,16 @@
 /** A bare blot with buttons that turn and flip it. */
-import { Canvas, Group, Picture, createPicture } from '@shopify/react-native-skia';
 import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { formatBlotLabel } from '../../blot/blotReference';
 import { flipBlotHorizontally, rotateBlot } from '../../drawing/blotTransform';
-import { PAGE_SIZE } from '../../drawing/constants';
 import { DEFAULT_BLOT_SETTINGS } from '../../drawing/createDrawing';
-import { renderBlot } from '../../rendering/blot/renderBlot';
 import { SPACING } from '../../theme';
+import { BlotPicture } from '../drawing/BlotPicture';
 import { IconButton } from '../shared';
 
 const TURN_DEG = 90;
-
-function recordBlot(blotNumber) {
-  return createPicture((canvas) => renderBlot(canvas, { blotNumber, ...DEFAULT_BLOT_SETTINGS }));
-}
 
 /** Returns the blot transform that looks like `orientation`. */
 export function getBlotTransform({ angleDeg, isMirrored }) {
@@ -31,7 +24,6 @@ export function getBlotTransform({ angleDeg, isMirrored }) {
  */
 export function BlotPreview({ blotNumber, size, orientation, onOrientationChange }) {
   const { angleDeg, isMirrored } = orientation;
-  const picture = useMemo(() => recordBlot(blotNumber), [blotNumber]);
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
       { scaleX: withTiming(isMirrored ? -1 : 1) },
@@ -55,11 +47,7 @@ export function BlotPreview({ blotNumber, size, orientation, onOrientationChange
         aria-label={`Ink blot ${formatBlotLabel({ blotNumber })}`}
         style={transformStyle}
       >
-        <Canvas colorSpace="srgb" style={{ width: size, height: size }}>
-          <Group transform={[{ scale: size / PAGE_SIZE }]}>
-            <Picture picture={picture} />
-          </Group>
-        </Canvas>
+        <BlotPicture blot={{ blotNumber }} size={size} />
       </Animated.View>
       <View style={styles.buttons}>
         <IconButton icon={RotateCw} label="Turn" onPress={handleTurnPress} />

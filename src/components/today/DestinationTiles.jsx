@@ -6,6 +6,7 @@ import Images from 'lucide-react-native/icons/images';
 import Palette from 'lucide-react-native/icons/palette';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { StyleSheet } from 'react-native';
+import { formatDrawingCount } from '../../drawing/formatDrawingCount';
 import { useDrawingSummaries } from '../../hooks/useDrawingSummaries';
 import { useOpenBlot } from '../../hooks/useOpenBlot';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
@@ -13,11 +14,6 @@ import { useUnlockGuard } from '../../hooks/useUnlockGuard';
 import { SIZE } from '../../theme';
 import { ButtonRow, FadeInView, RowGroup } from '../shared';
 import { Tile } from './Tile';
-
-function describeGallery(drawingCount) {
-  if (drawingCount === 0) return 'All your drawings';
-  return drawingCount === 1 ? '1 drawing' : `${drawingCount} drawings`;
-}
 
 export function DestinationTiles() {
   const navigation = useNavigation();
@@ -38,7 +34,7 @@ export function DestinationTiles() {
           icon={Images}
           iconTone="blue"
           label="Gallery"
-          description={describeGallery(drawingCount)}
+          description={drawingCount === 0 ? 'All your drawings' : formatDrawingCount(drawingCount)}
           onPress={() => navigation.navigate('Gallery')}
         />
       </FadeInView>

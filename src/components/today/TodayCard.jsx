@@ -7,6 +7,7 @@ import { useThemedStyles } from '../../context/ColoursContext';
 import { findLatestDrawing } from '../../drawing/findLatestDrawing';
 import { useDrawingSummaries } from '../../hooks/useDrawingSummaries';
 import { useOpenBlot } from '../../hooks/useOpenBlot';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { RADIUS, SPACING } from '../../theme';
 import { DrawingPicture } from '../drawing/DrawingPicture';
 import { AppText, Button, Card } from '../shared';
@@ -17,6 +18,7 @@ export function TodayCard({ blotNumber, paperWidth, pageSize }) {
   const styles = useThemedStyles(createStyles);
   const summary = findLatestDrawing(useDrawingSummaries(), { blotNumber });
   const [orientation, setOrientation] = useState({ angleDeg: 0, isMirrored: false });
+  const { hasLargeText } = useScreenLayout();
   const { openBlot } = useOpenBlot();
   return (
     <Card style={styles.card}>
@@ -43,7 +45,7 @@ export function TodayCard({ blotNumber, paperWidth, pageSize }) {
           label={summary ? 'Continue' : 'Draw'}
           icon={PenLine}
           onPress={() => openBlot({ blotNumber }, { transform: getBlotTransform(orientation) })}
-          style={styles.button}
+          style={[styles.button, hasLargeText && styles.wideButton]}
         />
       </View>
     </Card>
@@ -73,4 +75,5 @@ const createStyles = (colours) =>
     },
     caption: { paddingLeft: SPACING.xs },
     button: { minWidth: 120 },
+    wideButton: { flexGrow: 1 },
   });
