@@ -7,7 +7,11 @@ export function LicencesScreen() {
   const [licence, setLicence] = useState(null);
   return (
     <>
-      <Screen header={<TitleBar title="Licences" />} isScrollable={false}>
+      <Screen
+        header={<TitleBar title="Licences" />}
+        isCovered={licence !== null}
+        isScrollable={false}
+      >
         <LicenceList onSelect={setLicence} />
       </Screen>
       {licence && (

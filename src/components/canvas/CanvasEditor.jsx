@@ -31,6 +31,7 @@ export function CanvasEditor({ session, picture }) {
     <>
       <CanvasFrame
         layout={layout}
+        isCovered={canvasMode.isSheetOpen}
         topBar={<CanvasTopBar editor={editor} onDonePress={exit.finishDrawing} />}
         toolbar={
           <Toolbar

@@ -7,13 +7,16 @@ import { MaxFontScaleContext } from './ControlLabel';
 /** Larger labels would take the page's space. The sheets' labels grow in full. */
 const MAX_TOOLBAR_FONT_SCALE = 1.3;
 
-export function CanvasFrame({ layout, topBar, toolbar, children }) {
+export function CanvasFrame({ layout, isCovered, topBar, toolbar, children }) {
   const styles = useThemedStyles(createStyles);
   const { top, right, bottom, left } = useSafeAreaInsets();
   const railDirection = layout.isLeftHanded ? 'row-reverse' : 'row';
   return (
     <MaxFontScaleContext value={MAX_TOOLBAR_FONT_SCALE}>
       <View
+        aria-hidden={isCovered}
+        // Otherwise a change of aria-hidden would unflatten this view and reattach its children.
+        collapsable={false}
         style={[
           styles.screen,
           { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },

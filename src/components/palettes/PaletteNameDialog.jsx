@@ -19,7 +19,7 @@ export function PaletteNameDialog({ title, initialName = '', confirmLabel, onCon
   }
 
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} isTopAligned onClose={onClose}>
       <TextField
         label="Palette name"
         value={name}

@@ -14,7 +14,11 @@ import { RADIUS, SIZE, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-export function Dialog({ title, onClose, children }) {
+/**
+ * `isTopAligned` keeps a dialog that opens the keyboard above it. On Android, React Native emits
+ * keyboard events from the activity's window and not a Modal's, so avoidance alone may not run.
+ */
+export function Dialog({ title, isTopAligned, onClose, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
 
@@ -36,7 +40,10 @@ export function Dialog({ title, onClose, children }) {
       {/* A Modal is a separate native root on Android, so gestures in it need their own root. */}
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, isTopAligned && styles.topContent]}
+          >
             <Pressable
               accessible={false}
               style={StyleSheet.absoluteFill}
@@ -67,6 +74,7 @@ const createStyles = (colours) =>
       justifyContent: 'center',
       padding: SIZE.screenPadding,
     },
+    topContent: { justifyContent: 'flex-start' },
     card: {
       width: '100%',
       maxWidth: SIZE.dialogMaxWidth,

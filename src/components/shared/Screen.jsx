@@ -6,11 +6,13 @@ import { SIZE, SPACING } from '../../theme';
 
 /**
  * Set `isScrollable` to false when the body has its own list; that list then applies the
- * horizontal padding and the bottom inset.
+ * horizontal padding and the bottom inset. Set `isCovered` while a Sheet is open, to hide the
+ * screen from screen readers.
  */
 export function Screen({
   header,
   footer,
+  isCovered,
   isScrollable = true,
   maxWidth = SIZE.contentMaxWidth,
   children,
@@ -21,6 +23,9 @@ export function Screen({
   return (
     // An edge-to-edge Android window is not resized for the keyboard; iOS insets the ScrollView.
     <KeyboardAvoidingView
+      aria-hidden={isCovered}
+      // Otherwise a change of aria-hidden would unflatten this view and reattach its children.
+      collapsable={false}
       behavior="padding"
       enabled={Platform.OS === 'android'}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}

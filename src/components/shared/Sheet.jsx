@@ -12,10 +12,23 @@ import { IconButton } from './IconButton';
 
 const FADE_DURATION_MS = 150;
 
+// The library's own background and handle are announced as sliders that have no actions.
+function SheetBackground({ style }) {
+  return <View style={style} />;
+}
+
+function SheetHandle() {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
 /**
- * Render it after the screen's other content, in a parent that fills the screen. Content taller
- * than `maxHeight` scrolls. With `hasScrim` false the screen behind stays undimmed. `style`
- * replaces the margins that centre the sheet.
+ * Render it after a Screen that has `isCovered` set. Content taller than `maxHeight` scrolls. With
+ * `hasScrim` false the screen behind stays undimmed. `style` replaces the margins that centre it.
  */
 export function Sheet({ title, maxHeight, hasScrim = true, style, onClose, children }) {
   const styles = useThemedStyles(createStyles);
@@ -25,7 +38,6 @@ export function Sheet({ title, maxHeight, hasScrim = true, style, onClose, child
   useBackButton(onClose);
   return (
     <Animated.View
-      aria-modal
       onAccessibilityEscape={onClose}
       entering={FadeIn.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
@@ -47,7 +59,8 @@ export function Sheet({ title, maxHeight, hasScrim = true, style, onClose, child
         onClose={onClose}
         style={style ?? { marginHorizontal }}
         backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
       >
         <BottomSheetScrollView
           // Otherwise it captures the first press in a child Dialog to dismiss the keyboard.
@@ -55,7 +68,13 @@ export function Sheet({ title, maxHeight, hasScrim = true, style, onClose, child
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.title}>
+            <AppText
+              role="heading"
+              variant="title"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon={X} label="Close" onPress={onClose} />
@@ -76,8 +95,19 @@ const createStyles = (colours) =>
       backgroundColor: colours.surface,
       boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.18)',
     },
-    handle: { width: SPACING.page, backgroundColor: colours.track },
+    handle: { alignItems: 'center', padding: SPACING.sm },
+    handleIndicator: {
+      width: SPACING.page,
+      height: SPACING.xs,
+      borderRadius: RADIUS.round,
+      backgroundColor: colours.track,
+    },
     content: { gap: SPACING.md, paddingHorizontal: SIZE.screenPadding },
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      marginBottom: -SPACING.xs,
+    },
     title: { flex: 1 },
   });
