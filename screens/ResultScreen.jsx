@@ -8,6 +8,7 @@ import { DeleteDrawingDialog } from '../src/components/gallery/DeleteDrawingDial
 import { ConflictNotice } from '../src/components/result/ConflictNotice';
 import { COLUMN_GAP, getResultLayout } from '../src/components/result/getResultLayout';
 import { MissingDrawing } from '../src/components/result/MissingDrawing';
+import { OriginalBlotCard } from '../src/components/result/OriginalBlotCard';
 import { ResultActions } from '../src/components/result/ResultActions';
 import { ResultMenu } from '../src/components/result/ResultMenu';
 import { ResultPage } from '../src/components/result/ResultPage';
@@ -15,6 +16,7 @@ import { TitleField } from '../src/components/result/TitleField';
 import { UnsavedTitleGuard } from '../src/components/result/UnsavedTitleGuard';
 import { ShareSheet } from '../src/components/share/ShareSheet';
 import { AppText, IconButton, Screen, TitleBar } from '../src/components/shared';
+import { getDrawingErrorMessage } from '../src/drawing/getDrawingErrorMessage';
 import { useDrawingTitle } from '../src/hooks/useDrawingTitle';
 import { useOpenBlot } from '../src/hooks/useOpenBlot';
 import { useResultDrawing } from '../src/hooks/useResultDrawing';
@@ -23,14 +25,15 @@ import { SIZE, SPACING } from '../src/theme';
 
 const DRAW_AGAIN_OPTIONS = { startsNewDrawing: true, replacesScreen: true };
 
-function DrawingResult({ summary, navigation }) {
+function DrawingResult({ summary, navigation, onDeleteRequest }) {
   const screenLayout = useScreenLayout();
-  const { pageSize, controlsWidth } = getResultLayout(screenLayout);
+  const { pageSize, controlsWidth, hasBlotCard } = getResultLayout(screenLayout);
   const { title, hasSaveFailed, setTitle, saveTitle } = useDrawingTitle(summary);
   const { openBlot, isBlotLocked } = useOpenBlot();
-  // 'replay', 'share', 'menu', 'delete' or null. Opening a sheet therefore ends a replay.
+  // 'replay', 'share', 'menu' or null. Opening a sheet therefore ends a replay.
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
+  const isConflictCopy = summary.syncState === 'conflict';
 
   function openOverlay(name) {
     Keyboard.dismiss();
@@ -41,6 +44,11 @@ function DrawingResult({ summary, navigation }) {
     // The store runs calls in order, so the Canvas reads the titled revision.
     saveTitle();
     navigation.replace('Canvas', { drawingId: summary.id });
+  }
+
+  function handleDeletePress() {
+    closeOverlay();
+    onDeleteRequest(summary);
   }
 
   const header = (
@@ -56,7 +64,11 @@ function DrawingResult({ summary, navigation }) {
 
   return (
     <>
-      <Screen header={header} maxWidth={SIZE.wideContentMaxWidth}>
+      <Screen
+        header={header}
+        isCovered={overlay === 'share' || overlay === 'menu'}
+        maxWidth={SIZE.wideContentMaxWidth}
+      >
         <View style={[styles.body, screenLayout.isWide && styles.wideBody]}>
           <ResultPage
             summary={summary}
@@ -70,13 +82,14 @@ function DrawingResult({ summary, navigation }) {
               { width: controlsWidth, flexGrow: screenLayout.isWide ? 0 : 1 },
             ]}
           >
-            {summary.syncState === 'conflict' && <ConflictNotice drawingId={summary.id} />}
+            {isConflictCopy && <ConflictNotice drawingId={summary.id} />}
             <TitleField
               title={title}
               hasSaveFailed={hasSaveFailed}
               onChange={setTitle}
               onBlur={saveTitle}
             />
+            {hasBlotCard && !isConflictCopy && <OriginalBlotCard summary={summary} />}
             <ResultActions
               isReplaying={overlay === 'replay'}
               onReplayPress={() => openOverlay(overlay === 'replay' ? null : 'replay')}
@@ -96,15 +109,8 @@ function DrawingResult({ summary, navigation }) {
         <ResultMenu
           isDrawAgainLocked={isBlotLocked(summary, DRAW_AGAIN_OPTIONS)}
           onDrawAgainPress={() => openBlot(summary, DRAW_AGAIN_OPTIONS)}
-          onDeletePress={() => openOverlay('delete')}
+          onDeletePress={handleDeletePress}
           onClose={closeOverlay}
-        />
-      )}
-      {overlay === 'delete' && (
-        <DeleteDrawingDialog
-          summary={summary}
-          onClose={closeOverlay}
-          onDeleted={navigation.goBack}
         />
       )}
       {hasSaveFailed && <UnsavedTitleGuard />}
@@ -114,8 +120,29 @@ function DrawingResult({ summary, navigation }) {
 
 export function ResultScreen({ navigation, route }) {
   const { summary, errorCode } = useResultDrawing(route.params.drawingId);
-  if (!summary) return <MissingDrawing errorCode={errorCode} />;
-  return <DrawingResult key={summary.id} summary={summary} navigation={navigation} />;
+  const [summaryToDelete, setSummaryToDelete] = useState(null);
+  // The store drops a deleted drawing before this screen closes.
+  const displayedSummary = summary ?? summaryToDelete;
+  if (!displayedSummary) {
+    return <MissingDrawing errorMessage={errorCode && getDrawingErrorMessage(errorCode)} />;
+  }
+  return (
+    <>
+      <DrawingResult
+        key={displayedSummary.id}
+        summary={displayedSummary}
+        navigation={navigation}
+        onDeleteRequest={setSummaryToDelete}
+      />
+      {summaryToDelete && (
+        <DeleteDrawingDialog
+          summary={summaryToDelete}
+          onClose={() => setSummaryToDelete(null)}
+          onDeleted={navigation.goBack}
+        />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -68,6 +68,12 @@ describe('Replay', () => {
   });
 });
 
+test('counts the strokes beside the original blot', async () => {
+  await renderResult();
+
+  expect(screen.getByText('You added 1 stroke.')).toBeOnTheScreen();
+});
+
 describe('the menu', () => {
   test('"Draw it again" starts another drawing of the blot and keeps the first', async () => {
     const drawing = createDotDrawing();
@@ -100,6 +106,18 @@ describe('the menu', () => {
     await pressButton('Delete');
 
     expect(await screen.findByText('Your drawings will appear here.')).toBeOnTheScreen();
+  });
+
+  test('"Delete" does not report the drawing as missing while its dialog is open', async () => {
+    const drawing = createDotDrawing();
+    const services = await renderResult(drawing);
+    await pressButton('More');
+    await pressButton('Delete');
+
+    // The state between the store's delete and the screen closing, which act() would skip.
+    await changeOnOtherDevice(services, { ...drawing, strokes: [], deleted: true });
+
+    expect(screen.queryByText('This drawing is no longer here')).not.toBeOnTheScreen();
   });
 });
 

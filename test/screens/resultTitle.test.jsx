@@ -101,7 +101,7 @@ describe('when the disk is full', () => {
     await failToSaveTitle();
     await pressButton('Back');
     expect(screen.getByText('Leave without the title?')).toBeOnTheScreen();
-    await pressButton('Leave');
+    await pressButton('Leave anyway');
     expect(await screen.findByRole('heading', { name: 'Gallery' })).toBeOnTheScreen();
   });
 });

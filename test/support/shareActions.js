@@ -42,9 +42,12 @@ export async function shareImage(services) {
   return readCacheFile(services, sharedImages.at(-1).fileUri);
 }
 
-/** Rasterizes the page in the last Skia view, which is the one on top, `size` pixels square. */
+/** Rasterizes the last Skia view of a page, which is the one on top, `size` pixels square. */
 export function readDisplayedPage(size) {
-  const { picture } = screen.UNSAFE_getAllByType('skPicture').at(-1).props;
+  const originalBlot = screen.queryByTestId('original-blot')?.findByType('skPicture');
+  const { picture } = screen
+    .UNSAFE_getAllByType('skPicture')
+    .findLast((element) => element !== originalBlot).props;
   return readBitmap(
     renderImage({ width: size, height: size }, (canvas) => {
       canvas.scale(size / PAGE_SIZE, size / PAGE_SIZE);

@@ -4,6 +4,7 @@ import { useKeepCopy } from '../../hooks/useKeepCopy';
 import { SIZE, SPACING } from '../../theme';
 import { AppText, Button } from '../shared';
 
+export const CONFLICT_EXPLANATION = 'Kept after edits on two devices, or a damaged file.';
 const MIN_EXPLANATION_WIDTH = 140;
 
 export function ConflictCopyActions({ drawingId }) {
@@ -11,7 +12,7 @@ export function ConflictCopyActions({ drawingId }) {
   return (
     <View style={styles.actions}>
       <AppText variant="small" tone="secondaryText" style={styles.explanation}>
-        Edited on two devices, so both versions were saved.
+        {CONFLICT_EXPLANATION}
       </AppText>
       <Button
         label="Keep copy"

@@ -1,7 +1,6 @@
-/** What Result shows once its drawing is deleted, replaced or unreadable. */
+/** What Result and the Canvas show for a drawing that is deleted, replaced or unreadable. */
 import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { getDrawingErrorMessage } from '../../drawing/getDrawingErrorMessage';
 import { Button, MessageView, Screen, TitleBar } from '../shared';
 
 const DELETED_TEXT = {
@@ -9,10 +8,10 @@ const DELETED_TEXT = {
   message: 'It was deleted, or replaced by a newer version, on one of your devices.',
 };
 
-export function MissingDrawing({ errorCode }) {
+export function MissingDrawing({ errorMessage }) {
   const navigation = useNavigation();
-  const text = errorCode
-    ? { title: "This drawing won't open", message: getDrawingErrorMessage(errorCode) }
+  const text = errorMessage
+    ? { title: "This drawing won't open", message: errorMessage }
     : DELETED_TEXT;
   return (
     <Screen header={<TitleBar title="Drawing" />}>

@@ -12,8 +12,8 @@ export function UnsavedTitleGuard() {
   return (
     <ConfirmDialog
       title="Leave without the title?"
-      message="The title couldn't be saved. Free some space on your device to keep it. Your drawing is safe."
-      confirmLabel="Leave"
+      message="The title couldn't be saved. Free up some space on your device to keep it. Your drawing is safe."
+      confirmLabel="Leave anyway"
       onConfirm={() => navigation.dispatch(blockedAction)}
       onCancel={() => setBlockedAction(null)}
     />
