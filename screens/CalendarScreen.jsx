@@ -34,7 +34,7 @@ export function CalendarScreen() {
   );
   return (
     <>
-      <Screen header={header} maxWidth={SIZE.wideContentMaxWidth}>
+      <Screen header={header} isCovered={sheet !== null} maxWidth={SIZE.wideContentMaxWidth}>
         <CalendarLayout
           overview={calendar.isLibraryEmpty ? <EmptyLibraryCard /> : <StatisticsRow />}
           monthPage={
@@ -70,9 +70,10 @@ export function CalendarScreen() {
       </Screen>
       {sheet?.name === 'day' && (
         <DaySheet
-          dayKey={sheet.dayKey}
-          summaries={sheet.summaries}
-          onSelect={actions.openDrawing}
+          day={sheet.day}
+          isBlotLocked={actions.isBlotLocked(sheet.day)}
+          onDrawingSelect={actions.openDrawing}
+          onBlotSelect={actions.openDayBlot}
           onClose={closeSheet}
         />
       )}

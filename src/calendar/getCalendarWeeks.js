@@ -9,7 +9,8 @@ import { getMonthKey } from './monthKeys';
  * Returns the month's weeks, Monday to Sunday, including the days of adjacent months. A day has:
  * - `summaries`: the drawings made on it, the one for its cell first;
  * - `laterSummaries`: the drawings of its blot, when all of them were made on later days;
- * - `hasBlot`: false for a future day and for one before the launch.
+ * - `hasBlot`: false for a future day and for one before the launch;
+ * - `hasUndrawnBlot`: whether it has a blot with no drawing on any day.
  */
 export function getCalendarWeeks({ monthKey, summaries, todayKey }) {
   const weeks = getMonthWeeks(monthKey).map((dayKeys) => getWeekDayKeys(dayKeys.find(Boolean)));
@@ -29,6 +30,7 @@ export function getCalendarWeeks({ monthKey, summaries, todayKey }) {
       blotNumber,
       isToday,
       hasBlot,
+      hasUndrawnBlot: hasBlot && ownSummaries.length === 0,
       isInMonth: getMonthKey(dayKey) === monthKey,
       summaries: summariesByDay.get(dayKey) ?? [],
       laterSummaries: isDrawnLater ? ownSummaries : [],

@@ -14,17 +14,24 @@ export function useCalendarActions() {
     navigation.navigate('Result', { drawingId: summary.id });
   }
 
+  function openDayBlot(day) {
+    setSheet(null);
+    openBlot(day);
+  }
+
   function openDay(day) {
     const summaries = [...day.summaries, ...day.laterSummaries];
     if (summaries.length === 0) openBlot(day);
-    else if (summaries.length === 1) openDrawing(summaries[0]);
-    else setSheet({ name: 'day', dayKey: day.dayKey, summaries });
+    else if (summaries.length === 1 && !day.hasUndrawnBlot) openDrawing(summaries[0]);
+    else setSheet({ name: 'day', day });
   }
 
   return {
     sheet,
     openDay,
+    openDayBlot,
     openDrawing,
+    isBlotLocked,
     isDayLocked: (day) => day.hasBlot && day.summaries.length === 0 && isBlotLocked(day),
     openMonthSheet: () => setSheet({ name: 'month' }),
     openWeekSheet: () => setSheet({ name: 'week' }),

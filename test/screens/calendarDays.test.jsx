@@ -30,6 +30,29 @@ test('offers a choice when a day has several drawings', async () => {
   expect(await screen.findByDisplayValue('Teapot')).toBeOnTheScreen();
 });
 
+describe('a day marked only by a drawing of another blot', () => {
+  const drawing = createDayDrawing('2027-01-03', { blot: { randomSeed: 'R-7K2Q9' } });
+
+  test('offers its own blot', async () => {
+    await openCalendar([drawing], { services: createUnlockedServices() });
+
+    await pressButton('3 January, 1 drawing');
+    await pressButton('Draw No. 368');
+
+    expect(await findPage()).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'No. 368' })).toBeOnTheScreen();
+  });
+
+  test('opens Unlock from its own blot while locked', async () => {
+    await openCalendar([drawing]);
+
+    await pressButton('3 January, 1 drawing');
+    await pressButton('Draw No. 368, locked');
+
+    expect(await screen.findByRole('heading', { name: 'Unlock' })).toBeOnTheScreen();
+  });
+});
+
 test("opens today's blot from an empty today", async () => {
   await openCalendar([]);
 
