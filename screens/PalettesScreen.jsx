@@ -1,12 +1,18 @@
 /** Edits the user's palettes, and selects the palette that the Canvas shows. */
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { StyleSheet } from 'react-native';
 import { InkSetGrid } from '../src/components/palettes/InkSetGrid';
 import { OwnPalettes } from '../src/components/palettes/OwnPalettes';
-import { AppText, Button, MessageView, Screen, TitleBar } from '../src/components/shared';
+import {
+  AppText,
+  Button,
+  MessageView,
+  Screen,
+  SectionColumns,
+  TitleBar,
+} from '../src/components/shared';
 import { useEntitlement } from '../src/hooks/useEntitlement';
-import { SPACING } from '../src/theme';
+import { SIZE } from '../src/theme';
 
 /** Shown when a refund arrives while the screen is open. */
 function LockedMessage() {
@@ -25,15 +31,11 @@ function LockedMessage() {
 export function PalettesScreen() {
   const { isUnlocked } = useEntitlement();
   return (
-    <Screen header={<TitleBar title="Palettes" />}>
+    <Screen header={<TitleBar title="Palettes" />} maxWidth={SIZE.wideContentMaxWidth}>
       {isUnlocked ? (
         <>
           <AppText tone="secondaryText">Choose a palette to draw with.</AppText>
-          <OwnPalettes />
-          <AppText role="heading" variant="smallLabel" tone="secondaryText" style={styles.heading}>
-            Themed inks
-          </AppText>
-          <InkSetGrid />
+          <SectionColumns firstColumn={<OwnPalettes />} secondColumn={<InkSetGrid />} />
         </>
       ) : (
         <LockedMessage />
@@ -41,7 +43,3 @@ export function PalettesScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { marginTop: SPACING.sm, marginHorizontal: SPACING.xs },
-});

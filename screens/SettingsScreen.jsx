@@ -3,10 +3,9 @@ import { AboutSection } from '../src/components/settings/AboutSection';
 import { AppearanceSection } from '../src/components/settings/AppearanceSection';
 import { DrawingSection } from '../src/components/settings/DrawingSection';
 import { ReminderSection } from '../src/components/settings/ReminderSection';
-import { SectionColumns } from '../src/components/settings/SectionColumns';
 import { SyncSection } from '../src/components/settings/SyncSection';
 import { UnlockSection } from '../src/components/settings/UnlockSection';
-import { Screen, TitleBar } from '../src/components/shared';
+import { Screen, SectionColumns, TitleBar } from '../src/components/shared';
 import { SIZE } from '../src/theme';
 
 export function SettingsScreen() {

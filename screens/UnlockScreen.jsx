@@ -10,7 +10,8 @@ import { useScreenLayout } from '../src/hooks/useScreenLayout';
 import { SPACING } from '../src/theme';
 
 export function UnlockScreen() {
-  const { maxWidth, isTablet, tileWidth, hasFixedPanel } = getUnlockLayout(useScreenLayout());
+  const { maxWidth, isTablet, tileWidth, hasFixedPanel, hasColumns } =
+    getUnlockLayout(useScreenLayout());
   const purchase = usePurchase();
   useCloseWhenUnlocked();
 
@@ -21,22 +22,26 @@ export function UnlockScreen() {
       footer={hasFixedPanel && purchasePanel}
       maxWidth={maxWidth}
     >
-      <View style={[styles.body, isTablet && styles.tabletBody]}>
-        <View>
-          <AppText
-            variant="blotNumber"
-            tone="accentText"
-            isCentred={isTablet}
-            style={isTablet && styles.tabletTitle}
-          >
-            Blotling Forever
-          </AppText>
-          <AppText tone="secondaryText" isCentred={isTablet}>
-            One purchase. No subscription.
-          </AppText>
+      <View style={[styles.body, isTablet && styles.tabletBody, hasColumns && styles.row]}>
+        <View style={[styles.body, hasColumns && styles.column]}>
+          <View>
+            <AppText
+              variant="blotNumber"
+              tone="accentText"
+              isCentred={isTablet}
+              style={isTablet && styles.tabletTitle}
+            >
+              Blotling Forever
+            </AppText>
+            <AppText tone="secondaryText" isCentred={isTablet}>
+              One purchase. No subscription.
+            </AppText>
+          </View>
+          {!hasFixedPanel && purchasePanel}
         </View>
-        <BenefitList tileWidth={tileWidth} />
-        {!hasFixedPanel && purchasePanel}
+        <View style={hasColumns && styles.column}>
+          <BenefitList tileWidth={tileWidth} />
+        </View>
       </View>
     </Screen>
   );
@@ -44,6 +49,8 @@ export function UnlockScreen() {
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.lg },
+  row: { flexDirection: 'row', gap: SPACING.xxl },
+  column: { flex: 1 },
   tabletBody: { flexGrow: 1, justifyContent: 'center', gap: SPACING.section },
   tabletTitle: { fontSize: 44, lineHeight: 56 },
 });

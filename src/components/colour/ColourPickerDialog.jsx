@@ -21,7 +21,10 @@ export function ColourPickerDialog({
   onClose,
 }) {
   const styles = useThemedStyles(createStyles);
-  const { hasLargeText } = useScreenLayout();
+  const { isWide, isTablet, hasLargeText } = useScreenLayout();
+  // A phone on its side has the height for one row.
+  const isRow = isWide && !isTablet && !hasLargeText;
+  const isFieldStacked = isRow || hasLargeText;
   const [colour, setColour] = useState(initialColour);
   const [hexText, setHexText] = useState(initialColour.toUpperCase());
   const [errorMessage, setErrorMessage] = useState(null);
@@ -51,11 +54,11 @@ export function ColourPickerDialog({
         sliderThickness={SIZE.touchTarget}
         colorAnnouncementFormat="hex"
         onCompleteJS={({ hex }) => handleHexChange(hex.toUpperCase())}
-        style={styles.picker}
+        style={isRow ? styles.row : styles.column}
       >
         {/* First, so that the keyboard does not cover the field. */}
-        <View style={hasLargeText ? styles.column : styles.row}>
-          <View style={!hasLargeText && styles.cell}>
+        <View style={[isFieldStacked ? styles.column : styles.row, isRow && styles.cell]}>
+          <View style={!isFieldStacked && styles.cell}>
             <TextField
               label="Hex code"
               value={hexText}
@@ -69,15 +72,17 @@ export function ColourPickerDialog({
               onSubmitEditing={handleConfirm}
             />
           </View>
-          <View style={[styles.sample, !hasLargeText && styles.cell]}>
-            <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
+          <View style={[styles.sample, !isFieldStacked && styles.cell]}>
+            <AppText variant="smallLabel" tone="secondaryText" numberOfLines={1}>
               {getColourName(colour)}
             </AppText>
             <Preview hideText hideInitialColor disableOpacityTexture style={styles.preview} />
           </View>
         </View>
-        <Panel1 accessibilityLabel="Saturation and brightness" style={styles.panel} />
-        <HueSlider accessibilityLabel="Hue" style={styles.slider} />
+        <View style={isRow && styles.cell}>
+          <Panel1 accessibilityLabel="Saturation and brightness" style={styles.panel} />
+        </View>
+        <HueSlider accessibilityLabel="Hue" vertical={isRow} style={styles.slider} />
       </ColorPicker>
       <DialogActions confirmLabel={confirmLabel} onConfirm={handleConfirm} onCancel={onClose} />
     </Dialog>
@@ -86,7 +91,6 @@ export function ColourPickerDialog({
 
 const createStyles = (colours) =>
   StyleSheet.create({
-    picker: { gap: SPACING.md },
     panel: { height: PANEL_HEIGHT, borderRadius: RADIUS.control },
     slider: { borderRadius: RADIUS.control },
     row: { flexDirection: 'row', gap: SPACING.md },

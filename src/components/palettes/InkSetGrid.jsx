@@ -4,10 +4,11 @@ import { BASE_PALETTE, THEMED_PALETTES } from '../../colour/builtInPalettes';
 import { usePalettes } from '../../hooks/usePalettes';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { SIZE } from '../../theme';
+import { SectionHeading } from '../shared';
 import { InkSetCard } from './InkSetCard';
 
 function getColumnCount({ width, hasLargeText }) {
-  const columnCount = width >= SIZE.contentMaxWidth ? 3 : 2;
+  const columnCount = width >= SIZE.wideContentMaxWidth ? 3 : 2;
   return hasLargeText ? columnCount - 1 : columnCount;
 }
 
@@ -16,17 +17,20 @@ export function InkSetGrid() {
   // Rounded down, so that a rounding error never wraps the last column.
   const cellWidth = `${Math.floor(1000 / getColumnCount(useScreenLayout())) / 10}%`;
   return (
-    <View style={styles.grid}>
-      {[BASE_PALETTE, ...THEMED_PALETTES].map((palette) => (
-        <View key={palette.name} style={[styles.cell, { width: cellWidth }]}>
-          <InkSetCard
-            palette={palette}
-            isSelected={palette === activePalette}
-            onSelect={() => selectPalette(palette.id)}
-            style={styles.card}
-          />
-        </View>
-      ))}
+    <View>
+      <SectionHeading title="Themed inks" />
+      <View style={styles.grid}>
+        {[BASE_PALETTE, ...THEMED_PALETTES].map((palette) => (
+          <View key={palette.name} style={[styles.cell, { width: cellWidth }]}>
+            <InkSetCard
+              palette={palette}
+              isSelected={palette === activePalette}
+              onSelect={() => selectPalette(palette.id)}
+              style={styles.card}
+            />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

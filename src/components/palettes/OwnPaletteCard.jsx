@@ -16,7 +16,10 @@ export function OwnPaletteCard({ palette }) {
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
   const isSelected = palette.id === activePalette.id;
-  const description = `${palette.colours.length} of ${MAX_PALETTE_COLOUR_COUNT} colours`;
+  const description =
+    palette.colours.length === 0
+      ? 'Add its first colour below'
+      : `${palette.colours.length} of ${MAX_PALETTE_COLOUR_COUNT} colours`;
   return (
     <View>
       <RowGroup>

@@ -11,8 +11,13 @@ import { Row, RowGroup, SwitchRow } from '../shared';
 
 const DEFAULT_TOOL_OPTIONS = TOOLS.filter((tool) => tool !== 'eraser');
 
+function getToolColumnCount({ isNarrow, hasLargeText }) {
+  if (hasLargeText) return 2;
+  return isNarrow ? 3 : 4;
+}
+
 export function DrawingSection() {
-  const { isNarrow, hasLargeText } = useScreenLayout();
+  const columnCount = getToolColumnCount(useScreenLayout());
   const [defaultTool, setDefaultTool] = useSetting('defaultTool');
   const [leftHanded, setLeftHanded] = useSetting('leftHanded');
   return (
@@ -24,7 +29,7 @@ export function DrawingSection() {
             tools={DEFAULT_TOOL_OPTIONS}
             selectedTool={defaultTool}
             onSelect={setDefaultTool}
-            columnCount={isNarrow || hasLargeText ? 3 : 4}
+            columnCount={columnCount}
           />
         </View>
       </View>

@@ -2,6 +2,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { useColours } from '../../context/ColoursContext';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { SIZE, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { IconSquare } from './IconSquare';
@@ -11,9 +12,12 @@ import { SwitchIndicator } from './SwitchIndicator';
 
 /** `children` are placed after the text. */
 export function Row({ icon, iconTone, label, description, style, children }) {
+  const { isNarrow, hasLargeText } = useScreenLayout();
+  // Large text on a narrow screen needs the icon's width.
+  const hasIcon = icon && !(isNarrow && hasLargeText);
   return (
     <View style={[styles.row, style]}>
-      {icon && <IconSquare icon={icon} tone={iconTone} />}
+      {hasIcon && <IconSquare icon={icon} tone={iconTone} />}
       <View style={styles.text}>
         <AppText variant="strongBody">{label}</AppText>
         {description && (

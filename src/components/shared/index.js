@@ -16,6 +16,8 @@ export { ProgressBar, ProgressView } from './ProgressView';
 export { ButtonRow, Row, SwitchRow } from './Row';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
+export { SectionColumns } from './SectionColumns';
+export { SectionHeading } from './SectionHeading';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SpringPressable } from './SpringPressable';

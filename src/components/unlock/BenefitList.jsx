@@ -4,7 +4,7 @@ import { RADIUS, SIZE, SPACING } from '../../theme';
 import { AppText, Card, FadeInView } from '../shared';
 import { BENEFITS } from './benefits';
 
-const ROW_PICTURE_SIZE = 88;
+const ROW_PICTURE_SIZE = 80;
 
 /** With a `tileWidth` the benefits wrap as tiles; without one they are rows. */
 export function BenefitList({ tileWidth }) {

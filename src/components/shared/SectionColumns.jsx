@@ -1,8 +1,8 @@
-/** Two groups of Settings sections: side by side when both fit, otherwise one above the other. */
+/** Two groups of sections: side by side when both fit, otherwise one above the other. */
 import { StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { SIZE, SPACING } from '../../theme';
-import { FadeInView } from '../shared';
+import { FadeInView } from './FadeInView';
 
 const MIN_TWO_COLUMN_WIDTH = 740;
 
