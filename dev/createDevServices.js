@@ -1,7 +1,8 @@
 /** The dev entry's services: a fake cloud and store, and a stand-in for what the host lacks. */
 import preferenceStorage from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { createFakeReminders } from '../test/fakeReminders';
+import { createFakeAppearance } from './fakeAppearance';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeCloudStorage } from './fakeCloudStorage';
 import { createFakeNetwork } from './fakeNetwork';
@@ -14,11 +15,13 @@ async function createHostServices() {
     return {
       fileStorage: await require('./browserFileStorage').createBrowserFileStorage(),
       sharing: require('./browserSharing').createBrowserSharing(),
+      appearance: createFakeAppearance(),
     };
   }
   return {
     fileStorage: require('../src/native/createNativeFileStorage').createNativeFileStorage(),
     sharing: require('../src/native/createNativeSharing').createNativeSharing(),
+    appearance: Appearance,
   };
 }
 

@@ -1,6 +1,6 @@
 /** Provides the colour tokens of the theme that the user or the system selected. */
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { THEME_COLOURS } from '../theme';
@@ -9,9 +9,16 @@ import { useRuntime } from './RuntimeContext';
 const ColoursContext = createContext(null);
 
 export function ColoursProvider({ children }) {
-  const themeMode = useStore(useRuntime().settingsStore, (settings) => settings.themeMode);
+  const { services, settingsStore } = useRuntime();
+  const themeMode = useStore(settingsStore, (settings) => settings.themeMode);
   const systemScheme = useColorScheme();
   const isDark = (themeMode === 'system' ? systemScheme : themeMode) === 'dark';
+
+  // Restyles native views, such as the keyboard, the time picker and the share sheet.
+  useEffect(() => {
+    services.appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode);
+  }, [services, themeMode]);
+
   return (
     <ColoursContext value={isDark ? 'dark' : 'light'}>
       <StatusBar style={isDark ? 'light' : 'dark'} />

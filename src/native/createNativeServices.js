@@ -1,5 +1,6 @@
 /** The real adapter of every service. */
 import preferenceStorage from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 import { createNativeBilling } from './createNativeBilling';
 import { createNativeCloudStorage } from './createNativeCloudStorage';
 import { createNativeFileStorage } from './createNativeFileStorage';
@@ -20,5 +21,6 @@ export function createNativeServices() {
     sharing: createNativeSharing(),
     widget: createNativeWidget(),
     stylus: createNativeStylus(),
+    appearance: Appearance,
   };
 }

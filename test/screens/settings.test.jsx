@@ -39,6 +39,24 @@ test('applies the chosen theme at once', async () => {
   });
 });
 
+test('applies the stored theme to native views at launch', async () => {
+  const { appearance } = await renderApp({ settings: { themeMode: 'dark' } });
+
+  expect(appearance.getColorScheme()).toBe('dark');
+});
+
+test.each([
+  ['Light', 'light'],
+  ['System', 'unspecified'],
+])('choosing %s sets the scheme of native views to %s', async (themeLabel, expectedScheme) => {
+  const { appearance } = await renderApp({ settings: { themeMode: 'dark' } });
+  await pressButton('Settings');
+
+  await pressControl('radio', themeLabel);
+
+  expect(appearance.getColorScheme()).toBe(expectedScheme);
+});
+
 test('plays no haptic once haptics are off', async () => {
   await openSettings();
   await pressControl('switch', 'Haptics');

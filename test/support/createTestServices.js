@@ -1,4 +1,5 @@
 /** A fake of every service, as on a fresh install. */
+import { createFakeAppearance } from '../../dev/fakeAppearance';
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
 import { createFakeFileStorage } from '../../dev/fakeFileStorage';
@@ -21,6 +22,7 @@ export function createTestServices(overrides) {
     // An available widget makes every test render two weeks of blot images.
     widget: createFakeWidget({ isAvailable: false }),
     stylus: createFakeStylus(),
+    appearance: createFakeAppearance(),
     ...overrides,
   };
 }

@@ -3,7 +3,6 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useCallback, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { useThemeName } from '../../context/ColoursContext';
 import { Dialog, DialogActions } from '../shared';
 
 // The picker takes a Date. On this day no zone changed its clocks, so every time exists.
@@ -16,7 +15,6 @@ export function parseTime(time) {
 
 /** `onPick` receives `HH:mm`. Both callbacks must keep their identity. */
 export function TimePickerDialog({ time, is24Hour, onPick, onClose }) {
-  const themeName = useThemeName();
   const [selectedDate, setSelectedDate] = useState(() => parseTime(time));
 
   // Android's picker returns to `value` whenever one of its callbacks changes identity.
@@ -45,7 +43,6 @@ export function TimePickerDialog({ time, is24Hour, onPick, onClose }) {
       <DateTimePicker
         mode="time"
         display="spinner"
-        themeVariant={themeName}
         value={selectedDate}
         onValueChange={(event, date) => setSelectedDate(date)}
         style={styles.wheels}

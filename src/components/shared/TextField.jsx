@@ -7,7 +7,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { useColours, useThemeName, useThemedStyles } from '../../context/ColoursContext';
+import { useColours, useThemedStyles } from '../../context/ColoursContext';
 import { RADIUS, SIZE, SPACING, TEXT_STYLES } from '../../theme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 
@@ -25,7 +25,6 @@ export function TextField({
   ...inputProps
 }) {
   const colours = useColours();
-  const themeName = useThemeName();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const shakeOffset = useSharedValue(0);
@@ -52,7 +51,6 @@ export function TextField({
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          keyboardAppearance={themeName}
           placeholderTextColor={colours.secondaryText}
           selectionColor={colours.accent}
           onFocus={() => setIsFocused(true)}
