@@ -4,22 +4,34 @@ import { useEffect } from 'react';
 import { PixelRatio } from 'react-native';
 import { useSharedPicture } from '../../hooks/useSharedPicture';
 import { recordPicture } from '../../rendering/recordPicture';
-import { renderSampleImage } from './ToolSample';
+import { renderToolSample } from '../../rendering/renderToolSample';
+
+function recordSample({ strokeStyle, width, height, dpPerPageUnit }) {
+  const pixelsPerUnit = dpPerPageUnit * PixelRatio.get();
+  const image = renderToolSample({
+    ...strokeStyle,
+    width: PixelRatio.getPixelSizeForLayoutSize(width),
+    height: PixelRatio.getPixelSizeForLayoutSize(height),
+    pixelsPerUnit,
+  });
+  const picture = recordPicture((canvas) => {
+    canvas.scale(1 / pixelsPerUnit, 1 / pixelsPerUnit);
+    canvas.drawImage(image, 0, 0);
+  });
+  image.dispose();
+  return picture;
+}
 
 /** `strokeStyle` is `{ tool, colour, size, opacity }`; `width` and `height` are in dp. */
 export function BrushPreview({ strokeStyle, width, height, dpPerPageUnit }) {
   const [picture, setPicture] = useSharedPicture();
 
   useEffect(() => {
-    const image = renderSampleImage({ ...strokeStyle, width, height, dpPerPageUnit });
-    const unitsPerPixel = 1 / (dpPerPageUnit * PixelRatio.get());
-    setPicture(
-      recordPicture((canvas) => {
-        canvas.scale(unitsPerPixel, unitsPerPixel);
-        canvas.drawImage(image, 0, 0);
-      }),
+    // A wide sample renders slower than slider events arrive, so only a frame's last value is drawn.
+    const frameId = requestAnimationFrame(() =>
+      setPicture(recordSample({ strokeStyle, width, height, dpPerPageUnit })),
     );
-    image.dispose();
+    return () => cancelAnimationFrame(frameId);
   }, [strokeStyle, width, height, dpPerPageUnit, setPicture]);
 
   return (

@@ -1,31 +1,18 @@
 /** A tool's sample stroke on paper, above its name. */
-import { StyleSheet, View } from 'react-native';
-import { BASE_COLOURS } from '../../colour/baseColours';
+import { Image, StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ColoursContext';
-import { DEFAULT_TOOL_SIZES, TOOL_LABELS } from '../../drawing/tools';
+import { TOOL_LABELS } from '../../drawing/tools';
 import { RADIUS } from '../../theme';
 import { SpringPressable } from '../shared';
-import { ToolSample } from './ToolSample';
 import { ControlLabel } from './ControlLabel';
+import { TOOL_SAMPLES } from './toolSamples';
 
-/** Each tool has its own colour, so that it can be found at a glance. */
-const SAMPLE_COLOUR_NAMES = {
-  pen: 'Black',
-  pencil: 'Black',
-  marker: 'Turquoise',
-  monoline: 'Green',
-  fountain: 'Purple',
-  watercolour: 'Blue',
-  crayon: 'Red',
-  eraser: 'Black',
-};
 const SHORT_CAPTIONS = {
   ...TOOL_LABELS,
   monoline: 'Mono',
   fountain: 'Fountain',
   watercolour: 'Water',
 };
-const SAMPLE_HEIGHT_IN_PAGE_UNITS = 130;
 const SAMPLE_ASPECT_RATIO = 2.6;
 const RING_WIDTH = 2;
 const RING_GAP = 1;
@@ -44,14 +31,15 @@ export function ToolButton({ tool, width, height, hasShortCaption, isSelected, o
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={styles.paper}>
-          <ToolSample
-            tool={tool}
-            colour={BASE_COLOURS.find(({ name }) => name === SAMPLE_COLOUR_NAMES[tool]).hex}
-            size={DEFAULT_TOOL_SIZES[tool]}
-            opacity={1}
-            width={sampleHeight * SAMPLE_ASPECT_RATIO}
-            height={sampleHeight}
-            dpPerPageUnit={sampleHeight / SAMPLE_HEIGHT_IN_PAGE_UNITS}
+          <Image
+            source={TOOL_SAMPLES[tool]}
+            fadeDuration={0}
+            resizeMode="contain"
+            style={{
+              width: sampleHeight * SAMPLE_ASPECT_RATIO,
+              height: sampleHeight,
+              maxWidth: '100%',
+            }}
           />
         </View>
       </View>

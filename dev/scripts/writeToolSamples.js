@@ -1,0 +1,34 @@
+/** Writes the tool buttons' sample strokes. Rendering all eight would delay opening the Canvas. */
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { BASE_COLOURS } from '../../src/colour/baseColours';
+import { DEFAULT_TOOL_SIZES, TOOLS } from '../../src/drawing/tools';
+import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
+import { renderToolSample } from '../../src/rendering/renderToolSample';
+
+const OUTPUT_DIRECTORY = 'assets/tools';
+/** In pixels, one for each page unit. */
+const IMAGE_SIZE = { width: 338, height: 130 };
+/** Each tool has its own colour, so that it can be found at a glance. */
+const COLOUR_NAMES = {
+  pen: 'Black',
+  pencil: 'Black',
+  marker: 'Turquoise',
+  monoline: 'Green',
+  fountain: 'Purple',
+  watercolour: 'Blue',
+  crayon: 'Red',
+  eraser: 'Black',
+};
+
+export async function main() {
+  await loadRenderingAssets();
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  for (const tool of TOOLS) {
+    const colour = BASE_COLOURS.find(({ name }) => name === COLOUR_NAMES[tool]).hex;
+    const size = DEFAULT_TOOL_SIZES[tool];
+    const image = renderToolSample({ tool, colour, size, opacity: 1, ...IMAGE_SIZE });
+    const outputPath = `${OUTPUT_DIRECTORY}/${tool}.png`;
+    writeFileSync(outputPath, image.encodeToBytes());
+    console.log(`Wrote ${outputPath}`);
+  }
+}
