@@ -1,10 +1,10 @@
-/** Two presses that arrive before the next render, as when the JavaScript thread is busy. */
+/** A double press acts once. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { findPage } from '../support/canvasInput';
+import { drawStroke, findPage, readAutosavedDrawing } from '../support/canvasInput';
 import { createUnlockedServices } from '../support/createUnlockedServices';
 import { createDrawingFixture } from '../support/fixtures';
 import { renderLibrary } from '../support/libraryFixtures';
-import { pressButton } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 import { findHeading, typeText } from '../support/unlockActions';
 
 const GALLERY_ROW = 'No. 372, 7 January 2027';
@@ -15,6 +15,7 @@ async function openScreen(buttonNames) {
   for (const buttonName of buttonNames) await pressButton(buttonName);
 }
 
+/** No render happens between the presses, as when they wait for a busy JavaScript thread. */
 async function pressTogether(...buttonNames) {
   const buttons = buttonNames.map((name) => screen.getByRole('button', { name }));
   await act(async () => buttons.forEach((button) => fireEvent.press(button)));
@@ -46,6 +47,15 @@ test.each([
   await findPage();
   await pressButton('Back');
   expect(await findHeading(expectedHeading)).toBeOnTheScreen();
+});
+
+test('a second press that lands on the page as it opens leaves no dot', async () => {
+  const services = await renderApp();
+  await pressButton('Draw');
+
+  await drawStroke([{ x: 750, y: 950 }]);
+
+  expect(await readAutosavedDrawing(services)).toBeUndefined();
 });
 
 test('"Done" twice opens one Result', async () => {

@@ -5,6 +5,7 @@ import { colord } from 'colord';
 import { createHash } from 'node:crypto';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { PAGE_SIZE } from '../../src/drawing/constants';
+import { DOUBLE_PRESS_TIMEOUT_MS } from '../../src/hooks/usePageInput';
 import { renderImage } from '../../src/rendering/renderImage';
 import { AUTOSAVE_INTERVAL_MS } from '../../src/storage/createAutosave';
 import { advanceTime, pressButton, readStoredDrawings, renderApp } from './renderApp';
@@ -30,6 +31,7 @@ export async function renderCanvas(options = {}) {
   const services = await renderApp(options);
   await pressButton(options.drawings ? 'Continue' : 'Draw');
   await findPage();
+  await advanceTime(DOUBLE_PRESS_TIMEOUT_MS);
   return services;
 }
 
