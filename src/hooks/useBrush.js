@@ -1,12 +1,17 @@
 /** The selected tool and colour, and each tool's remembered size and opacity. */
 import { useState } from 'react';
 import { createStore, useStore } from 'zustand';
+import { BASE_PALETTE } from '../colour/builtInPalettes';
+import { useEntitlement } from './useEntitlement';
 import { useSetting } from './useSetting';
 
 export function useBrush() {
   const [defaultTool] = useSetting('defaultTool');
   const [toolSettings, setToolSettings] = useSetting('toolSettings');
-  const [colour, setColour] = useSetting('brushColour');
+  const [storedColour, setColour] = useSetting('brushColour');
+  const isColourAllowed =
+    useEntitlement().isUnlocked || BASE_PALETTE.colours.includes(storedColour);
+  const colour = isColourAllowed ? storedColour : BASE_PALETTE.colours[0];
   const [brushTool, setBrushTool] = useState(defaultTool);
   const [isErasing, setIsErasing] = useState(false);
   // A store, so that dragging a slider renders the preview and not the whole toolbar.

@@ -77,6 +77,15 @@ describe('a refund', () => {
     expect(await screen.findByRole('radio', { name: 'Turquoise' })).toBeOnTheScreen();
   });
 
+  test('replaces a mixed brush colour with black', async () => {
+    const settings = { brushColour: '#123456' };
+    await refundPurchase(await renderApp({ services: createUnlockedServices(), settings }));
+
+    await pressButton('Draw');
+
+    expect(await screen.findByRole('radio', { name: 'Black' })).toBeChecked();
+  });
+
   test('leaves a drawing of a past number editable', async () => {
     const drawings = [createDrawingFixture({ blot: { blotNumber: 123 } })];
     await refundPurchase(await renderLibrary(drawings, { services: createUnlockedServices() }));
