@@ -15,7 +15,7 @@ import {
   renderCanvas,
   setSlider,
 } from '../support/canvasInput';
-import { pressButton, pressControl, restartApp } from '../support/renderApp';
+import { advanceTime, pressButton, pressControl, restartApp } from '../support/renderApp';
 import { countMarkedPixels } from '../support/strokePixels';
 
 jest.mock('expo-haptics');
@@ -78,7 +78,8 @@ test("remembers a tool's opacity after a restart", async () => {
   expect((await readAutosavedDrawing(services)).strokes).toMatchObject([{ opacity: 0.35 }]);
 });
 
-function countPreviewPixels() {
+async function countPreviewPixels() {
+  await advanceTime(100);
   const picture = screen
     .getByLabelText('Brush preview')
     .findByType('skPicture')
@@ -90,10 +91,10 @@ function countPreviewPixels() {
 test('previews the brush only while a slider is dragged', async () => {
   await renderCanvas();
   await dragSlider('Size', 20);
-  const smallPixelCount = countPreviewPixels();
+  const smallPixelCount = await countPreviewPixels();
 
   const releaseSlider = await dragSlider('Size', 70);
-  expect(countPreviewPixels()).toBeGreaterThan(smallPixelCount);
+  expect(await countPreviewPixels()).toBeGreaterThan(smallPixelCount);
 
   await releaseSlider();
   expect(screen.queryByLabelText('Brush preview')).toBeNull();
