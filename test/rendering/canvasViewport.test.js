@@ -1,10 +1,11 @@
 import { PAPER_COLOUR } from '../../src/drawing/constants';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { getColour } from '../support/bitmaps';
-import { openRenderer } from '../support/openRenderer';
+import { openRenderer, shortenSlices } from '../support/openRenderer';
 import { createStroke } from '../support/strokePixels';
 
 const BLACK = '#000000';
+const RED = '#ff0000';
 const VIEWPORT = { x: 150, y: 150, width: 50, height: 50, pixelsPerUnit: 10 };
 
 let renderer;
@@ -40,6 +41,7 @@ function readColumnColours(viewport, x) {
 beforeAll(loadRenderingAssets);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
+  jest.restoreAllMocks();
   renderer.dispose();
   jest.runAllTimers();
 });
@@ -83,6 +85,44 @@ test('sharpens a stroke 800 px wide after it is committed', () => {
   jest.runAllTimers();
 
   expect(liveEdgeWidthPx).toBeGreaterThan(5);
+  expect(measureEdgeWidthPx()).toBeLessThanOrEqual(1);
+});
+
+test('keeps a line sharp while a wide stroke is drawn in other tiles', () => {
+  renderer = openRenderer({ strokes: [createLine()] });
+  renderer.setViewport(VIEWPORT);
+  jest.runAllTimers();
+
+  renderer.drawPointByPoint(
+    createStroke({ tool: 'monoline', colour: RED, size: 80, positions: [[175, 120]] }),
+  );
+
+  expect(getColour(renderer.readScreen(VIEWPORT), { x: 250, y: 20 })).toBe(RED);
+  expect(measureEdgeWidthPx()).toBeLessThanOrEqual(1);
+});
+
+test('shows all of a wide stroke between its commit and its last slice', () => {
+  const stroke = createLine({ size: 80 });
+  renderer = openRenderer();
+  renderer.setViewport(VIEWPORT);
+  jest.runAllTimers();
+  renderer.drawPointByPoint(stroke);
+  shortenSlices();
+
+  renderer.setStrokes([stroke]);
+
+  expect(renderer.isRendering()).toBe(true);
+  expect(readColumnColours(VIEWPORT, 100)).toEqual(new Set([BLACK]));
+});
+
+test('restores the sharp view when a wide stroke is discarded', () => {
+  renderer = openRenderer({ strokes: [createLine()] });
+  renderer.setViewport(VIEWPORT);
+  jest.runAllTimers();
+  renderer.drawPointByPoint(createLine({ size: 80 }));
+
+  renderer.setLiveStroke(null);
+
   expect(measureEdgeWidthPx()).toBeLessThanOrEqual(1);
 });
 

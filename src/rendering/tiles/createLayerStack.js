@@ -14,8 +14,6 @@ const PAGE_AREA = { pageRect: PAGE_RECT, pixelsPerUnit: STROKE_LAYER_SIZE / PAGE
 /** The page layer still looks sharp when enlarged this much, as it is on a large phone. */
 const MAX_PAGE_MAGNIFICATION = 1.2;
 const MAX_UNDO_BYTE_COUNT = 32_000_000;
-/** Shading a wider nib would take more than a frame, so the page layer shows it until it ends. */
-const MAX_LIVE_DETAIL_SIZE_PX = 650;
 
 export function createLayerStack() {
   const displayed = { page: createTileLayer(PAGE_AREA), detail: null };
@@ -47,15 +45,9 @@ export function createLayerStack() {
   }
 
   function setLiveStroke(stroke) {
-    const { detail } = displayed;
-    if (stroke && detail && stroke.size * detail.pixelsPerUnit > MAX_LIVE_DETAIL_SIZE_PX) {
-      detail.setLiveStroke(null);
-      if (replacements.detail) detail.dispose();
-      else replacements.detail = detail;
-      displayed.detail = null;
-    }
-    displayed.page.setLiveStroke(stroke);
-    displayed.detail?.setLiveStroke(stroke);
+    const { page, detail } = displayed;
+    page.setLiveStroke(stroke);
+    detail?.setLiveStroke(detail.deferredTiles.deferIfTooWide(stroke) ? null : stroke);
   }
 
   function setViewport({ pixelsPerUnit, ...visibleRect }) {
@@ -122,6 +114,19 @@ export function createLayerStack() {
     return composites.isReady();
   }
 
+  function drawDeferredArea(canvas, page) {
+    const { deferredTiles } = displayed.detail;
+    if (!displayed.page.getLiveStroke()) deferredTiles.removeRenderedTiles();
+    const areaPath = deferredTiles.createAreaPath();
+    if (!areaPath) return;
+    canvas.save();
+    canvas.clipRect(PAGE_RECT, ClipOp.Intersect, false);
+    canvas.clipPath(areaPath, ClipOp.Intersect, false);
+    displayed.page.drawPage(canvas, page);
+    canvas.restore();
+    areaPath.dispose();
+  }
+
   function drawPage(canvas, page) {
     const topLayer = getTopLayer();
     const layers = containsRect(topLayer.pageRect, PAGE_RECT)
@@ -134,6 +139,7 @@ export function createLayerStack() {
       layer.drawPage(canvas, page);
       canvas.restore();
     }
+    if (displayed.detail) drawDeferredArea(canvas, page);
   }
 
   return {

@@ -6,6 +6,7 @@ import { renderImage } from '../renderImage';
 import { composePage } from '../renderPage';
 import { countSharedPoints, countSharedStrokes } from './compareStrokes';
 import { createCompositeCache } from './createCompositeCache';
+import { createDeferredTiles } from './createDeferredTiles';
 import { createLiveOverlay } from './createLiveOverlay';
 import { createStrokePainter } from './createStrokePainter';
 import { createTileGrid } from './createTileGrid';
@@ -111,6 +112,7 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
     pixelsPerUnit,
     tiles,
     composites,
+    deferredTiles: createDeferredTiles(grid),
     setStrokes,
     loadImage,
     setLiveStroke: (stroke) => (stroke ? liveOverlay.setStroke(stroke) : liveOverlay.clear()),
