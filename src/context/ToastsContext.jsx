@@ -1,6 +1,5 @@
 /** Shows one short message at a time above every screen. */
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Toast } from '../components/shared/Toast';
 
 const TOAST_DURATION_MS = 4500;
@@ -13,7 +12,6 @@ export function ToastsProvider({ children }) {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);

@@ -143,3 +143,16 @@ test('a failed write shows a message and keeps the palette on screen', async () 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't save/);
   expect(screen.getByRole('radio', { name: 'Quay' })).toBeOnTheScreen();
 });
+
+test('the Canvas shows the base colours while the chosen palette is empty', async () => {
+  await renderApp({ services: createUnlockedServices() });
+  await pressButton('Palettes');
+  await pressButton('New palette');
+  await typeText('Palette name', 'Harbour');
+  await pressButton('Create');
+
+  await pressButton('Back');
+  await pressButton('Draw');
+
+  expect(await screen.findByRole('radio', { name: 'Pink' })).toBeOnTheScreen();
+});

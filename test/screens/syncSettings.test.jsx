@@ -1,9 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
+import { useCalendars } from 'expo-localization';
 import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
 import { createTestServices } from '../support/createTestServices';
 import { createDrawingFixture, TEST_BLOT_NUMBER } from '../support/fixtures';
 import { advanceTime, pressButton, readStoredDrawings, renderApp } from '../support/renderApp';
 import { getRemoteDrawing, setRemoteDrawing } from '../support/syncFixtures';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  useCalendars: jest.fn(),
+}));
+
+beforeEach(() => useCalendars.mockReturnValue([{ uses24hourClock: true }]));
 
 async function renderWithCloud({ switches, drawings, remoteDrawings = [] }) {
   const cloudStorage = createFakeCloudStorage();
@@ -23,6 +31,14 @@ test('shows when sync last finished and which devices iCloud reaches', async () 
 
   expect(screen.getByText('Last finished 7 January at 12:00')).toBeOnTheScreen();
   expect(screen.getByText(/iPhones and iPads.*not Android/)).toBeOnTheScreen();
+});
+
+test("shows the time of the last sync on the device's 12-hour clock", async () => {
+  useCalendars.mockReturnValue([{ uses24hourClock: false }]);
+
+  await openSettings();
+
+  expect(screen.getByText('Last finished 7 January at 12:00 PM')).toBeOnTheScreen();
 });
 
 test.each([

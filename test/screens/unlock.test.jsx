@@ -1,6 +1,6 @@
 /** The Unlock screen: its offer, and each result of a purchase or a restore. */
 import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { FAKE_PRICE } from '../../dev/fakeBilling';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 import { openUnlock } from '../support/unlockActions';
@@ -60,6 +60,17 @@ test.each([
     expect(screen.getByRole('button', { name: 'Buy' })).toBeEnabled();
   },
 );
+
+test('announces a failed purchase to screen readers', async () => {
+  await renderUnlock('failed');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton('Buy');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/store couldn't finish/),
+  );
+});
 
 test('"Restore" says when the account has no purchase', async () => {
   await renderUnlock();

@@ -10,12 +10,14 @@ import {
 } from '../../calendar/monthKeys';
 import { useThemedStyles } from '../../context/ColoursContext';
 import { formatDrawingCount } from '../../drawing/formatDrawingCount';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { RADIUS, SPACING } from '../../theme';
 import { AppText, Sheet, SpringPressable } from '../shared';
 import { Stepper } from './Stepper';
 import { ThumbnailSlot } from './ThumbnailSlot';
 
 function MonthTile({ monthKey, summaries = [], isSelected, disabled, onPress }) {
+  const { isWide } = useScreenLayout();
   const styles = useThemedStyles(createStyles);
   return (
     <SpringPressable
@@ -23,7 +25,7 @@ function MonthTile({ monthKey, summaries = [], isSelected, disabled, onPress }) 
       aria-selected={isSelected}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[styles.tile, isWide && styles.smallTile, isSelected && styles.selectedTile]}
     >
       <ThumbnailSlot summary={summaries[0]} />
       <AppText variant="strongSmall" tone={isSelected ? 'accentText' : 'text'} isCentred>
@@ -78,5 +80,6 @@ const createStyles = (colours) =>
       borderWidth: 1.5,
       borderColor: 'transparent',
     },
+    smallTile: { width: '16.6%' },
     selectedTile: { borderColor: colours.accent, backgroundColor: colours.accentTint },
   });

@@ -1,6 +1,6 @@
 /** The toolbar's messages: a failed save, the point meter and "Canvas full". */
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MAX_POINT_COUNT } from '../../drawing/constants';
 import { countPoints, removeLastStroke } from '../../drawing/edits';
 import { useDrawingValue, useHasSaveFailed } from '../../hooks/useCanvasState';
@@ -19,14 +19,6 @@ function getMeterPercentage(drawing) {
   return percentage >= MIN_METER_PERCENTAGE ? percentage : null;
 }
 
-// iOS has no live regions.
-function AnnouncedNotice({ message, ...noticeProps }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-  return <Notice message={message} {...noticeProps} />;
-}
-
 export function CanvasStatus({ session, isNarrow }) {
   const hasSaveFailed = useHasSaveFailed(session);
   const percentage = useDrawingValue(session.editor, getMeterPercentage);
@@ -37,14 +29,14 @@ export function CanvasStatus({ session, isNarrow }) {
   return (
     <>
       {hasSaveFailed && (
-        <AnnouncedNotice
+        <Notice
           tone="error"
           message={SAVE_FAILURE_MESSAGE}
           style={isNarrow && styles.narrowNotice}
         />
       )}
       {offersRemoval && (
-        <AnnouncedNotice
+        <Notice
           message={isFull ? 'Canvas full' : `${percentage}% used`}
           style={isNarrow ? styles.narrowNotice : styles.fullNotice}
         >
@@ -54,7 +46,7 @@ export function CanvasStatus({ session, isNarrow }) {
             onPress={() => session.editor.applyEdit(removeLastStroke)}
             style={isNarrow ? styles.narrowRemoveButton : styles.removeButton}
           />
-        </AnnouncedNotice>
+        </Notice>
       )}
       {percentage !== null && !offersRemoval && (
         <View style={styles.meter}>

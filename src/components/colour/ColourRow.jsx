@@ -1,7 +1,7 @@
 /** The active palette's swatches under the page. It scrolls sideways when they do not fit. */
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { BASE_COLOURS } from '../../colour/baseColours';
+import { BASE_PALETTE } from '../../colour/builtInPalettes';
 import { usePalettes } from '../../hooks/usePalettes';
 import { SIZE } from '../../theme';
 import { SwatchGrid } from './SwatchGrid';
@@ -9,7 +9,8 @@ import { SwatchGrid } from './SwatchGrid';
 /** The last `colour` from outside the palette stays available as the first swatch. */
 export function ColourRow({ colour, onColourChange, rowCount }) {
   const scrollViewRef = useRef(null);
-  const paletteColours = usePalettes().activePalette.colours;
+  const { activePalette } = usePalettes();
+  const paletteColours = (activePalette.colours.length > 0 ? activePalette : BASE_PALETTE).colours;
   const [extraColour, setExtraColour] = useState(null);
   if (colour !== extraColour && !paletteColours.includes(colour)) setExtraColour(colour);
 
@@ -29,7 +30,7 @@ export function ColourRow({ colour, onColourChange, rowCount }) {
       <SwatchGrid
         label="Colours"
         colours={colours}
-        columnCount={Math.ceil(Math.max(colours.length, BASE_COLOURS.length) / rowCount)}
+        columnCount={Math.ceil(Math.max(colours.length, BASE_PALETTE.colours.length) / rowCount)}
         selectedColour={colour}
         onSelect={onColourChange}
       />

@@ -1,10 +1,10 @@
 /** The Settings card for the daily reminder. */
 import dayjs from 'dayjs';
-import { useCalendars } from 'expo-localization';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import { useCallback, useState } from 'react';
+import { useClockFormat } from '../../hooks/useClockFormat';
 import { useReminder } from '../../hooks/useReminder';
 import { ButtonRow, RowGroup, SwitchRow } from '../shared';
 import { TimePickerDialog, parseTime } from './TimePickerDialog';
@@ -13,9 +13,8 @@ export function ReminderSection() {
   const reminder = useReminder();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const closePicker = useCallback(() => setIsPickerOpen(false), []);
-  const [{ uses24hourClock }] = useCalendars();
-  const is24Hour = uses24hourClock ?? true;
-  const timeText = dayjs(parseTime(reminder.time)).format(is24Hour ? 'HH:mm' : 'h:mm A');
+  const { is24Hour, timePattern } = useClockFormat();
+  const timeText = dayjs(parseTime(reminder.time)).format(timePattern);
 
   return (
     <>

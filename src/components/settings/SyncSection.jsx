@@ -9,6 +9,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { StyleSheet, View } from 'react-native';
+import { useClockFormat } from '../../hooks/useClockFormat';
 import { useSync } from '../../hooks/useSync';
 import { SPACING } from '../../theme';
 import { ButtonRow, ProgressBar, Row, RowGroup } from '../shared';
@@ -23,6 +24,7 @@ const STATUS_ICONS = {
 
 export function SyncSection() {
   const sync = useSync();
+  const { timePattern } = useClockFormat();
   const { status, progress, provider, locationName, skippedFiles } = sync;
   const needsDirectory = provider === 'directory' && locationName === null;
   const hasDirectory = provider === 'directory' && locationName !== null;
@@ -31,7 +33,7 @@ export function SyncSection() {
   return (
     <RowGroup title="Sync">
       <View>
-        <Row {...STATUS_ICONS[status]} {...describeSyncStatus(sync)} />
+        <Row {...STATUS_ICONS[status]} {...describeSyncStatus(sync, timePattern)} />
         {progress?.totalCount > 1 && (
           <ProgressBar
             label="Sync progress"

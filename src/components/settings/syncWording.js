@@ -23,12 +23,15 @@ const MESSAGES_BY_PROVIDER = {
 };
 
 /** Returns `{ label, description }`. */
-export function describeSyncStatus({ status, cause, progress, lastSyncedAt, provider }) {
+export function describeSyncStatus(
+  { status, cause, progress, lastSyncedAt, provider },
+  timePattern,
+) {
   const messages = MESSAGES_BY_PROVIDER[provider];
   if (status === 'off') return { label: 'Sync off', description: messages.off };
   if (status === 'waiting') return { label: 'Sync waiting', description: messages[cause] };
   if (status === 'synced') {
-    const description = dayjs(lastSyncedAt).format('[Last finished] D MMMM [at] HH:mm');
+    const description = dayjs(lastSyncedAt).format(`[Last finished] D MMMM [at] ${timePattern}`);
     return { label: 'Up to date', description };
   }
   if (!progress) return { label: 'Syncing', description: 'Looking for changes' };

@@ -1,8 +1,9 @@
 /** The exported file, fitted into an area whose size does not change with the format. */
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { Image, StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ColoursContext';
-import { RADIUS, SPACING } from '../../theme';
-import { AppText, Button, ProgressView } from '../shared';
+import { RADIUS } from '../../theme';
+import { Button, MessageView, ProgressView } from '../shared';
 
 /** `preview` comes from useExport; `size` is the area's `{ width, height }` in points. */
 export function ExportPreview({ preview, size, onRetry }) {
@@ -13,10 +14,13 @@ export function ExportPreview({ preview, size, onRetry }) {
   if (hasFailed) {
     return (
       <View style={[styles.area, { width: size.width, minHeight: size.height }]}>
-        <AppText role="alert" tone="secondaryText" isCentred>
-          {"Couldn't make the image. Your device may be full."}
-        </AppText>
-        <Button label="Try again" variant="secondary" onPress={onRetry} />
+        <MessageView
+          icon={ImageOff}
+          title="Couldn't make the image"
+          message="Your device may be full."
+        >
+          <Button label="Try again" variant="secondary" onPress={onRetry} />
+        </MessageView>
       </View>
     );
   }
@@ -42,7 +46,7 @@ export function ExportPreview({ preview, size, onRetry }) {
 
 const createStyles = (colours) =>
   StyleSheet.create({
-    area: { alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+    area: { alignItems: 'center', justifyContent: 'center' },
     paper: {
       borderRadius: RADIUS.small,
       backgroundColor: colours.paper,

@@ -2,7 +2,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useColours, useThemedStyles } from '../../context/ColoursContext';
 import { RADIUS, SIZE, SPACING } from '../../theme';
 import { AppText } from './AppText';
@@ -18,10 +19,16 @@ export function Notice({ message, tone = 'info', style, children }) {
   const colours = useColours();
   const styles = useThemedStyles(createStyles);
   const { Icon, colourName } = TONE_ICONS[tone];
+
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <View style={[styles.notice, style]}>
       <Icon size={SIZE.icon} color={colours[colourName]} />
-      <AppText role="alert" aria-live="polite" variant="small" style={styles.message}>
+      <AppText role="alert" variant="small" style={styles.message}>
         {message}
       </AppText>
       {children}
