@@ -1,10 +1,12 @@
 /** Drives the browser preview in Chromium. */
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { chromium } from 'playwright-core';
 import which from 'which';
 import { PAGE_SIZE } from '../../src/drawing/constants';
 
 // The first request waits for Metro to bundle the app.
 const FIRST_LOAD_TIMEOUT_MS = 600_000;
+const SCREENSHOT_INTERVAL_MS = 1500;
 
 /** Uses the executable in CHROMIUM_PATH, or `chromium` on PATH. */
 export function launchChromium() {
@@ -51,6 +53,15 @@ export async function drawWithStylus(page, points) {
   for (const point of points.slice(1)) await dispatchEvent('mouseMoved', point);
   await dispatchEvent('mouseReleased', points.at(-1));
   await session.detach();
+}
+
+/** Resolves to a PNG of `target`, a page or a locator, once two consecutive screenshots are equal. */
+export async function captureWhenStable(target, previousScreenshot) {
+  await waitForTimeout(SCREENSHOT_INTERVAL_MS);
+  const screenshot = await target.screenshot();
+  return previousScreenshot?.equals(screenshot)
+    ? screenshot
+    : captureWhenStable(target, screenshot);
 }
 
 /** Gives the whole viewport to the app until the next reload. */
