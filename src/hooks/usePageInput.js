@@ -1,28 +1,18 @@
 /** Turns finger and stylus input on the page into strokes, rotations, zoom, undo and redo. */
-import { useEffect, useRef } from 'react';
 import { createRotationDrag } from '../drawing/createRotationDrag';
 import { createStrokeDrag } from '../drawing/createStrokeDrag';
 import { getDpPerPageUnit, toPagePoint } from '../drawing/viewport';
+import { useEarlyTapGuard } from './useEarlyTapGuard';
 import { useFingerGesture } from './useFingerGesture';
 import { useFingerDrawing } from './useStylus';
 
 const UNDO_POINTER_COUNT = 2;
 const REDO_POINTER_COUNT = 3;
-/** A tap this soon after the page appears is the second half of a double press on "Draw". */
-export const DOUBLE_PRESS_TIMEOUT_MS = 300;
 
 export function usePageInput({ session, pageViewport, viewSize, brush, canvasMode }) {
   const { isRotating, isSheetOpen, isPickingColour } = canvasMode;
   const fingerDrawing = useFingerDrawing();
-  const mountedAtMsRef = useRef(null);
-  useEffect(() => {
-    mountedAtMsRef.current = performance.now();
-  }, []);
-
-  function isSecondPress() {
-    const isTap = session.editor.getState().liveStroke?.points.length === 1;
-    return isTap && performance.now() - mountedAtMsRef.current < DOUBLE_PRESS_TIMEOUT_MS;
-  }
+  const discardEarlyTap = useEarlyTapGuard(session.editor);
 
   function handleDragEvent(source, { phase, samples, isEraser }) {
     const viewport = pageViewport.viewport.get();
@@ -30,7 +20,7 @@ export function usePageInput({ session, pageViewport, viewSize, brush, canvasMod
       ...sample,
       ...toPagePoint(sample, viewport, viewSize),
     }));
-    if (phase === 'end' && isSecondPress()) session.editor.discardDrag();
+    discardEarlyTap(phase);
     session.routeDragEvent({ source, phase, samples: pageSamples }, (drawing) => {
       if (isRotating) return createRotationDrag(drawing);
       if (source === 'finger' && !fingerDrawing.isEnabled) return null;

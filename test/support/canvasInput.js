@@ -5,7 +5,7 @@ import { colord } from 'colord';
 import { createHash } from 'node:crypto';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { PAGE_SIZE } from '../../src/drawing/constants';
-import { DOUBLE_PRESS_TIMEOUT_MS } from '../../src/hooks/usePageInput';
+import { DOUBLE_PRESS_TIMEOUT_MS } from '../../src/hooks/useEarlyTapGuard';
 import { renderImage } from '../../src/rendering/renderImage';
 import { AUTOSAVE_INTERVAL_MS } from '../../src/storage/createAutosave';
 import { advanceTime, pressButton, readStoredDrawings, renderApp } from './renderApp';
