@@ -17,6 +17,7 @@ const STROKE_POINTS = Array.from({ length: 30 }, (_, index) => ({
   y: 500 + 200 * Math.sin(index / 4),
 }));
 const SMALLEST_VIEWPORT = { width: 320, height: 568 };
+const MONTH_TITLE_PATTERN = /^[A-Z][a-z]+ \d{4}$/;
 const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR = '[role=button], [role=radio], [role=switch], [role=tab], input';
 
@@ -55,6 +56,24 @@ test('after a reload, Continue opens the finished drawing pixel for pixel', asyn
   expect(errorMessages).toEqual([]);
 });
 
+test('a sheet stays on screen when its window becomes shorter than its content', async () => {
+  const { page } = await openPreview(browser, server.url, {
+    reducedMotion: 'reduce',
+  });
+  await clickControl(page, 'Calendar');
+  await clickControl(page, MONTH_TITLE_PATTERN);
+  await captureWhenStable(page);
+
+  for (const height of [760, 400]) {
+    await page.setViewportSize({ width: 390, height });
+    await captureWhenStable(page);
+  }
+
+  const { y } = await page.getByRole('button', { name: 'Close' }).boundingBox();
+  expect(y).toBeGreaterThan(0);
+  expect(y).toBeLessThan(50);
+});
+
 describe('on the smallest phone', () => {
   /** Presses `buttonNames` in order, and resolves to the label and bounds of each visible control. */
   async function measureControls(buttonNames) {
@@ -83,7 +102,7 @@ describe('on the smallest phone', () => {
   test.each([
     [[]],
     [['Draw', 'Blot style']],
-    [['Calendar', /^[A-Z][a-z]+ \d{4}$/]],
+    [['Calendar', MONTH_TITLE_PATTERN]],
     [['Settings']],
     [['Palettes', 'New palette']],
   ])('after pressing %p every target is at least 44 px', async (buttonNames) => {

@@ -1,6 +1,7 @@
 /** A bottom sheet as tall as its content. It is open while it is mounted. */
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,15 +31,19 @@ function SheetHandle() {
  * Render it after a Screen that has `isCovered` set. Content taller than `maxHeight` scrolls. With
  * `hasScrim` false the screen behind stays undimmed. `style` replaces the margins that centre it.
  */
-export function Sheet({ title, maxHeight, hasScrim = true, style, onClose, children }) {
+export function Sheet({ title, maxHeight = Infinity, hasScrim = true, style, onClose, children }) {
   const styles = useThemedStyles(createStyles);
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const [containerHeight, setContainerHeight] = useState(windowSize.height);
+  // Not `topInset`: that puts a full-height sheet at position 0, which a rotation fails to apply.
+  const availableHeight = containerHeight - insets.top - SPACING.md;
   const marginHorizontal = Math.max(0, (windowSize.width - SIZE.sheetMaxWidth) / 2);
   useBackButton(onClose);
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
+      onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
       entering={FadeIn.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       style={StyleSheet.absoluteFill}
@@ -54,8 +59,7 @@ export function Sheet({ title, maxHeight, hasScrim = true, style, onClose, child
         enablePanDownToClose
         // Content panning would take drags from the sliders inside.
         enableContentPanningGesture={false}
-        topInset={insets.top + SPACING.md}
-        maxDynamicContentSize={maxHeight}
+        maxDynamicContentSize={Math.min(maxHeight, availableHeight)}
         onClose={onClose}
         style={style ?? { marginHorizontal }}
         backgroundStyle={styles.background}
