@@ -90,7 +90,7 @@ test('a full disk is explained, and "Try again" recovers', async () => {
   await openResult();
   fileStorage.setDiskFull(true);
   await pressButton('Share');
-  await screen.findByText("Couldn't make the image");
+  await screen.findByText("Couldn't make the image. Your device may be full.");
 
   fileStorage.setDiskFull(false);
   await pressButton('Try again');

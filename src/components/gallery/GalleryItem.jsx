@@ -1,5 +1,5 @@
 /** A Gallery entry: press to open; swipe or use the accessibility action to delete. */
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -16,7 +16,7 @@ function DeleteIndicator() {
   const styles = useThemedStyles(createStyles);
   return (
     <View aria-hidden style={styles.deleteIndicator}>
-      <Trash2 size={SIZE.icon} color={colours.onError} />
+      <Trash size={SIZE.icon} color={colours.onError} />
       <AppText variant="strongSmall" tone="onError">
         Delete
       </AppText>

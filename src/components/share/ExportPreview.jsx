@@ -1,9 +1,8 @@
 /** The exported file, fitted into an area whose size does not change with the format. */
-import ImageOff from 'lucide-react-native/icons/image-off';
 import { Image, StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ColoursContext';
-import { RADIUS } from '../../theme';
-import { Button, MessageView, ProgressView } from '../shared';
+import { RADIUS, SPACING } from '../../theme';
+import { Button, Notice, ProgressView } from '../shared';
 
 /** `preview` comes from useExport; `size` is the area's `{ width, height }` in points. */
 export function ExportPreview({ preview, size, onRetry }) {
@@ -14,13 +13,12 @@ export function ExportPreview({ preview, size, onRetry }) {
   if (hasFailed) {
     return (
       <View style={[styles.area, { width: size.width, minHeight: size.height }]}>
-        <MessageView
-          icon={ImageOff}
-          title="Couldn't make the image"
-          message="Your device may be full."
-        >
-          <Button label="Try again" variant="secondary" onPress={onRetry} />
-        </MessageView>
+        <Notice
+          tone="error"
+          message="Couldn't make the image. Your device may be full."
+          style={styles.notice}
+        />
+        <Button label="Try again" variant="secondary" onPress={onRetry} />
       </View>
     );
   }
@@ -46,7 +44,8 @@ export function ExportPreview({ preview, size, onRetry }) {
 
 const createStyles = (colours) =>
   StyleSheet.create({
-    area: { alignItems: 'center', justifyContent: 'center' },
+    area: { alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+    notice: { alignSelf: 'stretch' },
     paper: {
       borderRadius: RADIUS.small,
       backgroundColor: colours.paper,
