@@ -4,10 +4,10 @@ import { MAX_FILE_BYTE_COUNT } from '../src/drawing/drawingFormat';
 import { CloudError } from '../src/sync/CloudError';
 import { countBytes, toText } from './fileContent';
 
-/** `provider` is 'icloud' or 'directory', and selects which platform's Settings rows appear. */
-export function createFakeCloudStorage({ provider = 'icloud' } = {}) {
+export function createFakeCloudStorage() {
   const switches = createStore(() => ({
-    provider,
+    // 'icloud' or 'directory': selects which platform's Settings rows appear.
+    provider: 'icloud',
     latencyMs: 0,
     isUnavailable: false,
     isSignedOut: false,

@@ -49,11 +49,11 @@ export function createMemoryDirectory({ rootUri, files = new Map() }) {
   };
 }
 
-export function createFakeFileStorage({ rootUri = 'file:///blotling' } = {}) {
+export function createFakeFileStorage() {
   let isDiskFull = false;
 
   function createDirectory(name) {
-    const directory = createMemoryDirectory({ rootUri: `${rootUri}/${name}` });
+    const directory = createMemoryDirectory({ rootUri: `file:///blotling/${name}` });
     return {
       ...directory,
       async writeFile(path, content) {

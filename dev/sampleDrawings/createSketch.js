@@ -3,7 +3,7 @@ import { polygonCentroid } from 'd3-polygon';
 import { getDistance, interpolateLinear } from '../../src/blot/geometry/vectors';
 import { BASE_COLOURS } from '../../src/colour/baseColours';
 import { MAX_STROKE_SIZE } from '../../src/drawing/constants';
-import { toPagePoint } from './sketchGeometry';
+import { transformToPage } from './sketchGeometry';
 
 export const COLOURS = Object.fromEntries(
   BASE_COLOURS.map(({ name, hex }) => [name.toLowerCase(), hex]),
@@ -83,13 +83,13 @@ export function createSketch(random) {
 
   function addLine(frame, path, style) {
     addStroke(
-      path.map((point) => toPagePoint(frame, point)),
+      path.map((point) => transformToPage(frame, point)),
       style,
     );
   }
 
   function addFill(frame, path, style) {
-    const vertices = createFillVertices(path.map((point) => toPagePoint(frame, point)));
+    const vertices = createFillVertices(path.map((point) => transformToPage(frame, point)));
     addStroke(vertices, { tool: 'monoline', size: FILL_STROKE_SIZE, ...style });
   }
 

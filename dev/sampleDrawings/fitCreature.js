@@ -2,7 +2,7 @@
 import { getDirectionAtAngle, getDistance, getDotProduct } from '../../src/blot/geometry/vectors';
 import { PAGE_CENTRE, PAGE_SIZE } from '../../src/drawing/constants';
 import { findInkCircles } from './findInkCircles';
-import { toPagePoint } from './sketchGeometry';
+import { transformToPage } from './sketchGeometry';
 
 const ROTATION_STEP_DEG = 15;
 
@@ -41,7 +41,7 @@ function getCentroid(circles) {
 function rotateCircles(circles, angleDeg) {
   const frame = { x: PAGE_CENTRE, y: PAGE_CENTRE, radius: 1, angleDeg };
   return circles.map(({ x, y, radius }) => ({
-    ...toPagePoint(frame, [x - PAGE_CENTRE, y - PAGE_CENTRE]),
+    ...transformToPage(frame, [x - PAGE_CENTRE, y - PAGE_CENTRE]),
     radius,
   }));
 }

@@ -18,7 +18,7 @@ export function addWash(sketch, y, colour) {
 }
 
 /** A round patch of watercolour. */
-export function addWashPatch(sketch, frame, colour) {
+function addWashPatch(sketch, frame, colour) {
   const zigzag = createSpline(
     '-0.5,-0.7 0.6,-0.72 -0.9,-0.2 0.95,-0.2 -0.9,0.3 0.85,0.3 -0.4,0.75',
   );

@@ -9,7 +9,7 @@ const SPLINE_FRACTIONS = [0, 0.25, 0.5, 0.75];
 
 export const PAGE_FRAME = { x: 0, y: 0, radius: 1 };
 
-export function toPagePoint({ x, y, radius, angleDeg = 0, side = 1 }, [pathX, pathY]) {
+export function transformToPage({ x, y, radius, angleDeg = 0, side = 1 }, [pathX, pathY]) {
   const cosine = Math.cos((angleDeg * Math.PI) / 180);
   const sine = Math.sin((angleDeg * Math.PI) / 180);
   return {
@@ -20,7 +20,7 @@ export function toPagePoint({ x, y, radius, angleDeg = 0, side = 1 }, [pathX, pa
 
 /** Returns a frame at `position` inside `frame`, `scale` times its size. */
 export function createChildFrame(frame, position, scale) {
-  return { ...frame, ...toPagePoint(frame, position), radius: frame.radius * scale };
+  return { ...frame, ...transformToPage(frame, position), radius: frame.radius * scale };
 }
 
 /** Parses the notation of SVG's `points` attribute: '0,0 1,0.5'. */
@@ -32,14 +32,14 @@ export function parsePath(text) {
 export function createSpline(text) {
   const points = parsePath(text);
   const getPoint = (index) => points[Math.min(Math.max(index, 0), points.length - 1)];
-  const interpolate = (index, t, axis) => {
+  const interpolateAxis = (index, t, axis) => {
     const [a, b, c, d] = [-1, 0, 1, 2].map((offset) => getPoint(index + offset)[axis]);
     return b + (t * (c - a + t * (2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a)))) / 2;
   };
   return points
     .slice(1)
     .flatMap((_, index) =>
-      SPLINE_FRACTIONS.map((t) => [interpolate(index, t, 0), interpolate(index, t, 1)]),
+      SPLINE_FRACTIONS.map((t) => [interpolateAxis(index, t, 0), interpolateAxis(index, t, 1)]),
     )
     .concat(points.slice(-1));
 }

@@ -2,7 +2,6 @@
  * Writes the app's icons and splash image to assets/: a generated blot with a face drawn on it.
  * Usage: npm run script dev/scripts/writeAppIcons.js
  */
-import { writeFileSync } from 'node:fs';
 import {
   AlphaType,
   BlendMode,
@@ -18,6 +17,8 @@ import { createBlotPath } from '../../src/rendering/blot/createBlotPath';
 import { loadBlotAssets } from '../../src/rendering/blot/loadBlotAssets';
 import { renderBlot } from '../../src/rendering/blot/renderBlot';
 import { renderImage } from '../../src/rendering/renderImage';
+import { createPaint } from '../node/skiaResources';
+import { writeOutputFile } from '../node/writeOutputFile';
 
 const ICON_SEED = 'R-6N4DQ';
 const INK_COLOUR = DEFAULT_BLOT_SETTINGS.blotStyle.colour;
@@ -37,12 +38,6 @@ const PUPILS = [
   { x: 552, y: 460, radius: 29 },
 ];
 const SMILE = { svgPath: 'M428 584 Q486 622 536 568', width: 20 };
-
-function createPaint(colour) {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(colour));
-  return paint;
-}
 
 function drawFace(canvas, { featurePaint, pupilPaint }) {
   EYES.forEach(({ x, y, radius }) => canvas.drawCircle(x, y, radius, featurePaint));
@@ -130,8 +125,6 @@ function renderIcon({ size, pageRatio, drawLogo, isOpaque }) {
 export async function main() {
   await loadBlotAssets();
   for (const icon of ICONS) {
-    const filePath = `assets/${icon.name}.png`;
-    writeFileSync(filePath, renderIcon(icon).encodeToBytes());
-    console.log(`Wrote ${filePath}`);
+    writeOutputFile(`assets/${icon.name}.png`, renderIcon(icon).encodeToBytes());
   }
 }

@@ -1,9 +1,8 @@
 /**
  * Writes the Unlock screen's five pictures to assets/benefits, with the app's blots and brushes.
- * Usage: node dev/node/runWithSkia.js dev/scripts/writeBenefitPictures.js
+ * Usage: npm run script dev/scripts/writeBenefitPictures.js
  */
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, writeFileSync } from 'node:fs';
 import { ClipOp, ImageFormat, Skia } from '@shopify/react-native-skia';
 import { formatBlotLabel } from '../../src/blot/blotReference';
 import { PAGE_CENTRE, PAGE_SIZE, PAPER_COLOUR } from '../../src/drawing/constants';
@@ -16,6 +15,7 @@ import { drawShape } from '../../src/rendering/share/drawShape';
 import { loadShareFonts } from '../../src/rendering/share/loadShareFonts';
 import { drawText } from '../../src/rendering/share/paragraphs';
 import { HEADING_STYLE, SHARE_COLOURS } from '../../src/rendering/share/shareTheme';
+import { writeOutputFile } from '../node/writeOutputFile';
 import { createSampleDrawing } from '../sampleDrawings/createSampleDrawing';
 
 const OUTPUT_DIRECTORY = 'assets/benefits';
@@ -31,21 +31,21 @@ const LABEL_CENTRE_Y = LABEL_Y + LABEL_HEIGHT / 2;
 const GRID_BLOT_NUMBERS = [11, 12, 13, 14, 15, 16, 17, 18, 19];
 const SPECTRUM = ['#dd1f82', '#e8503f', '#f58236', '#f8b13f', '#23bd86', '#12a9e0', '#7142b8'];
 
-// A painter is a function that draws one page on the canvas that it receives.
-async function createDrawingPainter(blotNumber) {
+/** A renderer is a function that draws one page on the canvas that it receives. */
+async function createDrawingRenderer(blotNumber) {
   const page = createSampleDrawing({ id: randomUUID(), blotNumber });
   const strokeLayer = await renderStrokeLayer(page.strokes);
   return (canvas) => renderPage(canvas, { page, strokeLayer });
 }
 
-function createBlotPainter(blot, colour) {
+function createBlotRenderer(blot, colour) {
   const blotStyle = { colour, opacity: 1, mode: 'filled' };
   const page = { ...blot, ...DEFAULT_BLOT_SETTINGS, blotStyle };
   return (canvas) => renderPage(canvas, { page, strokeLayer: null });
 }
 
-/** Draws the page of `painter` as a card of side `size` whose centre is at `x`, `y`. */
-function drawCard(canvas, painter, { x, y, size, angleDeg = 0 }) {
+/** Draws the page of `renderContent` as a card of side `size` whose centre is at `x`, `y`. */
+function drawPageCard(canvas, renderContent, { x, y, size, angleDeg = 0 }) {
   const outline = Skia.RRectXY(Skia.XYWHRect(0, 0, PAGE_SIZE, PAGE_SIZE), CARD_RADIUS, CARD_RADIUS);
   canvas.save();
   canvas.translate(x, y);
@@ -59,7 +59,7 @@ function drawCard(canvas, painter, { x, y, size, angleDeg = 0 }) {
   // The page overlaps the outline, because its own clip is not anti-aliased.
   canvas.translate(-BLEED, -BLEED);
   canvas.scale(1 + (2 * BLEED) / PAGE_SIZE, 1 + (2 * BLEED) / PAGE_SIZE);
-  painter(canvas);
+  renderContent(canvas);
   canvas.restore();
 }
 
@@ -76,38 +76,43 @@ function drawLabel(canvas, text, width) {
   );
 }
 
-function drawBackCalendar(canvas, painters) {
-  drawCard(canvas, createBlotPainter({ blotNumber: 3 }, '#c23a3a'), {
+function drawBackCalendar(canvas, renderers) {
+  drawPageCard(canvas, createBlotRenderer({ blotNumber: 3 }, '#c23a3a'), {
     x: 330,
     y: 470,
     size: 520,
     angleDeg: -15,
   });
-  drawCard(canvas, createBlotPainter({ blotNumber: 2 }, '#0f7a8a'), {
+  drawPageCard(canvas, createBlotRenderer({ blotNumber: 2 }, '#0f7a8a'), {
     x: 670,
     y: 470,
     size: 520,
     angleDeg: 15,
   });
-  drawCard(canvas, painters.first, { x: 500, y: 460, size: 660 });
+  drawPageCard(canvas, renderers.first, { x: 500, y: 460, size: 660 });
   drawLabel(canvas, formatBlotLabel({ blotNumber: 1 }), 440);
 }
 
 function drawRandomBlots(canvas) {
   const blot = { randomSeed: 'R-7K2Q9' };
-  drawCard(canvas, createBlotPainter({ randomSeed: 'R-M4XW8' }, '#ee7f33'), {
+  drawPageCard(canvas, createBlotRenderer({ randomSeed: 'R-M4XW8' }, '#ee7f33'), {
     x: 280,
     y: 280,
     size: 400,
     angleDeg: -12,
   });
-  drawCard(canvas, createBlotPainter({ randomSeed: 'R-9HT3B' }, '#2f7d55'), {
+  drawPageCard(canvas, createBlotRenderer({ randomSeed: 'R-9HT3B' }, '#2f7d55'), {
     x: 725,
     y: 275,
     size: 400,
     angleDeg: 11,
   });
-  drawCard(canvas, createBlotPainter(blot, '#cf3a6b'), { x: 500, y: 580, size: 520, angleDeg: -3 });
+  drawPageCard(canvas, createBlotRenderer(blot, '#cf3a6b'), {
+    x: 500,
+    y: 580,
+    size: 520,
+    angleDeg: -3,
+  });
   drawLabel(canvas, formatBlotLabel(blot), 620);
 }
 
@@ -117,12 +122,12 @@ function drawSpectrumBlot(canvas) {
   SPECTRUM.forEach((colour, index) => {
     const left = index === 0 ? 0 : firstBandLeft + index * bandWidth;
     canvas.clipRect(Skia.XYWHRect(left, 0, PAGE_SIZE, PAGE_SIZE), ClipOp.Intersect, true);
-    createBlotPainter({ blotNumber: 14 }, colour)(canvas);
+    createBlotRenderer({ blotNumber: 14 }, colour)(canvas);
   });
 }
 
 function drawEveryColour(canvas) {
-  drawCard(canvas, drawSpectrumBlot, { x: 500, y: 440, size: 740, angleDeg: -3 });
+  drawPageCard(canvas, drawSpectrumBlot, { x: 500, y: 440, size: 740, angleDeg: -3 });
   drawLabel(canvas, '', 820);
   SPECTRUM.forEach((colour, index) => {
     const x = PAGE_CENTRE + (index - (SPECTRUM.length - 1) / 2) * 106;
@@ -130,17 +135,17 @@ function drawEveryColour(canvas) {
   });
 }
 
-function drawGridShare(canvas, painters) {
+function drawGridShare(canvas, renderers) {
   const cellPitch = 312;
-  painters.grid.forEach((painter, index) => {
+  renderers.grid.forEach((renderContent, index) => {
     const x = PAGE_CENTRE + ((index % 3) - 1) * cellPitch;
     const y = PAGE_CENTRE + (Math.floor(index / 3) - 1) * cellPitch;
-    drawCard(canvas, painter, { x, y, size: 288 });
+    drawPageCard(canvas, renderContent, { x, y, size: 288 });
   });
 }
 
-function drawNoWatermark(canvas, painters) {
-  drawCard(canvas, painters.shared, { x: 500, y: 440, size: 740, angleDeg: 3 });
+function drawNoWatermark(canvas, renderers) {
+  drawPageCard(canvas, renderers.shared, { x: 500, y: 440, size: 740, angleDeg: 3 });
   drawLabel(canvas, 'Watermark', 760);
   drawShape({ colour: '#f4b731', strokeWidth: 16 }, (paint) =>
     canvas.drawLine(170, LABEL_CENTRE_Y + 34, 830, LABEL_CENTRE_Y - 34, paint),
@@ -157,21 +162,21 @@ const PICTURES = {
 
 export async function main() {
   await Promise.all([loadRenderingAssets(), loadShareFonts()]);
-  const painters = {
-    first: await createDrawingPainter(1),
-    shared: await createDrawingPainter(48),
-    grid: await Promise.all(GRID_BLOT_NUMBERS.map(createDrawingPainter)),
+  const renderers = {
+    first: await createDrawingRenderer(1),
+    shared: await createDrawingRenderer(48),
+    grid: await Promise.all(GRID_BLOT_NUMBERS.map(createDrawingRenderer)),
   };
 
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   for (const [name, { background, drawPicture }] of Object.entries(PICTURES)) {
     const image = renderImage({ width: PIXEL_SIZE, height: PIXEL_SIZE }, (canvas) => {
       canvas.drawColor(Skia.Color(background));
       canvas.scale(PIXEL_SIZE / PAGE_SIZE, PIXEL_SIZE / PAGE_SIZE);
-      drawPicture(canvas, painters);
+      drawPicture(canvas, renderers);
     });
-    const outputPath = `${OUTPUT_DIRECTORY}/${name}.jpg`;
-    writeFileSync(outputPath, image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY));
-    console.log(`Wrote ${outputPath}`);
+    writeOutputFile(
+      `${OUTPUT_DIRECTORY}/${name}.jpg`,
+      image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY),
+    );
   }
 }

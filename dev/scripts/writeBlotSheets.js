@@ -2,15 +2,16 @@
  * Writes contact sheets of daily blots to output/blots/.
  * Usage: npm run script dev/scripts/writeBlotSheets.js [firstNumber] [sheetCount]
  */
-import { mkdirSync, writeFileSync } from 'node:fs';
 import labelFontAsset from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
-import { loadData, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { selectFamily } from '../../src/blot/stages/selectFamily';
 import { PAGE_SIZE, PAPER_COLOUR } from '../../src/drawing/constants';
 import { DEFAULT_BLOT_SETTINGS } from '../../src/drawing/createDrawing';
 import { loadBlotAssets } from '../../src/rendering/blot/loadBlotAssets';
 import { renderBlot } from '../../src/rendering/blot/renderBlot';
 import { renderImage } from '../../src/rendering/renderImage';
+import { loadTypeface } from '../node/skiaResources';
+import { writeOutputFile } from '../node/writeOutputFile';
 
 const OUTPUT_DIRECTORY = 'output/blots';
 const COLUMN_COUNT = 8;
@@ -20,7 +21,7 @@ const CELL_SIZE_PX = 250;
 /** In page units. */
 const LABEL = { fontSize: 48, x: 20, y: 980 };
 
-function renderSheet(firstNumber, font) {
+function renderContactSheet(firstNumber, font) {
   const size = { width: COLUMN_COUNT * CELL_SIZE_PX, height: ROW_COUNT * CELL_SIZE_PX };
   return renderImage(size, (canvas) => {
     const labelPaint = Skia.Paint();
@@ -45,18 +46,14 @@ function renderSheet(firstNumber, font) {
 export async function main(args) {
   const [firstNumber = 1, sheetCount = 8] = args.map(Number);
   await loadBlotAssets();
-  const typeface = await loadData(labelFontAsset, (data) =>
-    Skia.Typeface.MakeFreeTypeFaceFromData(data),
-  );
+  const typeface = await loadTypeface(labelFontAsset);
   const font = Skia.Font(typeface, LABEL.fontSize);
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
   for (let sheetIndex = 0; sheetIndex < sheetCount; sheetIndex++) {
     const sheetFirstNumber = firstNumber + sheetIndex * BLOTS_PER_SHEET;
     const filePath = `${OUTPUT_DIRECTORY}/from-${sheetFirstNumber}.png`;
-    const image = renderSheet(sheetFirstNumber, font);
-    writeFileSync(filePath, image.encodeToBytes());
+    const image = renderContactSheet(sheetFirstNumber, font);
+    writeOutputFile(filePath, image.encodeToBytes());
     image.dispose();
-    console.log(`Wrote ${filePath}`);
   }
 }

@@ -2,15 +2,16 @@
  * Writes output/brush-sheet.png and output/brush-details.png (sizes 1 to 80, and 8x zoom).
  * Usage: npm run script dev/scripts/writeBrushSheet.js
  */
-import { mkdirSync, writeFileSync } from 'node:fs';
 import labelFontAsset from '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf';
-import { ClipOp, loadData, Skia } from '@shopify/react-native-skia';
+import { ClipOp, Skia } from '@shopify/react-native-skia';
 import { PAPER_COLOUR } from '../../src/drawing/constants';
 import { DEFAULT_BLOT_SETTINGS } from '../../src/drawing/createDrawing';
 import { DEFAULT_TOOL_SIZES, TOOL_LABELS } from '../../src/drawing/tools';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { renderImage } from '../../src/rendering/renderImage';
 import { renderStrokes } from '../../src/rendering/renderStrokes';
+import { createPaint, loadTypeface } from '../node/skiaResources';
+import { writeOutputFile } from '../node/writeOutputFile';
 import { BLACK, DETAIL_COLUMNS, SHEET_COLUMNS } from './brushSheetColumns';
 
 const OUTPUT_DIRECTORY = 'output';
@@ -27,12 +28,6 @@ const COLOUR_PAIRS = {
   watercolour: ['#2470b8', '#e8467c'],
   crayon: ['#dd3524', '#f2b21c'],
 };
-
-function createPaint(colour) {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(colour));
-  return paint;
-}
 
 function translateStroke(stroke, offsetX, offsetY) {
   const points = stroke.points.map((point) => ({
@@ -84,17 +79,13 @@ function writeSheet(fileName, columns, font) {
       });
     },
   );
-  writeFileSync(`${OUTPUT_DIRECTORY}/${fileName}`, image.encodeToBytes());
-  console.log(`Wrote ${OUTPUT_DIRECTORY}/${fileName}`);
+  writeOutputFile(`${OUTPUT_DIRECTORY}/${fileName}`, image.encodeToBytes());
 }
 
 export async function main() {
   await loadRenderingAssets();
-  const typeface = await loadData(labelFontAsset, (data) =>
-    Skia.Typeface.MakeFreeTypeFaceFromData(data),
-  );
+  const typeface = await loadTypeface(labelFontAsset);
   const font = Skia.Font(typeface, 16);
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeSheet('brush-sheet.png', SHEET_COLUMNS, font);
   writeSheet('brush-details.png', DETAIL_COLUMNS, font);
 }

@@ -3,10 +3,10 @@
  * them, so changing a value here changes how every drawing looks.
  * Usage: npm run script dev/scripts/writeBrushTextures.js
  */
-import { writeFileSync } from 'node:fs';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { createRandom } from '../../src/blot/random/createRandom';
 import { clamp, getFraction } from '../../src/drawing/interpolation';
+import { writeOutputFile } from '../node/writeOutputFile';
 
 const OUTPUT_DIRECTORY = 'assets/textures';
 const TEXTURE_SIZE = 512;
@@ -85,7 +85,7 @@ function standardizeValues(values) {
 }
 
 // Blurred white noise has no lattice, which value noise shows at high zoom.
-function createNoise(octaves) {
+function createBlurredNoise(octaves) {
   const random = createRandom(octaves.join());
   const sums = new Float64Array(TEXEL_COUNT);
   for (const [sigmaX, sigmaY, weight] of octaves) {
@@ -99,24 +99,24 @@ function createNoise(octaves) {
 }
 
 function createGrainChannels(octaves) {
-  const grain = equalizeValues(createNoise(octaves));
+  const grain = equalizeValues(createBlurredNoise(octaves));
   return [grain, grain, grain];
 }
 
 /** Blue is the grain. A brush adds red minus blue to coverage, and green minus blue to deposit. */
 function createWashChannels() {
   const limitNoise = (value) => clamp(value / NOISE_LIMIT, -1, 1);
-  const waviness = createNoise(WAVINESS_OCTAVES).map(
+  const waviness = createBlurredNoise(WAVINESS_OCTAVES).map(
     (value) => WAVINESS_AMPLITUDE * limitNoise(value),
   );
-  const blue = createNoise(WASH_GRAIN_OCTAVES).map(
+  const blue = createBlurredNoise(WASH_GRAIN_OCTAVES).map(
     (value, index) =>
       MEAN_WASH_GRAIN +
       WASH_GRAIN_AMPLITUDE * limitNoise(value) -
       WAVINESS_COMPENSATION * waviness[index],
   );
   const red = blue.map((value, index) => value + waviness[index]);
-  const green = createNoise(WETNESS_OCTAVES).map(
+  const green = createBlurredNoise(WETNESS_OCTAVES).map(
     (value, index) => blue[index] - MAX_DRYNESS * getFraction(WET_THRESHOLD, DRY_THRESHOLD, value),
   );
   return [red, green, blue];
@@ -146,8 +146,6 @@ export function main() {
     wash: createWashChannels(),
   };
   for (const [name, channels] of Object.entries(channelsByName)) {
-    const filePath = `${OUTPUT_DIRECTORY}/${name}.png`;
-    writeFileSync(filePath, encodeTexture(channels));
-    console.log(`Wrote ${filePath}`);
+    writeOutputFile(`${OUTPUT_DIRECTORY}/${name}.png`, encodeTexture(channels));
   }
 }

@@ -2,11 +2,11 @@
  * Writes assets/ink-texture.png: a greyscale map of dried ink, light where the ink lies thin.
  * Usage: npm run script dev/scripts/writeInkTexture.js
  */
-import { writeFileSync } from 'node:fs';
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { ANY_ANGLE_DEG, getDirectionAtAngle } from '../../src/blot/geometry/vectors';
 import { createNoise } from '../../src/blot/random/createNoise';
 import { createRandom } from '../../src/blot/random/createRandom';
+import { writeOutputFile } from '../node/writeOutputFile';
 
 const OUTPUT_PATH = 'assets/ink-texture.png';
 /** In pixels of one page unit. Larger than the page, so that blots can use different parts. */
@@ -101,6 +101,5 @@ export function main() {
     Skia.Data.fromBytes(new Uint8Array(createPixels())),
     TEXTURE_SIZE,
   );
-  writeFileSync(OUTPUT_PATH, image.encodeToBytes());
-  console.log(`Wrote ${OUTPUT_PATH}`);
+  writeOutputFile(OUTPUT_PATH, image.encodeToBytes());
 }

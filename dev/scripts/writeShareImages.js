@@ -1,19 +1,17 @@
 /**
- * Writes every share format, both grids and a set of hard titles to output/share/.
+ * Writes every share format, both grids and edge-case titles to output/share/.
  * Usage: npm run script dev/scripts/writeShareImages.js [font files]
  * CanvasKit has no system fonts, so pass font files to stand in for a phone's fallback fonts.
  */
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { Skia, loadData } from '@shopify/react-native-skia';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { SHARE_FORMATS } from '../../src/rendering/share/getFormatLayout';
 import { getFontProvider, loadShareFonts } from '../../src/rendering/share/loadShareFonts';
 import { describeGrid } from '../../src/sharing/describeGrid';
 import { renderExport } from '../../src/sharing/renderExport';
-import { createDrawingImages } from '../../src/storage/createDrawingImages';
-import { createDrawingStore } from '../../src/storage/createDrawingStore';
-import { createFakeFileStorage } from '../fakeFileStorage';
+import { createImageLibrary } from '../../test/support/sharingFixtures';
+import { loadTypeface } from '../node/skiaResources';
+import { writeOutputFile } from '../node/writeOutputFile';
 import { createSampleDrawing } from '../sampleDrawings/createSampleDrawing';
 
 const OUTPUT_DIRECTORY = 'output/share';
@@ -36,36 +34,24 @@ const TITLES = {
 async function registerFallbackFonts(fontPaths) {
   await loadShareFonts();
   for (const fontPath of fontPaths) {
-    const typeface = await loadData(fontPath, (data) =>
-      Skia.Typeface.MakeFreeTypeFaceFromData(data),
-    );
+    const typeface = await loadTypeface(fontPath);
     getFontProvider().registerFont(typeface, fontPath);
   }
 }
 
-async function createSampleLibrary() {
-  const fileStorage = createFakeFileStorage();
-  const drawingStore = createDrawingStore({ fileStorage, createUuid: randomUUID });
-  await drawingStore.loadLibrary();
-  for (const blotNumber of BLOT_NUMBERS) {
-    if (SKIPPED_BLOT_NUMBERS.includes(blotNumber)) continue;
-    await drawingStore.saveDrawing(createSampleDrawing({ id: randomUUID(), blotNumber }));
-  }
-  return {
-    summaries: drawingStore.getState().summaries,
-    drawingImages: createDrawingImages({ fileStorage, drawingStore }),
-  };
+function createSampleDrawings() {
+  const drawnNumbers = BLOT_NUMBERS.filter((number) => !SKIPPED_BLOT_NUMBERS.includes(number));
+  return drawnNumbers.map((blotNumber) => createSampleDrawing({ id: randomUUID(), blotNumber }));
 }
 
 export async function main(fontPaths) {
   await loadRenderingAssets();
   await registerFallbackFonts(fontPaths);
-  const { summaries, drawingImages } = await createSampleLibrary();
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  const { summaries, drawingImages } = await createImageLibrary(createSampleDrawings());
 
   async function writeImage(name, request) {
     const bytes = await renderExport({ ...request, hasWatermark: true }, drawingImages);
-    writeFileSync(`${OUTPUT_DIRECTORY}/${name}.png`, bytes);
+    writeOutputFile(`${OUTPUT_DIRECTORY}/${name}.png`, bytes);
   }
 
   for (const format of Object.keys(SHARE_FORMATS)) {
@@ -81,5 +67,4 @@ export async function main(fontPaths) {
     const subject = { kind, dayKey: GRID_DAY_KEY };
     await writeImage(kind, { subject, grid: describeGrid(subject, summaries) });
   }
-  console.log(`Wrote ${OUTPUT_DIRECTORY}/`);
 }

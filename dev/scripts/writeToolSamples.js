@@ -1,9 +1,9 @@
 /** Writes the tool buttons' sample strokes. Rendering all eight would delay opening the Canvas. */
-import { mkdirSync, writeFileSync } from 'node:fs';
 import { BASE_COLOURS } from '../../src/colour/baseColours';
 import { DEFAULT_TOOL_SIZES, TOOLS } from '../../src/drawing/tools';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { renderToolSample } from '../../src/rendering/renderToolSample';
+import { writeOutputFile } from '../node/writeOutputFile';
 
 const OUTPUT_DIRECTORY = 'assets/tools';
 /** In pixels, one for each page unit. */
@@ -22,13 +22,10 @@ const COLOUR_NAMES = {
 
 export async function main() {
   await loadRenderingAssets();
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   for (const tool of TOOLS) {
     const colour = BASE_COLOURS.find(({ name }) => name === COLOUR_NAMES[tool]).hex;
     const size = DEFAULT_TOOL_SIZES[tool];
     const image = renderToolSample({ tool, colour, size, opacity: 1, ...IMAGE_SIZE });
-    const outputPath = `${OUTPUT_DIRECTORY}/${tool}.png`;
-    writeFileSync(outputPath, image.encodeToBytes());
-    console.log(`Wrote ${outputPath}`);
+    writeOutputFile(`${OUTPUT_DIRECTORY}/${tool}.png`, image.encodeToBytes());
   }
 }

@@ -2,7 +2,6 @@
  * Writes the two pictures that Android's widget picker shows.
  * Usage: npm run script dev/scripts/writeWidgetPreviews.js
  */
-import { writeFileSync } from 'node:fs';
 import { ClipOp, Skia } from '@shopify/react-native-skia';
 import { addDays } from '../../src/calendar/dayKeys';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
@@ -13,6 +12,7 @@ import { drawText } from '../../src/rendering/share/paragraphs';
 import { planWidgetTimeline } from '../../src/widgetTimeline/planWidgetTimeline';
 import { WIDGET_IMAGE_SIZE, renderBlotImage } from '../../src/widgetTimeline/widgetImages';
 import { WIDGET_COLOURS, WIDGET_METRICS } from '../../widgets/widgetStyle';
+import { writeOutputFile } from '../node/writeOutputFile';
 
 const DAY_KEY = '2026-01-08';
 const STREAK_DAY_OFFSETS = [-1, -2, -3];
@@ -29,7 +29,7 @@ function createRoundedRect(inset, width, height) {
   return Skia.RRectXY(Skia.XYWHRect(inset, inset, width, height), radius, radius);
 }
 
-function drawPage(canvas, { blotNumber }) {
+function drawBlotImage(canvas, { blotNumber }) {
   canvas.save();
   canvas.clipRRect(createRoundedRect(padding, pageSize, pageSize), ClipOp.Intersect, true);
   canvas.translate(padding, padding);
@@ -98,11 +98,9 @@ export async function main() {
       canvas.scale(PIXELS_PER_DP, PIXELS_PER_DP);
       const card = createRoundedRect(0, width, height);
       drawShape({ colour: colours.surface }, (paint) => canvas.drawRRect(card, paint));
-      drawPage(canvas, entry);
+      drawBlotImage(canvas, entry);
       drawCaption(canvas, entry);
     });
-    const outputPath = `assets/widget-preview-${name}.png`;
-    writeFileSync(outputPath, image.encodeToBytes());
-    console.log(`Wrote ${outputPath}`);
+    writeOutputFile(`assets/widget-preview-${name}.png`, image.encodeToBytes());
   }
 }
