@@ -1,6 +1,7 @@
 /** The last verified entitlement, kept in step with the app store. */
 import pTimeout from 'p-timeout';
 import * as v from 'valibot';
+import { getLifecycleChanges } from '../scheduling/getLifecycleChanges';
 import { createPreferenceStore } from '../storage/createPreferenceStore';
 import { isOwnedStatus } from './billingStatus';
 
@@ -74,8 +75,8 @@ export function createEntitlementStore({ billing, preferenceStorage, lifecycleSt
     const removeStatusListener = billing.addStatusListener((status) =>
       status === 'notOwned' ? verifyEntitlement() : unlockIfOwned(status, 'purchase'),
     );
-    const unsubscribeLifecycle = lifecycleStore.subscribe((lifecycle, previousLifecycle) => {
-      if (lifecycle.isForeground && !previousLifecycle.isForeground) verifyEntitlement();
+    const unsubscribeLifecycle = lifecycleStore.subscribe((state, previousState) => {
+      if (getLifecycleChanges(state, previousState).hasEnteredForeground) verifyEntitlement();
     });
     verifyEntitlement();
 

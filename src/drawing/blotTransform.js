@@ -3,6 +3,9 @@
  * blot is mirrored first, then rotated clockwise, both about the page centre.
  */
 
+/** The rotation that one press of "Turn" applies. */
+export const ROTATION_STEP_DEG = 90;
+
 function normalizeDegrees(degrees) {
   return ((degrees % 360) + 360) % 360;
 }

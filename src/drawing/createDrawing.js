@@ -11,9 +11,11 @@ export const DEFAULT_BLOT_SETTINGS = {
   blotLayer: 'below',
 };
 
+export const THUMBNAIL_DIRECTORY_PATH = 'thumbnails';
+
 /** Returns the path relative to the documents directory, whose absolute path can change. */
 export function getThumbnailPath(drawingId) {
-  return `thumbnails/${drawingId}.jpg`;
+  return `${THUMBNAIL_DIRECTORY_PATH}/${drawingId}.jpg`;
 }
 
 /** `blot` is `{ blotNumber }` or `{ randomSeed }`; `creationDate` is a Date. */

@@ -14,6 +14,7 @@ import {
   PAGE_SIZE,
 } from './constants';
 import { getThumbnailPath } from './createDrawing';
+import { countPoints } from './edits';
 import { TOOLS } from './tools';
 
 /** A stroke may leave the page by half its side. */
@@ -38,7 +39,12 @@ function isPoint(point) {
   );
 }
 
-const opacitySchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+export const strokeSizeSchema = v.pipe(
+  v.number(),
+  v.minValue(MIN_STROKE_SIZE),
+  v.maxValue(MAX_STROKE_SIZE),
+);
+export const opacitySchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 const uuidSchema = v.pipe(v.string(), v.uuid());
 
 // Normalized to millisecond precision, so that timestamps sort as strings.
@@ -53,7 +59,7 @@ const timestampSchema = v.pipe(
 const strokeSchema = v.object({
   tool: v.picklist(TOOLS),
   colour: hexColourSchema,
-  size: v.pipe(v.number(), v.minValue(MIN_STROKE_SIZE), v.maxValue(MAX_STROKE_SIZE)),
+  size: strokeSizeSchema,
   opacity: opacitySchema,
   // A plain predicate: an object schema would allocate several objects for each of 20,000 points.
   points: v.custom((points) => Array.isArray(points) && points.length > 0 && points.every(isPoint)),
@@ -68,7 +74,7 @@ function isStroke(stroke) {
 }
 
 function isWithinPointLimit(strokes) {
-  return strokes.reduce((count, stroke) => count + stroke.points.length, 0) <= MAX_POINT_COUNT;
+  return countPoints({ strokes }) <= MAX_POINT_COUNT;
 }
 
 function hasConsistentBlot({ blotKind, blotNumber, randomSeed }) {

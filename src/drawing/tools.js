@@ -12,6 +12,8 @@ export const TOOL_LABELS = {
 };
 
 export const TOOLS = Object.keys(TOOL_LABELS);
+/** The tools that can be the default tool. */
+export const BRUSH_TOOLS = TOOLS.filter((tool) => tool !== 'eraser');
 
 /** Each tool's size in page units until the user changes it. */
 export const DEFAULT_TOOL_SIZES = {

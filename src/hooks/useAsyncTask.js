@@ -1,8 +1,6 @@
 /** Runs cancellable work for a component and reports its progress and outcome. */
 import { useEffect, useEffectEvent, useState } from 'react';
-
-/** Progress is rounded to this many steps, which bounds the renders that a task causes. */
-const PROGRESS_STEP_COUNT = 20;
+import { roundProgress } from '../scheduling/roundProgress';
 
 /**
  * Calls `runTask({ signal, onProgress })` whenever the string `taskKey` changes; null runs nothing.
@@ -19,19 +17,19 @@ export function useAsyncTask(taskKey, runTask) {
     const controller = new AbortController();
     let lastProgress;
 
-    function report(fields) {
+    function reportOutcome(fields) {
       if (!controller.signal.aborted) setOutcome({ taskKey, ...fields });
     }
 
     function handleProgress(fraction) {
-      const progress = Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
-      if (progress !== lastProgress) report({ progress });
+      const progress = roundProgress(fraction);
+      if (progress !== lastProgress) reportOutcome({ progress });
       lastProgress = progress;
     }
 
     startTask({ signal: controller.signal, onProgress: handleProgress }).then(
-      (value) => report({ value }),
-      (error) => report({ error }),
+      (value) => reportOutcome({ value }),
+      (error) => reportOutcome({ error }),
     );
     return () => {
       controller.abort();

@@ -1,6 +1,7 @@
 /** Keeps the scheduled reminders in step with the settings, the drawings and the permission. */
 import { Mutex } from 'async-mutex';
 import * as v from 'valibot';
+import { getLifecycleChanges } from '../scheduling/getLifecycleChanges';
 import { createPreferenceStore } from '../storage/createPreferenceStore';
 
 const stateSchema = v.object({
@@ -83,10 +84,11 @@ export function createReminderScheduler({
     else requestUpdate();
   }
 
-  function handleLifecycleChange({ todayKey, isForeground, isCanvasOpen }, previous) {
-    const hasResumed = isForeground && !previous.isForeground;
-    const hasClosedCanvas = !isCanvasOpen && previous.isCanvasOpen;
-    if (hasResumed || hasClosedCanvas || todayKey !== previous.todayKey) requestUpdate();
+  function handleLifecycleChange(state, previousState) {
+    const changes = getLifecycleChanges(state, previousState);
+    if (changes.hasEnteredForeground || changes.hasLeftCanvas || changes.hasDayChanged) {
+      requestUpdate();
+    }
   }
 
   /** Call it once the settings and the library are loaded. Returns a function that stops it. */

@@ -2,16 +2,16 @@
 import { AlphaType, ColorType } from '@shopify/react-native-skia';
 import { colord } from 'colord';
 import { PAGE_SIZE } from '../drawing/constants';
+import { getBlotKey } from '../drawing/getBlotKey';
 import { clamp } from '../drawing/interpolation';
+import { roundProgress } from '../scheduling/roundProgress';
 import { SLICE_DURATION_MS, STROKE_LAYER_SIZE } from './constants';
 import { recordPicture } from './recordPicture';
 import { renderImage } from './renderImage';
-import { getBlotKey } from './tiles/createCompositeCache';
 import { createLayerStack } from './tiles/createLayerStack';
 
 /** A blot that has not changed for this long is no longer being dragged, and is worth caching. */
 const BLOT_DEBOUNCE_MS = 150;
-const PROGRESS_STEP_COUNT = 20;
 const SINGLE_PIXEL = {
   width: 1,
   height: 1,
@@ -26,8 +26,8 @@ const SINGLE_PIXEL = {
 export function createCanvasRenderer({ onPicture, onProgress }) {
   const layers = createLayerStack();
   let page = null;
-  let sliceTimer = null;
-  let isOpening = true;
+  let sliceTimeoutId = null;
+  let isInitialRender = true;
   let reportedProgress = null;
 
   function drawPage(canvas) {
@@ -37,42 +37,43 @@ export function createCanvasRenderer({ onPicture, onProgress }) {
   /** Returns the rendered fraction of the strokes, rounded down to a step; null when complete. */
   function getProgress() {
     const fraction = layers.getPageLayer().getProgress();
-    return fraction < 1 ? Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT : null;
+    return fraction < 1 ? roundProgress(fraction) : null;
   }
 
   function reportProgress() {
     const progress = getProgress();
-    isOpening = progress !== null;
+    isInitialRender = progress !== null;
     if (progress !== reportedProgress) onProgress?.(progress);
     reportedProgress = progress;
   }
 
   function scheduleSlice() {
-    if (sliceTimer === null && layers.hasPendingWork()) sliceTimer = setTimeout(renderSlice, 0);
+    if (sliceTimeoutId === null && layers.hasPendingWork())
+      sliceTimeoutId = setTimeout(renderSlice, 0);
   }
 
   function publishPage() {
     if (!page) return;
     onPicture(recordPicture(drawPage));
-    if (isOpening) reportProgress();
+    if (isInitialRender) reportProgress();
     scheduleSlice();
   }
 
   function renderSlice() {
-    sliceTimer = null;
+    sliceTimeoutId = null;
     const deadlineMs = performance.now() + SLICE_DURATION_MS;
     const hasChanged =
       layers.renderDisplayedLayers(deadlineMs) || layers.renderIdleWork(page, deadlineMs);
-    // Each picture costs tile uploads, so an opening page is shown once for each progress step.
-    const isThrottled = isOpening && getProgress() === reportedProgress;
+    // Each picture costs tile uploads, so the initial render is shown once for each progress step.
+    const isThrottled = isInitialRender && getProgress() === reportedProgress;
     if (hasChanged && !isThrottled) publishPage();
     else scheduleSlice();
   }
 
   function invalidateBlot() {
     layers.clearComposites();
-    clearTimeout(sliceTimer);
-    sliceTimer = setTimeout(renderSlice, BLOT_DEBOUNCE_MS);
+    clearTimeout(sliceTimeoutId);
+    sliceTimeoutId = setTimeout(renderSlice, BLOT_DEBOUNCE_MS);
   }
 
   /**
@@ -104,10 +105,10 @@ export function createCanvasRenderer({ onPicture, onProgress }) {
   /** Returns the page's `#rrggbb` colour at a position in page units. */
   function readColour({ x, y }) {
     const pixelsPerUnit = layers.getPixelsPerUnit();
-    const toPixel = (value) =>
+    const toPixelIndex = (value) =>
       Math.floor(clamp(value * pixelsPerUnit, 0, PAGE_SIZE * pixelsPerUnit - 1));
     const image = renderImage(SINGLE_PIXEL, (canvas) => {
-      canvas.translate(-toPixel(x), -toPixel(y));
+      canvas.translate(-toPixelIndex(x), -toPixelIndex(y));
       canvas.scale(pixelsPerUnit, pixelsPerUnit);
       drawPage(canvas);
     });
@@ -124,7 +125,7 @@ export function createCanvasRenderer({ onPicture, onProgress }) {
   }
 
   function dispose() {
-    clearTimeout(sliceTimer);
+    clearTimeout(sliceTimeoutId);
     layers.dispose();
   }
 

@@ -19,3 +19,9 @@ export function renderImage({ width, height }, drawContent) {
     surface.dispose();
   }
 }
+
+/** Returns a decoded RGBA copy of `image`, which the caller disposes. */
+export function copyImage(image) {
+  const size = { width: image.width(), height: image.height() };
+  return renderImage(size, (canvas) => canvas.drawImage(image, 0, 0));
+}

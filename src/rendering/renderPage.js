@@ -1,8 +1,10 @@
 /** Composes a page for the Canvas, thumbnails, Replay and every export. */
-import { ClipOp, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
-import { PAPER_COLOUR } from '../drawing/constants';
+import { ClipOp, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { PAGE_SIZE, PAPER_COLOUR } from '../drawing/constants';
 import { renderBlot } from './blot/renderBlot';
+import { drawScaledImage } from './drawScaledImage';
 import { PAGE_RECT } from './geometry/rects';
+import { renderImage } from './renderImage';
 
 /** Fills the clip with paper, then draws the blot and the strokes in the page's order. */
 export function composePage(canvas, page, { drawBlot, drawStrokes }) {
@@ -16,11 +18,6 @@ export function composePage(canvas, page, { drawBlot, drawStrokes }) {
   }
 }
 
-function drawStrokeLayer(canvas, image) {
-  const sourceRect = { x: 0, y: 0, width: image.width(), height: image.height() };
-  canvas.drawImageRectOptions(image, sourceRect, PAGE_RECT, FilterMode.Linear, MipmapMode.Linear);
-}
-
 /**
  * Draws in page units. `strokeLayer` is an image of any size that covers the page, or null for the
  * bare blot.
@@ -30,7 +27,16 @@ export function renderPage(canvas, { page, strokeLayer }) {
   canvas.clipRect(PAGE_RECT, ClipOp.Intersect, false);
   composePage(canvas, page, {
     drawBlot: () => renderBlot(canvas, page),
-    drawStrokes: () => strokeLayer && drawStrokeLayer(canvas, strokeLayer),
+    drawStrokes: () =>
+      strokeLayer && drawScaledImage(canvas, strokeLayer, PAGE_RECT, MipmapMode.Linear),
   });
   canvas.restore();
+}
+
+/** Returns `renderPage`'s output as an image `pixelSize` square, which the caller disposes. */
+export function renderPageImage({ page, strokeLayer }, pixelSize) {
+  return renderImage({ width: pixelSize, height: pixelSize }, (canvas) => {
+    canvas.scale(pixelSize / PAGE_SIZE, pixelSize / PAGE_SIZE);
+    renderPage(canvas, { page, strokeLayer });
+  });
 }

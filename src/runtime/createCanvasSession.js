@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createDragRouter } from '../drawing/createDragRouter';
 import { createDrawingEditor } from '../drawing/createDrawingEditor';
 import { createCanvasRenderer } from '../rendering/createCanvasRenderer';
+import { getLifecycleChanges } from '../scheduling/getLifecycleChanges';
 import { throttleToFrameRate } from '../scheduling/throttleToFrameRate';
 import { createAutosave } from '../storage/createAutosave';
 
@@ -34,7 +35,7 @@ export function createCanvasSession({ runtime, drawing, strokeLayer, onPicture }
     else if (previousState.liveStroke) renderer.setLiveStroke(null);
   });
   const unsubscribeFromLifecycle = lifecycleStore.subscribe((state, previousState) => {
-    if (previousState.isForeground && !state.isForeground) saveAll();
+    if (getLifecycleChanges(state, previousState).hasLeftForeground) saveAll();
   });
   const unsubscribeFromLibrary = drawingStore.subscribe(autosave.loadNewerRevision);
 

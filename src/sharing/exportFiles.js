@@ -1,5 +1,5 @@
 /** The files behind the Share sheet, in the cache directory. */
-import { tryCacheUpdate } from '../storage/images/tryCacheUpdate';
+import { tryCacheUpdate } from '../storage/tryCacheUpdate';
 
 const DIRECTORY_PATH = 'exports';
 // The preview has its own file, so it never replaces one that another app is still reading.

@@ -1,6 +1,7 @@
 /** Schedules a drawing's strokes for Replay: at their own pace, sped up to fit the time limit. */
+import { clamp } from '../drawing/interpolation';
 
-/** Under the promised 10 s by enough to read the drawing first. */
+/** Replay ends within 10 s of the press, including the time to read the drawing's file. */
 const MAX_DURATION_MS = 9500;
 const BARE_BLOT_DURATION_MS = 600;
 /** Follows each stroke; the real pauses between strokes are not recorded. */
@@ -14,7 +15,7 @@ export function createReplayTimeline(strokes) {
   const recordedTimesMs = strokes.map(({ points }) => {
     const timesMs = points.map(({ t }, index) => {
       const intervalMs = index === 0 ? 0 : t - points[index - 1].t;
-      drawingTimeMs += Math.min(Math.max(intervalMs, 0), MAX_POINT_INTERVAL_MS);
+      drawingTimeMs += clamp(intervalMs, 0, MAX_POINT_INTERVAL_MS);
       return drawingTimeMs;
     });
     drawingTimeMs += STROKE_GAP_MS;

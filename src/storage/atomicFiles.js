@@ -1,5 +1,6 @@
 /** Whole-file writes on a `fileStorage` directory, whose own `writeFile` is not atomic. */
 import * as v from 'valibot';
+import { tryCacheUpdate } from './tryCacheUpdate';
 
 export const TEMPORARY_SUFFIX = '.tmp';
 
@@ -22,12 +23,7 @@ export async function readCacheFile(directory, path, schema) {
   }
 }
 
-/** Returns whether `value` was written. A failure loses no data, so the caller only tries later. */
-export async function writeCacheFile(directory, path, value) {
-  try {
-    await writeFileAtomically(directory, path, JSON.stringify(value));
-    return true;
-  } catch {
-    return false;
-  }
+/** Returns whether `value` was written. A failure loses no data, so the caller retries later. */
+export function writeCacheFile(directory, path, value) {
+  return tryCacheUpdate(() => writeFileAtomically(directory, path, JSON.stringify(value)));
 }

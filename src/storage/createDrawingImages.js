@@ -1,9 +1,8 @@
 /** A drawing's thumbnail and stroke layer: read from their caches, or rendered when those miss. */
 import { Mutex } from 'async-mutex';
-import { PAGE_SIZE } from '../drawing/constants';
 import { createSummary } from '../drawing/createSummary';
 import { renderImage } from '../rendering/renderImage';
-import { renderPage } from '../rendering/renderPage';
+import { renderPageImage } from '../rendering/renderPage';
 import { renderStrokeLayer } from '../rendering/renderStrokeLayer';
 import { yieldToEventLoop } from '../scheduling/yieldToEventLoop';
 import { createStrokeLayerCache } from './images/createStrokeLayerCache';
@@ -11,14 +10,11 @@ import { createThumbnailCache } from './images/createThumbnailCache';
 import { decodeImage } from './images/decodeImage';
 import { encodeThumbnail, encodeThumbnailUri } from './images/thumbnailFormat';
 
-/** In pixels: two for each point of Today's card on a phone. */
+/** In pixels: two for each dp of Today's card on a phone. */
 export const THUMBNAIL_SIZE = 640;
 
 function renderThumbnail(page, strokeLayer) {
-  return renderImage({ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }, (canvas) => {
-    canvas.scale(THUMBNAIL_SIZE / PAGE_SIZE, THUMBNAIL_SIZE / PAGE_SIZE);
-    renderPage(canvas, { page, strokeLayer });
-  });
+  return renderPageImage({ page, strokeLayer }, THUMBNAIL_SIZE);
 }
 
 /**
@@ -92,7 +88,7 @@ export function createDrawingImages({ fileStorage, drawingStore }) {
       .finally(() => layerRequests.delete(request));
   }
 
-  /** The stored drawing can be newer than `summary`, so the layer comes with its own. */
+  /** The stored drawing can be newer than `summary`, so this returns the layer's summary. */
   async function loadThumbnailSource(summary, signal) {
     const cachedLayer = await layerCache.readLayer(summary);
     if (cachedLayer) return { summary, strokeLayer: cachedLayer };

@@ -1,10 +1,10 @@
 /**
  * The stored summary index, and its journal: one empty file for each drawing written since. The
- * journal tells a launch what to reread without a look at every drawing's file.
+ * journal tells a launch what to reread without reading every file's metadata.
  */
 import * as v from 'valibot';
 import { readCacheFile, writeCacheFile } from './atomicFiles';
-import { tryCacheUpdate } from './images/tryCacheUpdate';
+import { tryCacheUpdate } from './tryCacheUpdate';
 
 const INDEX_PATH = 'index/summaries.json';
 const JOURNAL_DIRECTORY = 'index/journal';

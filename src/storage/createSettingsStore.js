@@ -2,8 +2,8 @@
 import * as v from 'valibot';
 import { BASE_COLOURS } from '../colour/baseColours';
 import { hexColourSchema } from '../colour/hexColourSchema';
-import { MAX_STROKE_SIZE, MIN_STROKE_SIZE } from '../drawing/constants';
-import { DEFAULT_TOOL_SIZES, TOOLS } from '../drawing/tools';
+import { opacitySchema, strokeSizeSchema } from '../drawing/drawingSchema';
+import { BRUSH_TOOLS, DEFAULT_TOOL_SIZES, TOOLS } from '../drawing/tools';
 import { createPreferenceStore } from './createPreferenceStore';
 
 /** Returns an object schema that falls back, as a whole, to the fallbacks of its `entries`. */
@@ -13,17 +13,16 @@ function createGroupSchema(entries) {
 }
 
 function createToolSchema(tool) {
-  const sizeSchema = v.pipe(v.number(), v.minValue(MIN_STROKE_SIZE), v.maxValue(MAX_STROKE_SIZE));
   return createGroupSchema({
-    size: v.fallback(sizeSchema, DEFAULT_TOOL_SIZES[tool]),
-    opacity: v.fallback(v.pipe(v.number(), v.minValue(0), v.maxValue(1)), 1),
+    size: v.fallback(strokeSizeSchema, DEFAULT_TOOL_SIZES[tool]),
+    opacity: v.fallback(opacitySchema, 1),
   });
 }
 
 const settingsSchema = v.object({
   reminderOn: v.fallback(v.boolean(), false),
   reminderTime: v.fallback(v.pipe(v.string(), v.isoTime()), '18:00'),
-  defaultTool: v.fallback(v.pipe(v.picklist(TOOLS), v.notValue('eraser')), 'pen'),
+  defaultTool: v.fallback(v.picklist(BRUSH_TOOLS), 'pen'),
   lastOpenedBlot: v.fallback(v.pipe(v.number(), v.integer(), v.minValue(1)), 1),
   themeMode: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
   hapticsOn: v.fallback(v.boolean(), true),

@@ -1,5 +1,6 @@
 /** Decides when sync runs, and publishes its status. */
 import { createStore } from 'zustand/vanilla';
+import { getLifecycleChanges } from '../scheduling/getLifecycleChanges';
 import { addCallTimeouts } from './addCallTimeouts';
 import { CloudError } from './CloudError';
 import { createSyncPass } from './createSyncPass';
@@ -98,10 +99,10 @@ export function createSyncEngine({ network, ...dependencies }) {
     if (isEdit || status !== previousState.status) requestSync();
   }
 
-  function handleLifecycleChange({ isForeground, isCanvasOpen }, previousState) {
-    const hasCanvasClosed = previousState.isCanvasOpen && !isCanvasOpen;
-    if (!isForeground) clearTimeout(timeoutId);
-    else if (!previousState.isForeground || hasCanvasClosed) requestSync();
+  function handleLifecycleChange(state, previousState) {
+    const { hasEnteredForeground, hasLeftCanvas } = getLifecycleChanges(state, previousState);
+    if (!state.isForeground) clearTimeout(timeoutId);
+    else if (hasEnteredForeground || hasLeftCanvas) requestSync();
   }
 
   function handleConnectionChange(isNowConnected) {

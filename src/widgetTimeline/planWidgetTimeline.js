@@ -4,6 +4,7 @@ import { formatBlotLabel } from '../blot/blotReference';
 import { getBlotNumber } from '../blot/getBlotNumber';
 import { computeStreak } from '../calendar/computeStreak';
 import { addDays, formatDayKey } from '../calendar/dayKeys';
+import { getMarkedDayKeys } from '../calendar/getMarkedDayKeys';
 import { getWeekDayKeys } from '../calendar/getWeekDayKeys';
 import { findLatestDrawing } from '../drawing/findLatestDrawing';
 
@@ -58,7 +59,7 @@ function createEntry({ dayKey, drawing, markedDayKeys }) {
  * whether a drawing can be shown yet. No value is null: iOS stores entries as a property list.
  */
 export function planWidgetTimeline({ todayKey, summaries, hasThumbnail }) {
-  const markedDayKeys = [...new Set(summaries.map(({ dayKey }) => dayKey))];
+  const markedDayKeys = getMarkedDayKeys(summaries);
   const entries = Array.from({ length: TIMELINE_DAY_COUNT }, (_, dayOffset) => {
     const dayKey = addDays(todayKey, dayOffset);
     const summary = findLatestDrawing(summaries, { blotNumber: getBlotNumber(dayKey) });

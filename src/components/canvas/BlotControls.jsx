@@ -8,6 +8,7 @@ import RefreshCcwDot from 'lucide-react-native/icons/refresh-ccw-dot';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet } from 'react-native';
 import { useColours, useThemedStyles } from '../../context/ColoursContext';
+import { ROTATION_STEP_DEG } from '../../drawing/blotTransform';
 import {
   applyHorizontalFlip,
   applyRotation,
@@ -18,8 +19,6 @@ import { useDrawingValue } from '../../hooks/useCanvasState';
 import { RADIUS, SIZE } from '../../theme';
 import { Card, SpringPressable } from '../shared';
 import { ControlLabel } from './ControlLabel';
-
-const ROTATION_STEP_DEG = 90;
 
 function BlotButton({ icon: Icon, caption, label = caption, isSelected, onPress, style }) {
   const colours = useColours();

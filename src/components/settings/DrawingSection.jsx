@@ -2,14 +2,12 @@
 import Hand from 'lucide-react-native/icons/hand';
 import PenTool from 'lucide-react-native/icons/pen-tool';
 import { StyleSheet, View } from 'react-native';
-import { TOOLS } from '../../drawing/tools';
+import { BRUSH_TOOLS } from '../../drawing/tools';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useSetting } from '../../hooks/useSetting';
 import { SPACING } from '../../theme';
 import { ToolGrid } from '../canvas/ToolGrid';
 import { Row, RowGroup, SwitchRow } from '../shared';
-
-const DEFAULT_TOOL_OPTIONS = TOOLS.filter((tool) => tool !== 'eraser');
 
 function getToolColumnCount({ isNarrow, hasLargeText }) {
   if (hasLargeText) return 2;
@@ -26,7 +24,7 @@ export function DrawingSection() {
         <Row icon={PenTool} label="Default tool" description="In your hand when a page opens" />
         <View style={styles.tools}>
           <ToolGrid
-            tools={DEFAULT_TOOL_OPTIONS}
+            tools={BRUSH_TOOLS}
             selectedTool={defaultTool}
             onSelect={setDefaultTool}
             columnCount={columnCount}

@@ -4,13 +4,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { formatBlotLabel } from '../../blot/blotReference';
-import { flipBlotHorizontally, rotateBlot } from '../../drawing/blotTransform';
+import { ROTATION_STEP_DEG, flipBlotHorizontally, rotateBlot } from '../../drawing/blotTransform';
 import { DEFAULT_BLOT_SETTINGS } from '../../drawing/createDrawing';
 import { SPACING } from '../../theme';
 import { BlotPicture } from '../drawing/BlotPicture';
 import { IconButton } from '../shared';
-
-const TURN_DEG = 90;
 
 /** Returns the blot transform that looks like `orientation`. */
 export function getBlotTransform({ angleDeg, isMirrored }) {
@@ -32,7 +30,8 @@ export function BlotPreview({ blotNumber, size, orientation, onOrientationChange
   }));
 
   function handleTurnPress() {
-    onOrientationChange({ angleDeg: angleDeg + (isMirrored ? -TURN_DEG : TURN_DEG), isMirrored });
+    const deltaDeg = isMirrored ? -ROTATION_STEP_DEG : ROTATION_STEP_DEG;
+    onOrientationChange({ angleDeg: angleDeg + deltaDeg, isMirrored });
   }
 
   function handleFlipPress() {

@@ -1,7 +1,8 @@
 /** Renders a week or month of drawings as one image. */
-import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { MipmapMode, Skia } from '@shopify/react-native-skia';
 import { formatBlotLabel } from '../../blot/blotReference';
 import { PAPER_COLOUR } from '../../drawing/constants';
+import { drawScaledImage } from '../drawScaledImage';
 import { createSurface } from '../renderImage';
 import { drawShape } from './drawShape';
 import { drawWatermark } from './drawWatermark';
@@ -37,11 +38,6 @@ function drawCellLabel(canvas, { label, labelRect }, summary) {
   drawText(canvas, formatBlotLabel(summary), { ...DETAIL_STYLE, fontSize }, blotRect);
 }
 
-function drawCellImage(canvas, { rect }, image) {
-  const sourceRect = { x: 0, y: 0, width: image.width(), height: image.height() };
-  canvas.drawImageRectOptions(image, sourceRect, rect, FilterMode.Linear, MipmapMode.Nearest);
-}
-
 /**
  * `summariesByDay` maps a day key to its cell's summary. `loadCellImage(summary)` is awaited for
  * one cell at a time, and its image is disposed before the next. The caller disposes the result.
@@ -63,7 +59,7 @@ export async function renderGridImage({
       drawCellLabel(canvas, cell, summary);
       if (summary) {
         const image = await loadCellImage(summary);
-        drawCellImage(canvas, cell, image);
+        drawScaledImage(canvas, image, cell.rect, MipmapMode.Nearest);
         image.dispose();
       } else {
         drawShape({ colour: PAPER_COLOUR }, (paint) => canvas.drawRect(cell.rect, paint));

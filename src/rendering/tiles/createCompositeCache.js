@@ -3,15 +3,8 @@
  * only copies tiles: it neither shades the blot nor blends a layer.
  */
 import { ClipOp } from '@shopify/react-native-skia';
-import { getBlotSeed } from '../../blot/blotReference';
 import { renderBlot } from '../blot/renderBlot';
 import { composePage } from '../renderPage';
-
-/** Returns a string that changes whenever the page's blot looks different. */
-export function getBlotKey(page) {
-  const { rotationDeg, flipH, flipV, blotStyle, blotLayer } = page;
-  return JSON.stringify([getBlotSeed(page), rotationDeg, flipH, flipV, blotStyle, blotLayer]);
-}
 
 export function createCompositeCache({ grid, surface }) {
   /** Maps a tile to `{ blotImage, strokeImage, image }`; the layer owns `strokeImage`. */

@@ -1,10 +1,10 @@
 /** Rendered stroke layers in the cache directory: one file a drawing, named by its strokes. */
 import { Mutex } from 'async-mutex';
-import { renderImage } from '../../rendering/renderImage';
+import { copyImage } from '../../rendering/renderImage';
 import { writeFileAtomically } from '../atomicFiles';
+import { tryCacheUpdate } from '../tryCacheUpdate';
 import { formatEntryName, getStrokeLayerKey, parseEntryName } from './imageKeys';
 import { decodeStrokeLayer, encodeStrokeLayer } from './strokeLayerFormat';
-import { tryCacheUpdate } from './tryCacheUpdate';
 
 const DIRECTORY_PATH = 'stroke-layers';
 const MAX_BYTE_COUNT = 100_000_000;
@@ -13,11 +13,6 @@ const EVICTION_TARGET_BYTE_COUNT = 90_000_000;
 
 function getLayerPath(summary) {
   return `${DIRECTORY_PATH}/${formatEntryName(summary.id, getStrokeLayerKey(summary))}`;
-}
-
-function copyImage(image) {
-  const size = { width: image.width(), height: image.height() };
-  return renderImage(size, (canvas) => canvas.drawImage(image, 0, 0));
 }
 
 export function createStrokeLayerCache(cacheDirectory) {
@@ -33,7 +28,7 @@ export function createStrokeLayerCache(cacheDirectory) {
   }
 
   /** Takes ownership of `image`. */
-  function keepInMemory(summary, image) {
+  function cacheDecodedLayer(summary, image) {
     setRecentLayer({ drawingId: summary.id, path: getLayerPath(summary), image });
   }
 
@@ -71,7 +66,7 @@ export function createStrokeLayerCache(cacheDirectory) {
         const bytes = await cacheDirectory.readBytes(path).catch(() => null);
         const image = bytes && decodeStrokeLayer(bytes);
         if (!image) return null;
-        keepInMemory(summary, image);
+        cacheDecodedLayer(summary, image);
       }
       return copyImage(recentLayer.image);
     },
@@ -79,7 +74,7 @@ export function createStrokeLayerCache(cacheDirectory) {
     /** Reads `image` before it returns, so the caller may dispose of it without waiting. */
     async writeLayer(summary, image) {
       if (recentLayer?.path === getLayerPath(summary)) return;
-      keepInMemory(summary, copyImage(image));
+      cacheDecodedLayer(summary, copyImage(image));
       // Another drawing's layer can replace the one in memory while this one is being encoded.
       const imageCopy = copyImage(image);
       await updateFiles(async () => {

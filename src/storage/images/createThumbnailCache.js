@@ -4,13 +4,12 @@
  */
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { getThumbnailPath } from '../../drawing/createDrawing';
+import { THUMBNAIL_DIRECTORY_PATH, getThumbnailPath } from '../../drawing/createDrawing';
 import { writeFileAtomically } from '../atomicFiles';
+import { tryCacheUpdate } from '../tryCacheUpdate';
 import { formatEntryName, getPageKey, parseEntryName } from './imageKeys';
 import { isCompleteThumbnail } from './thumbnailFormat';
-import { tryCacheUpdate } from './tryCacheUpdate';
 
-const IMAGE_DIRECTORY_PATH = 'thumbnails';
 const KEY_DIRECTORY_PATH = 'index/thumbnails';
 
 function getKeyPath(drawingId, pageKey) {
@@ -26,7 +25,7 @@ export function createThumbnailCache(documents) {
     return pageKeys.get(summary.id) === getPageKey(summary);
   }
 
-  // The key goes first and returns last, so a kill never leaves it beside another page's image.
+  // A key is removed before its image changes and written after, so a kill leaves no stale key.
   async function removeKey(drawingId) {
     if (!pageKeys.has(drawingId)) return;
     await documents.removeFile(getKeyPath(drawingId, pageKeys.get(drawingId)));
@@ -77,10 +76,10 @@ export function createThumbnailCache(documents) {
           setState({ changedDrawingId: drawingId });
         }
         // An interrupted write leaves an image or a temporary file that has no key.
-        for (const fileName of await documents.listFileNames(IMAGE_DIRECTORY_PATH)) {
+        for (const fileName of await documents.listFileNames(THUMBNAIL_DIRECTORY_PATH)) {
           const [drawingId] = fileName.split('.');
           if (matchesDrawingId(drawingId)) {
-            await documents.removeFile(`${IMAGE_DIRECTORY_PATH}/${fileName}`);
+            await documents.removeFile(`${THUMBNAIL_DIRECTORY_PATH}/${fileName}`);
           }
         }
       }),

@@ -1,5 +1,5 @@
 /** The keys that tell whether a cached image is current, and the file names that hold them. */
-import { getBlotSeed } from '../../blot/blotReference';
+import { getBlotKey } from '../../drawing/getBlotKey';
 
 /** Increment when a release changes the pixels of a brush or a blot. */
 const RENDERER_VERSION = 1;
@@ -11,18 +11,7 @@ export function getStrokeLayerKey({ strokesKey }) {
 
 /** Covers all that shows on the page, so a new title or sync state leaves the key unchanged. */
 export function getPageKey(summary) {
-  const { rotationDeg, flipH, flipV, blotStyle, blotLayer } = summary;
-  return [
-    getStrokeLayerKey(summary),
-    getBlotSeed(summary),
-    rotationDeg.toFixed(2),
-    Number(flipH),
-    Number(flipV),
-    blotStyle.colour.slice(1),
-    blotStyle.opacity.toFixed(3),
-    blotStyle.mode,
-    blotLayer,
-  ].join('-');
+  return `${getStrokeLayerKey(summary)}-${getBlotKey(summary)}`;
 }
 
 export function formatEntryName(drawingId, key) {
