@@ -2,7 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createReminderQueue } from '../src/reminders/createReminderQueue';
 import { REMINDER_MESSAGE } from '../src/reminders/planReminders';
-import { createFakePreferenceStorage } from './support/createFakePreferenceStorage';
+import { createFakePreferenceStorage } from './support/services/createFakePreferenceStorage';
 
 /**
  * `permission` is 'undetermined', 'granted' or 'denied'. `promptResponse` is what an undetermined

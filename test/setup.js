@@ -29,7 +29,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('./support/uuids').createTestUuid }));
+
+// Seeded, so that "Random blot" opens the same codes on every run.
+Math.random = require('../src/blot/random/createRandom').createRandom('tests').nextFraction;
 
 // CanvasKit is initialized inside the test realm: its instanceof checks reject foreign arrays.
 module.exports = async function setUpCanvasKit() {

@@ -9,7 +9,7 @@ import { SHARE_FORMATS } from '../../src/rendering/share/getFormatLayout';
 import { getFontProvider, loadShareFonts } from '../../src/rendering/share/loadShareFonts';
 import { describeGrid } from '../../src/sharing/describeGrid';
 import { renderExport } from '../../src/sharing/renderExport';
-import { createImageLibrary } from '../../test/support/sharingFixtures';
+import { createImageLibrary } from '../../test/support/fixtures/imageFixtures';
 import { loadTypeface } from '../node/skiaResources';
 import { writeOutputFile } from '../node/writeOutputFile';
 import { createSampleDrawing } from '../sampleDrawings/createSampleDrawing';

@@ -1,6 +1,6 @@
 /** Acceptance check 1: a fresh install has no drawings and shows the current number. */
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/app/renderApp';
 
 test.each(['Calendar', 'Gallery'])('%s shows the empty state', async (screenName) => {
   await renderApp();

@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
+/** Acceptance check 2: the blot depends on the local date alone. */
 import { Picture } from '@shopify/react-native-skia';
 import { screen, within } from '@testing-library/react-native';
-import { PAGE_SIZE } from '../../src/drawing/constants';
-import { renderImage } from '../../src/rendering/renderImage';
-import { TABLET_WINDOW, renderApp } from '../support/renderApp';
+import { TABLET_WINDOW, renderApp } from '../support/app/renderApp';
+import { hashBitmap, rasterizePicture } from '../support/rendering/bitmaps';
 import { setTimeZone } from '../support/setTimeZone';
 
 /** Starts a fresh install, and returns the label and a hash of the pixels of its blot. */
@@ -12,11 +11,9 @@ async function readBlotOnFreshDevice(deviceOptions) {
   const blotView = screen.getByRole('img', { name: /^Ink blot/ });
   const label = blotView.props['aria-label'];
   const { picture } = within(blotView).UNSAFE_getByType(Picture).props;
-  const image = renderImage({ width: PAGE_SIZE, height: PAGE_SIZE }, (canvas) =>
-    canvas.drawPicture(picture),
-  );
+  const pixelHash = hashBitmap(rasterizePicture(picture));
   screen.unmount();
-  return { label, pixelHash: createHash('sha256').update(image.readPixels()).digest('hex') };
+  return { label, pixelHash };
 }
 
 test('a phone and a tablet in different zones show the same blot on the same date', async () => {

@@ -1,5 +1,6 @@
+/** Acceptance check 3: the number rises by 1 at local midnight. */
 import { screen } from '@testing-library/react-native';
-import { advanceTime, renderApp, restartApp, setAppState } from '../support/renderApp';
+import { advanceTime, renderApp, restartApp, setAppState } from '../support/app/renderApp';
 
 const BEFORE_MIDNIGHT = new Date(2027, 0, 7, 23, 59);
 const MIDNIGHT = new Date(2027, 0, 8);

@@ -1,7 +1,8 @@
 /** Acceptance check 4: a finished drawing reopens as it was left, and marks today. */
 import { screen } from '@testing-library/react-native';
-import { drawStroke, readCanvasHash } from '../support/canvasInput';
-import { pressButton, readStoredDrawings, renderApp, restartApp } from '../support/renderApp';
+import { drawStroke, readCanvasHash } from '../support/app/canvasInput';
+import { pressButton, renderApp, restartApp } from '../support/app/renderApp';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
 
 const POINTS_ACROSS_BLOT = [
   { x: 100, y: 480 },

@@ -1,7 +1,8 @@
 /** Acceptance check 5: drawings on days 1 to 3, none on day 4, viewed on day 5. */
 import { screen } from '@testing-library/react-native';
-import { createDayDrawing, renderLibrary } from '../support/libraryFixtures';
-import { pressButton } from '../support/renderApp';
+import { pressButton } from '../support/app/renderApp';
+import { renderLibrary } from '../support/app/renderScreens';
+import { createDayDrawing } from '../support/fixtures/libraryFixtures';
 
 describe.each(['Today', 'Calendar'])('%s', (screenName) => {
   beforeEach(async () => {

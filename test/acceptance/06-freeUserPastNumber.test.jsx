@@ -1,8 +1,8 @@
 /** Acceptance check 6: a locked app sells a past number and refuses a future one. */
 import { screen } from '@testing-library/react-native';
-import { TEST_BLOT_NUMBER } from '../support/fixtures';
-import { renderApp } from '../support/renderApp';
-import { findHeading, submitBlotInput } from '../support/unlockActions';
+import { findHeading, renderApp } from '../support/app/renderApp';
+import { submitBlotInput } from '../support/app/unlockActions';
+import { TEST_BLOT_NUMBER } from '../support/fixtures/drawingFixtures';
 
 test("today's number minus 5 opens Unlock", async () => {
   await renderApp();

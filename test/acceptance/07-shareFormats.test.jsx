@@ -1,9 +1,9 @@
 /** Acceptance check 7: each share format, checked on the decoded file. */
 import { getFormatLayout } from '../../src/rendering/share/getFormatLayout';
-import { decodeBitmap, getColour, isOpaque } from '../support/bitmaps';
-import { pressButton, pressControl, renderApp } from '../support/renderApp';
-import { hasWatermark, openResult, shareImage } from '../support/shareActions';
-import { DOT_COLOUR, createDotDrawing, getDotPixel } from '../support/sharingFixtures';
+import { decodeBitmap, getColour, isOpaque } from '../support/rendering/bitmaps';
+import { pressButton, pressControl, renderApp } from '../support/app/renderApp';
+import { hasWatermark, openResult, shareImage } from '../support/app/shareActions';
+import { DOT_COLOUR, createDotDrawing, getDotPixel } from '../support/fixtures/imageFixtures';
 
 test.each([
   { label: 'Square', format: 'square', width: 1080, height: 1080 },

@@ -1,10 +1,10 @@
 /** Acceptance check 8, against the fake store: buying or restoring makes every feature usable. */
 import { createFakeBilling } from '../../dev/fakeBilling';
-import { createTestServices } from '../support/createTestServices';
-import { renderLibrary } from '../support/libraryFixtures';
-import { LOCKED_FEATURES } from '../support/lockedFeatures';
-import { pressButton, pressControl } from '../support/renderApp';
-import { openUnlock } from '../support/unlockActions';
+import { LOCKED_FEATURES } from '../support/app/lockedFeatures';
+import { pressButton, pressControl } from '../support/app/renderApp';
+import { renderLibrary } from '../support/app/renderScreens';
+import { openUnlock } from '../support/app/unlockActions';
+import { createTestServices } from '../support/services/createTestServices';
 
 /** The account has bought the unlock elsewhere, and this device learns that only from a restore. */
 async function createSecondDeviceServices() {

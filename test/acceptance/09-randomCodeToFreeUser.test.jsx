@@ -1,9 +1,10 @@
 /** Acceptance check 9: a random blot's code opens the same shape on a locked device. */
-import { drawStroke, readCanvasHash } from '../support/canvasInput';
-import { createTestServices } from '../support/createTestServices';
-import { createUnlockedServices } from '../support/createUnlockedServices';
-import { pressButton, readStoredDrawings, renderApp, renderApps } from '../support/renderApp';
-import { submitBlotInput } from '../support/unlockActions';
+import { drawStroke, readCanvasHash } from '../support/app/canvasInput';
+import { pressButton, renderApp, renderApps } from '../support/app/renderApp';
+import { submitBlotInput } from '../support/app/unlockActions';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
+import { createTestServices } from '../support/services/createTestServices';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
 test('the sent message opens the same shape on a locked device', async () => {
   const senderServices = createUnlockedServices();

@@ -1,15 +1,15 @@
 /** Acceptance check 10: no reminder arrives on a day that is already drawn. */
 import { screen } from '@testing-library/react-native';
-import { drawStroke } from '../support/canvasInput';
-import { createTestServices } from '../support/createTestServices';
-import { createDrawingFixture } from '../support/fixtures';
-import { REMINDER_DEVICES, getDeliveryTimes, setLocalTime } from '../support/reminderDevices';
-import { advanceTime, pressButton, renderApp, setAppState } from '../support/renderApp';
-import { setRemoteDrawing } from '../support/syncFixtures';
+import { drawStroke } from '../support/app/canvasInput';
+import { advanceTime, pressButton, renderApp, setAppState } from '../support/app/renderApp';
+import { MINUTE_MS, setLocalTime } from '../support/fakeClock';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { REMINDER_DEVICES, getDeliveryTimes } from '../support/native/reminderDevices';
+import { createTestServices } from '../support/services/createTestServices';
+import { setRemoteDrawing } from '../support/sync/syncDevices';
 
-jest.mock('expo-notifications', () => require('../support/mockExpoNotifications'));
+jest.mock('expo-notifications', () => require('../support/native/mockExpoNotifications'));
 
-const MINUTE_MS = 60_000;
 const REMINDER_IN_TWO_MINUTES = { reminderOn: true, reminderTime: '12:02' };
 
 describe.each(REMINDER_DEVICES)('on %s', (deviceName, createDevice) => {

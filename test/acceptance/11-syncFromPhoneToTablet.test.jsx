@@ -1,10 +1,10 @@
 /** Acceptance check 11: a drawing, and its deletion, reach the other device within a minute. */
-import { fireEvent } from '@testing-library/react-native';
-import { drawStroke, readCanvasHash } from '../support/canvasInput';
-import { createDrawingFixture } from '../support/fixtures';
-import { waitForSync } from '../support/journeyActions';
-import { pressButton, readStoredDrawings } from '../support/renderApp';
-import { renderSyncedApps } from '../support/renderSyncedApps';
+import { drawStroke, readCanvasHash } from '../support/app/canvasInput';
+import { waitForSync } from '../support/app/journeyActions';
+import { pressButton, sendAccessibilityAction } from '../support/app/renderApp';
+import { renderSyncedApps } from '../support/app/renderSyncedApps';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
 
 test('a drawing made on the phone opens on the tablet with the same pixels', async () => {
   const { phone, tablet } = await renderSyncedApps();
@@ -37,7 +37,7 @@ test('deleting a drawing on the tablet removes it on the phone', async () => {
   await pressButton('Gallery', tablet);
   const row = await tablet.findByRole('button', { name: 'No. 372, 7 January 2027' });
 
-  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await sendAccessibilityAction(row, 'delete');
   await pressButton('Delete', tablet);
   await waitForSync();
 

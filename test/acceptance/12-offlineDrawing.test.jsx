@@ -1,9 +1,10 @@
 /** Acceptance check 12: a drawing saves offline, and syncs when the connection returns. */
-import { drawStroke } from '../support/canvasInput';
-import { createDrawingFixture } from '../support/fixtures';
-import { setConnected, waitForSync } from '../support/journeyActions';
-import { pressButton, readStoredDrawings } from '../support/renderApp';
-import { renderSyncedApps } from '../support/renderSyncedApps';
+import { drawStroke } from '../support/app/canvasInput';
+import { setConnected, waitForSync } from '../support/app/journeyActions';
+import { pressButton } from '../support/app/renderApp';
+import { renderSyncedApps } from '../support/app/renderSyncedApps';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
 
 async function drawAndGoBack(app, buttonName) {
   await pressButton(buttonName, app);
@@ -12,13 +13,21 @@ async function drawAndGoBack(app, buttonName) {
   await waitForSync();
 }
 
-test('a drawing made in airplane mode is saved, and syncs after reconnecting', async () => {
-  const { cloudStorage, phone, tablet } = await renderSyncedApps();
+test('a drawing made in airplane mode is saved on the device only', async () => {
+  const { cloudStorage, phone } = await renderSyncedApps();
   await setConnected(phone, false);
 
   await drawAndGoBack(phone, 'Draw');
+
   expect(await readStoredDrawings(phone.services)).toMatchObject([{ syncState: 'local' }]);
   expect(await cloudStorage.listFiles()).toEqual([]);
+});
+
+test('a drawing made in airplane mode syncs after reconnecting', async () => {
+  const { phone, tablet } = await renderSyncedApps();
+  await setConnected(phone, false);
+  await drawAndGoBack(phone, 'Draw');
+
   await setConnected(phone, true);
   await waitForSync();
 

@@ -1,4 +1,4 @@
-/** When the entitlement unlocks, holds and locks. */
+/** When the entitlement unlocks, is kept and locks. */
 import { createFakeBilling } from '../../dev/fakeBilling';
 import {
   PRICE_TIMEOUT_MS,
@@ -6,8 +6,9 @@ import {
   createEntitlementStore,
 } from '../../src/billing/createEntitlementStore';
 import { createLifecycleStore } from '../../src/runtime/createLifecycleStore';
-import { createFakePreferenceStorage } from '../support/createFakePreferenceStorage';
-import { TEST_DATE } from '../support/fixtures';
+import { flushTasks } from '../support/fakeClock';
+import { TEST_DATE } from '../support/fixtures/drawingFixtures';
+import { createFakePreferenceStorage } from '../support/services/createFakePreferenceStorage';
 
 const STORED_PURCHASE = {
   unlocked: true,
@@ -15,8 +16,7 @@ const STORED_PURCHASE = {
   verifiedAt: '2026-06-01T09:00:00.000Z',
 };
 
-const neverResolve = () => new Promise(() => {});
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+const createPendingPromise = () => new Promise(() => {});
 const resolveAfter = (delayMs, value) =>
   new Promise((resolve) => setTimeout(resolve, delayMs, value));
 
@@ -28,7 +28,7 @@ async function startStore({ billing = createFakeBilling(), storedEntitlement } =
   const store = createEntitlementStore({ billing, preferenceStorage, lifecycleStore });
   await store.loadState();
   const stopStore = store.start();
-  await flushPromises();
+  await flushTasks();
   return { store, billing, lifecycleStore, preferenceStorage, stopStore };
 }
 
@@ -70,7 +70,7 @@ describe('unlocking', () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
     billing.shareFromFamily();
-    await flushPromises();
+    await flushTasks();
 
     expect(store.getState().unlocked).toBe(true);
   });
@@ -89,9 +89,9 @@ describe('the last verified entitlement', () => {
   test.each([
     ['is offline', { getStatus: async () => 'offline' }],
     ['fails', { getStatus: async () => 'failed' }],
-    ['never answers', { getStatus: neverResolve }],
-    ['answers notOwned from its offline cache', { getPrice: async () => null }],
-  ])('holds when the store %s', async (description, overrides) => {
+    ['never responds', { getStatus: createPendingPromise }],
+    ['returns notOwned from its offline cache', { getPrice: async () => null }],
+  ])('is kept when the store %s', async (description, overrides) => {
     const billing = { ...createFakeBilling(), ...overrides };
 
     const { store } = await startStore({ billing, storedEntitlement: STORED_PURCHASE });
@@ -99,7 +99,7 @@ describe('the last verified entitlement', () => {
     expect(store.getState()).toEqual(STORED_PURCHASE);
   });
 
-  test('holds when a notOwned answer predates the purchase', async () => {
+  test('is kept when a notOwned response predates the purchase', async () => {
     const billing = { ...createFakeBilling(), getStatus: () => resolveAfter(1000, 'notOwned') };
     const { store } = await startStore({ billing });
 
@@ -124,7 +124,7 @@ describe('a refund', () => {
 
     lifecycleStore.setState({ isForeground: false });
     lifecycleStore.setState({ isForeground: true });
-    await flushPromises();
+    await flushTasks();
 
     expect(store.getState().unlocked).toBe(false);
   });
@@ -133,7 +133,7 @@ describe('a refund', () => {
 describe('timeouts', () => {
   test('loadPrice resolves to null', async () => {
     const { store } = await startStore({
-      billing: { ...createFakeBilling(), getPrice: neverResolve },
+      billing: { ...createFakeBilling(), getPrice: createPendingPromise },
     });
 
     const request = store.loadPrice();
@@ -143,7 +143,7 @@ describe('timeouts', () => {
   });
 
   test('restorePurchases resolves to offline', async () => {
-    const billing = { ...createFakeBilling(), restorePurchases: neverResolve };
+    const billing = { ...createFakeBilling(), restorePurchases: createPendingPromise };
     const { store } = await startStore({ billing });
 
     const request = store.restorePurchases();

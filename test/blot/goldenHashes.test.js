@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { createBlotNumbers, createSampleCodes } from '../../dev/createSampleSeeds';
 import { generateBlot } from '../../src/blot/generateBlot';
-import { IS_HERMES_AVAILABLE, runOnHermes } from '../support/runOnHermes';
+import { runOnHermes } from '../support/runOnHermes';
+import { testOnHermes } from '../support/testOnHermes';
 
 // Saved drawings lie over these shapes. If a hash differs, revert the change; never update it.
 const GOLDEN_RUNS = [
@@ -33,9 +34,7 @@ test.each(GOLDEN_RUNS)(
   },
 );
 
-const testWithHermes = IS_HERMES_AVAILABLE ? test : test.skip;
-
-testWithHermes('Hermes generates the released contours', () => {
+testOnHermes('Hermes generates the released contours', () => {
   const output = runOnHermes(`
     import { generateBlot } from './src/blot/generateBlot';
     for (const seeds of ${JSON.stringify(GOLDEN_RUNS.map(({ seeds }) => seeds))}) {

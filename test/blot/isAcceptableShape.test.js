@@ -3,7 +3,7 @@ import { isAcceptableShape } from '../../src/blot/stages/isAcceptableShape';
 const MIN_EDGE_LENGTH = 1500;
 
 /** Returns a clockwise star with six rounded points. */
-function createStar(outerRadius, innerRadius, centreX = 500) {
+function createStarContour(outerRadius, innerRadius, centreX = 500) {
   return Array.from({ length: 360 }, (_, angleDeg) => {
     const angleRad = (angleDeg * Math.PI) / 180;
     const radius = innerRadius + (outerRadius - innerRadius) * Math.cos(3 * angleRad) ** 2;
@@ -12,22 +12,22 @@ function createStar(outerRadius, innerRadius, centreX = 500) {
 }
 
 test('accepts a branching shape of medium size', () => {
-  expect(isAcceptableShape([createStar(350, 100)], MIN_EDGE_LENGTH)).toBe(true);
+  expect(isAcceptableShape([createStarContour(350, 100)], MIN_EDGE_LENGTH)).toBe(true);
 });
 
 test.each([
-  ['is too small', [createStar(280, 70)]],
+  ['is too small', [createStarContour(280, 70)]],
   [
     'is too small once its hole is subtracted',
-    [createStar(350, 100), createStar(250, 70).reverse()],
+    [createStarContour(350, 100), createStarContour(250, 70).reverse()],
   ],
-  ['is too heavy', [createStar(470, 150)]],
-  ['is nearly convex', [createStar(290, 220)]],
-  ['is in two pieces', [createStar(250, 70, 200), createStar(250, 70, 800)]],
+  ['covers too much area', [createStarContour(470, 150)]],
+  ['is nearly convex', [createStarContour(290, 220)]],
+  ['is in two pieces', [createStarContour(250, 70, 200), createStarContour(250, 70, 800)]],
 ])('rejects a shape that %s', (_, contours) => {
   expect(isAcceptableShape(contours, MIN_EDGE_LENGTH)).toBe(false);
 });
 
 test('rejects a shape whose edge is shorter than minEdgeLength', () => {
-  expect(isAcceptableShape([createStar(350, 100)], 5000)).toBe(false);
+  expect(isAcceptableShape([createStarContour(350, 100)], 5000)).toBe(false);
 });

@@ -2,6 +2,7 @@
 import { getBlotInputMessage } from '../../src/blot/getBlotInputMessage';
 import { parseBlotInput } from '../../src/blot/parseBlotInput';
 import { runOnHermes } from '../support/runOnHermes';
+import { testOnHermes } from '../support/testOnHermes';
 
 const NUMBER_CASES = [
   ['digits', '123'],
@@ -113,7 +114,7 @@ test('has a distinct message for each errorCode', () => {
   expect(messages.size).toBe(errorCodes.length);
 });
 
-test('returns the same results on Hermes', () => {
+testOnHermes('returns the same results on Hermes', () => {
   const texts = [
     ...[...NUMBER_CASES, ...CODE_CASES].map(([, text]) => text),
     ...ERROR_CASES.map(([text]) => text),

@@ -16,7 +16,7 @@ test('gives any three consecutive numbers three families', () => {
 
       expect(new Set(families).size).toBe(3);
     }),
-    { numRuns: 2000 },
+    { seed: 1, numRuns: 2000 },
   );
 });
 

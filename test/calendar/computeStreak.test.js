@@ -33,7 +33,7 @@ test.each([
   ['America/New_York', '2027-03-14'],
   ['America/New_York', '2027-11-07'],
   ['America/Santiago', '2027-09-05'],
-])('holds across the daylight saving change in %s on %s', (timeZone, changeDayKey) => {
+])('continues across the daylight saving change in %s on %s', (timeZone, changeDayKey) => {
   setTimeZone(timeZone);
   const markedDayKeys = [-1, 0, 1].map((dayOffset) =>
     getDayKey(new Date(`${addDays(changeDayKey, dayOffset)}T23:30`)),

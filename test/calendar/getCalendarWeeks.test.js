@@ -1,7 +1,7 @@
 /** The state of each Calendar day. */
 import { getCalendarWeeks } from '../../src/calendar/getCalendarWeeks';
 import { getMonthKey } from '../../src/calendar/monthKeys';
-import { createDrawingFixture } from '../support/fixtures';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
 
 const JANUARY_3_BLOT = { blotNumber: 368 };
 

@@ -1,6 +1,6 @@
 /** Which of a day's drawings its cell shows. */
 import { groupDrawingsByDay } from '../../src/calendar/groupDrawingsByDay';
-import { createDrawingFixture } from '../support/fixtures';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
 
 const OWN_BLOT = { blotNumber: 372 };
 const PAST_BLOT = { blotNumber: 100 };

@@ -1,7 +1,7 @@
 import { createDrawingEditor } from '../../src/drawing/createDrawingEditor';
 import { createStrokeDrag } from '../../src/drawing/createStrokeDrag';
 import { applyRotation, toggleBlotLayer } from '../../src/drawing/edits';
-import { TEST_DATE, createDrawingFixture } from '../support/fixtures';
+import { TEST_DATE, createDrawingFixture } from '../support/fixtures/drawingFixtures';
 
 function rotateOneDegree(drawing) {
   return applyRotation(drawing, 1);

@@ -1,7 +1,7 @@
 import { createRotationDrag } from '../../src/drawing/createRotationDrag';
-import { createDrawingFixture } from '../support/fixtures';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
 
-function createSample(angleDeg, radius = 300) {
+function createSampleAtAngle(angleDeg, radius = 300) {
   const angle = (angleDeg * Math.PI) / 180;
   return { x: 500 + radius * Math.cos(angle), y: 500 + radius * Math.sin(angle) };
 }
@@ -14,7 +14,7 @@ test.each([
 ])('%s', (_, anglesDeg, expectedDeg) => {
   const drag = createRotationDrag(createDrawingFixture({ rotationDeg: 20 }));
 
-  for (const angleDeg of anglesDeg) drag.addSample(createSample(angleDeg));
+  for (const angleDeg of anglesDeg) drag.addSample(createSampleAtAngle(angleDeg));
 
   expect(drag.getResult().rotationDeg).toBe(expectedDeg);
 });
@@ -23,7 +23,9 @@ test('does not jump when the pointer passes through the centre', () => {
   const drawing = createDrawingFixture();
   const drag = createRotationDrag(drawing);
 
-  [createSample(0), createSample(0, 5), createSample(180)].forEach(drag.addSample);
+  [createSampleAtAngle(0), createSampleAtAngle(0, 5), createSampleAtAngle(180)].forEach(
+    drag.addSample,
+  );
 
   expect(drag.getResult()).toBe(drawing);
 });

@@ -34,10 +34,10 @@ test.each([
   ['a flick', [100, 400, 900]],
   ['a stroke 3 px long', [100, 101, 102, 103]],
   ['a stroke that slows to rest', [100, 140, 160, 165, 166, 166.4]],
-])('keeps where %s landed and lifted', (name, xs) => {
-  const points = samplePoints(xs.map((x) => ({ x, y: 50 })));
+])('keeps where %s landed and lifted', (name, positionsX) => {
+  const points = samplePoints(positionsX.map((x) => ({ x, y: 50 })));
 
-  expect([points[0].x, points.at(-1).x]).toEqual([xs[0], xs.at(-1)]);
+  expect([points[0].x, points.at(-1).x]).toEqual([positionsX[0], positionsX.at(-1)]);
 });
 
 test('drops most samples of a straight line', () => {
@@ -46,7 +46,7 @@ test('drops most samples of a straight line', () => {
   );
 });
 
-test('adds no points while a finger rests and trembles', () => {
+test('adds no points while a stationary finger jitters', () => {
   const samples = createSamples(600, (index) => ({
     x: 100 + 0.5 * Math.sin(index * 2),
     y: 100 + 0.5 * Math.sin(index * 3),
@@ -76,7 +76,7 @@ test.each([
   expect(Math.max(...samplePoints(samples).map((point) => point[field]))).toBeGreaterThan(minValue);
 });
 
-test('keeps the heaviest pressure of a stylus tap', () => {
+test('keeps the highest pressure of a stylus tap', () => {
   const points = samplePoints(
     [0.05, 0.9, 0.9, 0.9, 0].map((pressure) => ({ x: 10, y: 20, pressure })),
   );

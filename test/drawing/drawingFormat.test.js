@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import {
   parseDrawing,
   parseDrawingFileName,
   serializeDrawing,
 } from '../../src/drawing/drawingFormat';
-import { createDrawingFixture, createStrokeFixture } from '../support/fixtures';
+import { createDrawingFixture, createStrokeFixture } from '../support/fixtures/drawingFixtures';
+import { createTestUuid } from '../support/uuids';
 
 const DAMAGED_ERROR = expect.objectContaining({ code: 'damaged' });
 const VALID_POINT = { x: 1, y: 2, pressure: 0.5, tilt: 0, t: 0 };
@@ -59,7 +59,7 @@ test('refuses a file truncated at any length', () => {
 });
 
 test.each(['', 'null', '[]', '7', '{"id":'])('refuses the text %p', (text) => {
-  expect(() => parseDrawing(randomUUID(), text)).toThrow(DAMAGED_ERROR);
+  expect(() => parseDrawing(createTestUuid(), text)).toThrow(DAMAGED_ERROR);
 });
 
 test.each([
@@ -106,7 +106,7 @@ test('refuses one point more than a full page', () => {
 });
 
 test('reports a newer formatVersion whatever its other fields are', () => {
-  expect(() => parseDrawing(randomUUID(), '{"formatVersion":2}')).toThrow(
+  expect(() => parseDrawing(createTestUuid(), '{"formatVersion":2}')).toThrow(
     expect.objectContaining({ code: 'newerFormat' }),
   );
 });

@@ -1,5 +1,5 @@
 import { appendStroke, updateBlotStyle } from '../../src/drawing/edits';
-import { createDrawingFixture, createStrokeFixture } from '../support/fixtures';
+import { createDrawingFixture, createStrokeFixture } from '../support/fixtures/drawingFixtures';
 
 const NEXT_DAY = new Date(2027, 0, 8, 9);
 

@@ -1,5 +1,5 @@
 import { findLatestDrawing } from '../../src/drawing/findLatestDrawing';
-import { createDrawingFixture } from '../support/fixtures';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
 
 const blot = { blotNumber: 12 };
 

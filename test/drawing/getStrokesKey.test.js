@@ -1,5 +1,5 @@
 import { getStrokesKey } from '../../src/drawing/getStrokesKey';
-import { createStrokeFixture } from '../support/fixtures';
+import { createStrokeFixture } from '../support/fixtures/drawingFixtures';
 
 const POINT = { x: 100, y: 200, pressure: 0.5, tilt: 0, t: 0 };
 const STROKE = createStrokeFixture({ points: [POINT] });

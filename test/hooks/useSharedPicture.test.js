@@ -22,7 +22,7 @@ test('disposes no picture while the UI thread is stalled', () => {
   expect(getDisposalCounts()).toEqual(Array(100).fill(0));
 });
 
-test('disposes the replaced pictures once the UI thread catches up', async () => {
+test('disposes the replaced pictures once the UI thread resumes', async () => {
   const { getDisposalCounts } = showPictures(3);
 
   await jest.advanceTimersByTimeAsync(FRAME_MS);

@@ -1,10 +1,15 @@
 /** Screens that stay open while No. 372 becomes yesterday's blot, in a locked app. */
 import { screen } from '@testing-library/react-native';
-import { createDrawingFixture } from '../support/fixtures';
-import { renderLibrary } from '../support/libraryFixtures';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
-import { openResult } from '../support/shareActions';
-import { findHeading, typeText } from '../support/unlockActions';
+import {
+  advanceTime,
+  findHeading,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/app/renderApp';
+import { renderLibrary } from '../support/app/renderScreens';
+import { openResult } from '../support/app/shareActions';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
 
 const BEFORE_MIDNIGHT = { date: new Date(2027, 0, 7, 23, 59) };
 

@@ -1,16 +1,15 @@
 /** A double press acts once. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { drawStroke, findPage, readAutosavedDrawing } from '../support/canvasInput';
-import { createUnlockedServices } from '../support/createUnlockedServices';
-import { createDrawingFixture } from '../support/fixtures';
-import { renderLibrary } from '../support/libraryFixtures';
-import { pressButton, renderApp } from '../support/renderApp';
-import { findHeading, typeText } from '../support/unlockActions';
+import { drawStroke, findPage, readAutosavedDrawing } from '../support/app/canvasInput';
+import { findHeading, pressButton, renderApp, typeText } from '../support/app/renderApp';
+import { renderLibrary } from '../support/app/renderScreens';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
 const GALLERY_ROW = 'No. 372, 7 January 2027';
 
 /** Starts an unlocked app with one drawing, and presses each of `buttonNames` once. */
-async function openScreen(buttonNames) {
+async function renderAndNavigate(buttonNames) {
   await renderLibrary([createDrawingFixture()], { services: createUnlockedServices() });
   for (const buttonName of buttonNames) await pressButton(buttonName);
 }
@@ -27,7 +26,7 @@ test.each([
   [['Gallery', GALLERY_ROW], 'Gallery'],
   [['Gallery', GALLERY_ROW, 'Edit'], 'Gallery'],
 ])('after %j, "Back" twice closes one screen', async (buttonNames, expectedHeading) => {
-  await openScreen(buttonNames);
+  await renderAndNavigate(buttonNames);
 
   await pressTogether('Back', 'Back');
 
@@ -40,7 +39,7 @@ test.each([
   ['Edit', ['Gallery', GALLERY_ROW], 'Gallery'],
   ['Draw it again', ['Gallery', GALLERY_ROW, 'More'], 'Gallery'],
 ])('"%s" twice opens one Canvas', async (buttonName, buttonNames, expectedHeading) => {
-  await openScreen(buttonNames);
+  await renderAndNavigate(buttonNames);
 
   await pressTogether(buttonName, buttonName);
 
@@ -59,7 +58,7 @@ test('a second press that lands on the page as it opens leaves no dot', async ()
 });
 
 test('"Done" twice opens one Result', async () => {
-  await openScreen(['Continue']);
+  await renderAndNavigate(['Continue']);
   await findPage();
 
   await pressTogether('Done', 'Done');
@@ -70,7 +69,7 @@ test('"Done" twice opens one Result', async () => {
 });
 
 test('of two tiles pressed together, only the first opens', async () => {
-  await openScreen([]);
+  await renderAndNavigate([]);
 
   await pressTogether('Calendar', 'Gallery');
 
@@ -78,7 +77,7 @@ test('of two tiles pressed together, only the first opens', async () => {
 });
 
 test('confirming a new palette twice creates one', async () => {
-  await openScreen(['Palettes', 'New palette']);
+  await renderAndNavigate(['Palettes', 'New palette']);
   await typeText('Palette name', 'Harbour');
 
   await pressTogether('Create', 'Create');

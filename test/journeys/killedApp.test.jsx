@@ -1,11 +1,15 @@
 /** What the next launch shows after a kill, which gives the app no event and no further write. */
 import { act, screen } from '@testing-library/react-native';
-import { createPageInput, drawStroke, readCanvasColour } from '../support/canvasInput';
-import { createKillableFileStorage } from '../support/createKillableFileStorage';
-import { createTestServices } from '../support/createTestServices';
-import { advanceTime, pressButton, renderApp, restartApp } from '../support/renderApp';
+import {
+  DEFAULT_PEN_COLOUR,
+  createPageInput,
+  drawStroke,
+  readCanvasColour,
+} from '../support/app/canvasInput';
+import { advanceTime, pressButton, renderApp, restartApp } from '../support/app/renderApp';
+import { createKillableFileStorage } from '../support/services/createKillableFileStorage';
+import { createTestServices } from '../support/services/createTestServices';
 
-const PEN_COLOUR = '#171516';
 const FIRST_STROKE_POINT = { x: 90, y: 50 };
 
 /** `killAndRelaunch` ends on Today. `killAfterSteps` is that of createKillableFileStorage. */
@@ -25,15 +29,23 @@ async function openKillableCanvas() {
   return { killAfterSteps, killAndRelaunch };
 }
 
-test('a kill right after the first stroke keeps the stroke and the day', async () => {
+test('a kill right after the first stroke keeps the stroke', async () => {
+  const { killAndRelaunch } = await openKillableCanvas();
+  await drawStroke();
+
+  await killAndRelaunch();
+
+  await pressButton('Continue');
+  expect(await readCanvasColour(FIRST_STROKE_POINT)).toBe(DEFAULT_PEN_COLOUR);
+});
+
+test('a kill right after the first stroke keeps the day in the streak', async () => {
   const { killAndRelaunch } = await openKillableCanvas();
   await drawStroke();
 
   await killAndRelaunch();
 
   expect(screen.getByLabelText('Day streak: 1')).toBeOnTheScreen();
-  await pressButton('Continue');
-  expect(await readCanvasColour(FIRST_STROKE_POINT)).toBe(PEN_COLOUR);
 });
 
 test('a kill during one long stroke keeps what was drawn 5 s before', async () => {
@@ -47,7 +59,7 @@ test('a kill during one long stroke keeps what was drawn 5 s before', async () =
   await killAndRelaunch();
 
   await pressButton('Continue');
-  expect(await readCanvasColour(FIRST_STROKE_POINT)).toBe(PEN_COLOUR);
+  expect(await readCanvasColour(FIRST_STROKE_POINT)).toBe(DEFAULT_PEN_COLOUR);
 });
 
 test.each([
@@ -65,6 +77,6 @@ test.each([
   await killAndRelaunch();
 
   await pressButton('Continue');
-  expect(await readCanvasColour(FIRST_STROKE_POINT)).toBe(PEN_COLOUR);
+  expect(await readCanvasColour(FIRST_STROKE_POINT)).toBe(DEFAULT_PEN_COLOUR);
   expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
 });

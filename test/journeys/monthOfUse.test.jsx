@@ -6,24 +6,24 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
 import { getFormatLayout } from '../../src/rendering/share/getFormatLayout';
-import { decodeBitmap } from '../support/bitmaps';
-import { drawStroke } from '../support/canvasInput';
-import { createTestServices } from '../support/createTestServices';
+import { drawStroke } from '../support/app/canvasInput';
 import {
   deleteOpenDrawing,
   readGallery,
   setConnected,
   waitForSync,
-} from '../support/journeyActions';
+} from '../support/app/journeyActions';
 import {
   pressButton,
-  readStoredDrawings,
   renderApp,
   renderApps,
   setAppState,
-} from '../support/renderApp';
-import { hasWatermark, shareImage } from '../support/shareActions';
-import { typeText } from '../support/unlockActions';
+  typeText,
+} from '../support/app/renderApp';
+import { hasWatermark, shareImage } from '../support/app/shareActions';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
+import { decodeBitmap } from '../support/rendering/bitmaps';
+import { createTestServices } from '../support/services/createTestServices';
 
 const accountServices = { cloudStorage: createFakeCloudStorage(), billing: createFakeBilling() };
 const phoneServices = createTestServices(accountServices);

@@ -1,10 +1,10 @@
 /** One device changes a drawing while the other has it open on the Canvas. */
-import { drawStroke, findPage, readCanvasHash } from '../support/canvasInput';
-import { createDrawingFixture } from '../support/fixtures';
-import { deleteOpenDrawing, readGallery, waitForSync } from '../support/journeyActions';
-import { pressButton, readStoredDrawings } from '../support/renderApp';
-import { renderSyncedApps } from '../support/renderSyncedApps';
-import { typeText } from '../support/unlockActions';
+import { drawStroke, findPage, readCanvasHash } from '../support/app/canvasInput';
+import { deleteOpenDrawing, readGallery, waitForSync } from '../support/app/journeyActions';
+import { pressButton, typeText } from '../support/app/renderApp';
+import { renderSyncedApps } from '../support/app/renderSyncedApps';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
 
 const GALLERY_ROW = 'No. 372, 7 January 2027';
 

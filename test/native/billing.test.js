@@ -7,9 +7,9 @@ import {
   createNativePurchase,
   resetStoreBillingModule,
   storeBillingModule,
-} from '../support/mockStoreBilling';
+} from '../support/native/mockStoreBilling';
 
-jest.mock('../../modules/store-billing', () => require('../support/mockStoreBilling'));
+jest.mock('../../modules/store-billing', () => require('../support/native/mockStoreBilling'));
 
 function createFakeSubject() {
   const billing = createFakeBilling();

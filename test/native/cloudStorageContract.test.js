@@ -5,27 +5,30 @@ import { createDirectoryCloudStorage } from '../../src/native/createDirectoryClo
 import { createICloudStorage } from '../../src/native/createICloudStorage';
 import { createNativeCloudStorage } from '../../src/native/createNativeCloudStorage';
 import { LISTING_MAX_AGE_MS } from '../../src/native/openDocumentTree';
-import { createFakePreferenceStorage } from '../support/createFakePreferenceStorage';
-import { createDrawingFixture } from '../support/fixtures';
+import { advanceClock } from '../support/fakeClock';
+import { TEST_DATE, createDrawingFixture } from '../support/fixtures/drawingFixtures';
 import {
   documentTreeModule,
   mockProvider,
   resetMockProvider,
-} from '../support/mockDocumentTreeModule';
-import { mockDevice, resetMockDevice } from '../support/mockExpoFileSystem';
+} from '../support/native/mockDocumentTreeModule';
+import { mockDevice, resetMockDevice } from '../support/native/mockExpoFileSystem';
 import {
   iCloudStorageModule,
   mockContainer,
   resetMockContainer,
-} from '../support/mockICloudStorageModule';
-import { advanceClock, readListedDrawings, startDevice } from '../support/syncFixtures';
+} from '../support/native/mockICloudStorageModule';
+import { createFakePreferenceStorage } from '../support/services/createFakePreferenceStorage';
+import { readListedDrawings, startDevice } from '../support/sync/syncDevices';
 
-jest.mock('expo-file-system', () => require('../support/mockExpoFileSystem'));
-jest.mock('../../modules/document-tree', () => require('../support/mockDocumentTreeModule'));
-jest.mock('../../modules/icloud-storage', () => require('../support/mockICloudStorageModule'));
+jest.mock('expo-file-system', () => require('../support/native/mockExpoFileSystem'));
+jest.mock('../../modules/document-tree', () => require('../support/native/mockDocumentTreeModule'));
+jest.mock('../../modules/icloud-storage', () =>
+  require('../support/native/mockICloudStorageModule'),
+);
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: TEST_DATE });
   resetMockDevice();
   resetMockContainer();
   resetMockProvider();
@@ -42,7 +45,7 @@ async function connectDirectory(preferenceStorage = createFakePreferenceStorage(
   return cloudStorage;
 }
 
-async function setUpFake() {
+async function setUpFakeCloud() {
   const cloudStorage = createFakeCloudStorage();
   const { setState } = cloudStorage.switches;
   return {
@@ -86,7 +89,7 @@ async function setUpDirectory() {
 }
 
 describe.each([
-  ['the fake', setUpFake],
+  ['the fake', setUpFakeCloud],
   ['the iCloud adapter', setUpICloud],
   ['the directory adapter', setUpDirectory],
 ])('%s', (_name, setUpCloud) => {
@@ -201,10 +204,10 @@ describe.each([
     const phone = await startDevice({ cloudStorage });
     const tablet = await startDevice({ cloudStorage: otherDeviceStorage });
 
-    const saved = await phone.drawingStore.saveDrawing(createDrawingFixture());
+    const savedDrawing = await phone.drawingStore.saveDrawing(createDrawingFixture());
     await advanceClock(60_000);
 
-    expect(await readListedDrawings(tablet)).toEqual([{ ...saved, syncState: 'synced' }]);
+    expect(await readListedDrawings(tablet)).toEqual([{ ...savedDrawing, syncState: 'synced' }]);
   });
 });
 

@@ -1,11 +1,12 @@
 import { Linking, Platform } from 'react-native';
 import { createNativeReminders } from '../../src/native/createNativeReminders';
-import { TEST_DATE } from '../support/fixtures';
-import { AndroidImportance, notificationSystem } from '../support/mockExpoNotifications';
-import { createNativeDevice, getDeliveryTimes, setLocalTime } from '../support/reminderDevices';
+import { setLocalTime } from '../support/fakeClock';
+import { TEST_DATE } from '../support/fixtures/drawingFixtures';
+import { AndroidImportance, notificationSystem } from '../support/native/mockExpoNotifications';
+import { createNativeDevice, getDeliveryTimes } from '../support/native/reminderDevices';
 import { setTimeZone } from '../support/setTimeZone';
 
-jest.mock('expo-notifications', () => require('../support/mockExpoNotifications'));
+jest.mock('expo-notifications', () => require('../support/native/mockExpoNotifications'));
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
 

@@ -4,21 +4,22 @@ import appConfig from '../../app.json';
 import { createNativeWidget } from '../../src/native/createNativeWidget';
 import { THEME_COLOURS } from '../../src/theme/colours';
 import { planWidgetTimeline } from '../../src/widgetTimeline/planWidgetTimeline';
-import { TEST_DATE } from '../support/fixtures';
-import { mockDevice, resetMockDevice } from '../support/mockExpoFileSystem';
-import { resetWidgetSystem, widgetSystem } from '../support/mockWidgetPackages';
+import { setLocalTime } from '../support/fakeClock';
+import { TEST_DATE } from '../support/fixtures/drawingFixtures';
+import { mockDevice, resetMockDevice } from '../support/native/mockExpoFileSystem';
+import { resetWidgetSystem, widgetSystem } from '../support/native/mockWidgetPackages';
 import {
   readDrawnAndroidWidget,
   readHomeScreen,
   runAndroidWidgetTask,
-} from '../support/readHomeScreen';
+} from '../support/native/readHomeScreen';
 import { setTimeZone } from '../support/setTimeZone';
 
-jest.mock('expo-file-system', () => require('../support/mockExpoFileSystem'));
-jest.mock('expo-file-system/legacy', () => require('../support/mockExpoFileSystem'));
-jest.mock('expo-widgets', () => require('../support/mockWidgetPackages').expoWidgets);
+jest.mock('expo-file-system', () => require('../support/native/mockExpoFileSystem'));
+jest.mock('expo-file-system/legacy', () => require('../support/native/mockExpoFileSystem'));
+jest.mock('expo-widgets', () => require('../support/native/mockWidgetPackages').expoWidgets);
 jest.mock('react-native-android-widget', () =>
-  require('../support/mockWidgetPackages').createAndroidWidgetPackage(),
+  require('../support/native/mockWidgetPackages').createAndroidWidgetPackage(),
 );
 
 const UNDATED_TEXTS = ['Blotling', 'A new blot is waiting.'];
@@ -118,6 +119,8 @@ if (Platform.OS === 'ios') {
   });
 
   test('shows no blot after a change of time zone that the app has not seen', async () => {
+    setTimeZone('Europe/London');
+    setLocalTime('2027-01-07 12:00');
     await publishTimeline();
 
     setTimeZone('Pacific/Chatham');

@@ -1,9 +1,9 @@
 import { createFakeFileStorage } from '../../dev/fakeFileStorage';
 import { createNativeFileStorage } from '../../src/native/createNativeFileStorage';
-import { resetMockDevice } from '../support/mockExpoFileSystem';
+import { resetMockDevice } from '../support/native/mockExpoFileSystem';
 
-jest.mock('expo-file-system', () => require('../support/mockExpoFileSystem'));
-jest.mock('expo-file-system/legacy', () => require('../support/mockExpoFileSystem'));
+jest.mock('expo-file-system', () => require('../support/native/mockExpoFileSystem'));
+jest.mock('expo-file-system/legacy', () => require('../support/native/mockExpoFileSystem'));
 
 beforeEach(resetMockDevice);
 
@@ -28,6 +28,13 @@ describe.each([
     await documents.writeFile('drawings/a.json', 'é');
 
     expect(await documents.readText('drawings/a.json')).toBe('é');
+  });
+
+  test('lists a written file with its size in bytes', async () => {
+    const { documents } = createFileStorage();
+
+    await documents.writeFile('drawings/a.json', 'é');
+
     expect(await documents.listFiles('drawings')).toEqual([
       { fileName: 'a.json', byteCount: 2, modifiedAt: expect.any(Number) },
     ]);

@@ -4,36 +4,38 @@ import { render } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { NativeModules, Platform } from 'react-native';
 import '../../index';
-import { drawStroke } from '../support/canvasInput';
-import { mockProvider, resetMockProvider } from '../support/mockDocumentTreeModule';
-import { Paths, mockDevice, resetMockDevice } from '../support/mockExpoFileSystem';
-import { resetNotificationSystem } from '../support/mockExpoNotifications';
-import { mockContainer, resetMockContainer } from '../support/mockICloudStorageModule';
-import { resetStoreBillingModule } from '../support/mockStoreBilling';
-import { resetWidgetSystem } from '../support/mockWidgetPackages';
-import { readHomeScreen } from '../support/readHomeScreen';
+import { drawStroke } from '../support/app/canvasInput';
+import { mockProvider, resetMockProvider } from '../support/native/mockDocumentTreeModule';
+import { Paths, mockDevice, resetMockDevice } from '../support/native/mockExpoFileSystem';
+import { resetNotificationSystem } from '../support/native/mockExpoNotifications';
+import { mockContainer, resetMockContainer } from '../support/native/mockICloudStorageModule';
+import { resetStoreBillingModule } from '../support/native/mockStoreBilling';
+import { resetWidgetSystem } from '../support/native/mockWidgetPackages';
+import { readHomeScreen } from '../support/native/readHomeScreen';
 import {
   advanceTime,
   pressButton,
   setAppState,
   setUpDevice,
   waitForToday,
-} from '../support/renderApp';
+} from '../support/app/renderApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('expo-file-system', () => require('../support/mockExpoFileSystem'));
-jest.mock('expo-file-system/legacy', () => require('../support/mockExpoFileSystem'));
-jest.mock('expo-notifications', () => require('../support/mockExpoNotifications'));
-jest.mock('expo-widgets', () => require('../support/mockWidgetPackages').expoWidgets);
+jest.mock('expo-file-system', () => require('../support/native/mockExpoFileSystem'));
+jest.mock('expo-file-system/legacy', () => require('../support/native/mockExpoFileSystem'));
+jest.mock('expo-notifications', () => require('../support/native/mockExpoNotifications'));
+jest.mock('expo-widgets', () => require('../support/native/mockWidgetPackages').expoWidgets);
 jest.mock('react-native-android-widget', () =>
-  require('../support/mockWidgetPackages').createAndroidWidgetPackage(),
+  require('../support/native/mockWidgetPackages').createAndroidWidgetPackage(),
 );
-jest.mock('../../modules/document-tree', () => require('../support/mockDocumentTreeModule'));
-jest.mock('../../modules/icloud-storage', () => require('../support/mockICloudStorageModule'));
-jest.mock('../../modules/store-billing', () => require('../support/mockStoreBilling'));
+jest.mock('../../modules/document-tree', () => require('../support/native/mockDocumentTreeModule'));
+jest.mock('../../modules/icloud-storage', () =>
+  require('../support/native/mockICloudStorageModule'),
+);
+jest.mock('../../modules/store-billing', () => require('../support/native/mockStoreBilling'));
 jest.mock('../../modules/stylus', () => ({ StylusView: 'StylusView' }));
 
 const [RootComponent] = registerRootComponent.mock.lastCall;

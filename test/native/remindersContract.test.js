@@ -1,15 +1,16 @@
-import { REMINDER_DEVICES, getDeliveryTimes, setLocalTime } from '../support/reminderDevices';
-import { TEST_DATE } from '../support/fixtures';
+import { setLocalTime } from '../support/fakeClock';
+import { TEST_DATE } from '../support/fixtures/drawingFixtures';
+import { REMINDER_DEVICES, getDeliveryTimes } from '../support/native/reminderDevices';
 import { setTimeZone } from '../support/setTimeZone';
 
-jest.mock('expo-notifications', () => require('../support/mockExpoNotifications'));
+jest.mock('expo-notifications', () => require('../support/native/mockExpoNotifications'));
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
 
 describe.each(REMINDER_DEVICES)('%s', (deviceName, createDevice) => {
-  async function createScheduledDevice(time = '18:00') {
+  async function createScheduledDevice() {
     const device = createDevice({ permission: 'granted' });
-    await device.reminders.scheduleReminders(time);
+    await device.reminders.scheduleReminders('18:00');
     return device;
   }
 

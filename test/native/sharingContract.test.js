@@ -2,7 +2,7 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { createNativeSharing } from '../../src/native/createNativeSharing';
-import { createFakeSharing } from '../support/createFakeSharing';
+import { createFakeSharing } from '../support/services/createFakeSharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -13,7 +13,7 @@ beforeEach(() => {
   jest.spyOn(Share, 'share').mockReset().mockResolvedValue({ action: Share.dismissedAction });
 });
 
-function setUpFake() {
+function setUpFakeSharing() {
   const sharing = createFakeSharing();
   return {
     sharing,
@@ -22,7 +22,7 @@ function setUpFake() {
   };
 }
 
-function setUpNative() {
+function setUpNativeSharing() {
   return {
     sharing: createNativeSharing(),
     getSharedUris: () => shareAsync.mock.calls.map(([fileUri]) => fileUri),
@@ -31,8 +31,8 @@ function setUpNative() {
 }
 
 describe.each([
-  ['fake', setUpFake],
-  ['native', setUpNative],
+  ['fake', setUpFakeSharing],
+  ['native', setUpNativeSharing],
 ])('%s sharing', (_, setUpSharing) => {
   test('shareImage sends the file and no text', async () => {
     const { sharing, getSharedUris, getSharedTexts } = setUpSharing();

@@ -1,16 +1,15 @@
 import { createReminderScheduler } from '../../src/reminders/createReminderScheduler';
 import { createLifecycleStore } from '../../src/runtime/createLifecycleStore';
 import { createSettingsStore } from '../../src/storage/createSettingsStore';
-import { createFakePreferenceStorage } from '../support/createFakePreferenceStorage';
-import { appendStroke, loadDrawingStore } from '../support/drawingStoreFixtures';
-import { TEST_DATE, createDrawingFixture } from '../support/fixtures';
-import { REMINDER_DEVICES, getDeliveryTimes, setLocalTime } from '../support/reminderDevices';
+import { flushTasks, setLocalTime } from '../support/fakeClock';
+import { TEST_DATE, createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { appendStrokeFixture, loadDrawingStore } from '../support/fixtures/drawingStoreFixtures';
+import { REMINDER_DEVICES, getDeliveryTimes } from '../support/native/reminderDevices';
+import { createFakePreferenceStorage } from '../support/services/createFakePreferenceStorage';
 
-jest.mock('expo-notifications', () => require('../support/mockExpoNotifications'));
+jest.mock('expo-notifications', () => require('../support/native/mockExpoNotifications'));
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
-
-const flushTasks = () => jest.advanceTimersByTimeAsync(0);
 
 async function saveNewDrawing(drawingStore, overrides) {
   const drawing = await drawingStore.saveDrawing(
@@ -90,7 +89,7 @@ describe.each(REMINDER_DEVICES)('on %s', (deviceName, createDevice) => {
     const scheduleSpy = jest.spyOn(device.reminders, 'scheduleReminders');
     lifecycleStore.setState({ isCanvasOpen: true });
 
-    await drawingStore.saveDrawing(appendStroke(await saveNewDrawing(drawingStore)));
+    await drawingStore.saveDrawing(appendStrokeFixture(await saveNewDrawing(drawingStore)));
     await flushTasks();
 
     expect(scheduleSpy).not.toHaveBeenCalled();

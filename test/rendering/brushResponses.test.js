@@ -5,7 +5,7 @@ import {
   getMaxDifference,
   getMeanAlpha,
   renderBitmap,
-} from '../support/strokePixels';
+} from '../support/rendering/strokePixels';
 
 const SLOW = { intervalMs: 2000 };
 const FAST = { intervalMs: 30 };

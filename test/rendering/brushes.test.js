@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { TOOLS } from '../../src/drawing/tools';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
-import { getColour } from '../support/bitmaps';
+import { getColour } from '../support/rendering/bitmaps';
 import {
   countMarkedPixels,
   createStroke,
@@ -10,7 +10,7 @@ import {
   getMeanAlpha,
   MARKING_TOOLS,
   renderBitmap,
-} from '../support/strokePixels';
+} from '../support/rendering/strokePixels';
 
 const HORIZONTAL = [
   [20, 100],

@@ -1,8 +1,12 @@
 import { trackSnapshots } from '../../dev/node/trackSnapshots';
 import { TOOLS } from '../../src/drawing/tools';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
-import { openRenderer, shortenSlices } from '../support/openRenderer';
-import { createLoopingStroke, createStroke, getMaxDifference } from '../support/strokePixels';
+import { openRenderer, shortenSlices } from '../support/rendering/openRenderer';
+import {
+  createLoopingStroke,
+  createStroke,
+  getMaxDifference,
+} from '../support/rendering/strokePixels';
 
 /** A checkpoint for each of these would take over 100 MB. */
 const DOTS = Array.from({ length: 800 }, (_, index) =>

@@ -1,8 +1,8 @@
 import { PAPER_COLOUR } from '../../src/drawing/constants';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
-import { getColour } from '../support/bitmaps';
-import { openRenderer, shortenSlices } from '../support/openRenderer';
-import { createStroke } from '../support/strokePixels';
+import { getColour } from '../support/rendering/bitmaps';
+import { openRenderer, shortenSlices } from '../support/rendering/openRenderer';
+import { createStroke } from '../support/rendering/strokePixels';
 
 const BLACK = '#000000';
 const RED = '#ff0000';
@@ -30,6 +30,7 @@ function measureEdgeWidthPx() {
   const colours = Array.from({ length: bitmap.width }, (_, x) => getColour(bitmap, { x, y: 250 }));
   expect(colours).toContain(BLACK);
   const lastBlackX = colours.lastIndexOf(BLACK);
+  expect(colours.slice(lastBlackX)).toContain(PAPER_COLOUR);
   return colours.indexOf(PAPER_COLOUR, lastBlackX) - lastBlackX - 1;
 }
 

@@ -4,17 +4,21 @@ import { TOOLS } from '../../src/drawing/tools';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { renderPage } from '../../src/rendering/renderPage';
 import { renderStrokes } from '../../src/rendering/renderStrokes';
-import { readBitmap } from '../support/bitmaps';
-import { createDrawingFixture } from '../support/fixtures';
+import { readBitmap } from '../support/rendering/bitmaps';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
 import {
   openRenderer,
   PAGE_WITHOUT_INK,
   readViewport,
   shortenSlices,
-} from '../support/openRenderer';
-import { createLoopingStroke, createStroke, getMaxDifference } from '../support/strokePixels';
+} from '../support/rendering/openRenderer';
+import {
+  createLoopingStroke,
+  createStroke,
+  getMaxDifference,
+} from '../support/rendering/strokePixels';
 
-const BACKDROP = createStroke({
+const BACKGROUND_STROKE = createStroke({
   tool: 'monoline',
   colour: '#2470b8',
   size: 60,
@@ -52,23 +56,23 @@ describe.each(TOOLS)('a %s stroke', (tool) => {
   const stroke = createLoopingStroke({ tool, opacity: 0.7 });
 
   test('matches the export while live', () => {
-    renderer = openRenderer({ strokes: [BACKDROP] });
+    renderer = openRenderer({ strokes: [BACKGROUND_STROKE] });
     jest.runAllTimers();
 
     renderer.drawPointByPoint(stroke);
 
-    expect(getExportDifference([BACKDROP, stroke])).toBe(0);
+    expect(getExportDifference([BACKGROUND_STROKE, stroke])).toBe(0);
   });
 
   test('matches the export once sampled and committed', () => {
     const { points, ...style } = stroke;
     const sampler = createStrokeSampler({ style, maxPointCount: 100, pageUnitsPerDp: 8 });
-    renderer = openRenderer({ strokes: [BACKDROP] });
+    renderer = openRenderer({ strokes: [BACKGROUND_STROKE] });
     for (const point of points) {
       sampler.addSample({ ...point, timeMs: point.t });
       renderer.setLiveStroke(sampler.getStroke());
     }
-    const strokes = [BACKDROP, sampler.finishStroke()];
+    const strokes = [BACKGROUND_STROKE, sampler.finishStroke()];
 
     renderer.setStrokes(strokes);
 
@@ -89,13 +93,13 @@ test('commits a live stroke without rendering it again', () => {
 });
 
 test('leaves no mark of a discarded live stroke', () => {
-  renderer = openRenderer({ strokes: [BACKDROP] });
+  renderer = openRenderer({ strokes: [BACKGROUND_STROKE] });
   jest.runAllTimers();
   renderer.drawPointByPoint(createLoopingStroke({ tool: 'eraser' }));
 
   renderer.setLiveStroke(null);
 
-  expect(getExportDifference([BACKDROP])).toBe(0);
+  expect(getExportDifference([BACKGROUND_STROKE])).toBe(0);
 });
 
 test('undoes from checkpoints, with no rendering left to do', () => {
@@ -120,7 +124,7 @@ test('redoes undone strokes', () => {
 
 test('redraws the live stroke when the stroke under it is undone', () => {
   const stroke = createLoopingStroke({ tool: 'marker' });
-  renderer = openRenderer({ strokes: [BACKDROP] });
+  renderer = openRenderer({ strokes: [BACKGROUND_STROKE] });
   jest.runAllTimers();
   renderer.drawPointByPoint(stroke);
 
@@ -255,20 +259,20 @@ test.each([
 });
 
 test('leaves the live stroke out of the snapshot', () => {
-  renderer = openRenderer({ strokes: [BACKDROP] });
+  renderer = openRenderer({ strokes: [BACKGROUND_STROKE] });
   renderer.drawPointByPoint(MIXED_STROKES[0]);
 
   const snapshot = readBitmap(renderer.snapshotStrokeLayer());
 
-  expect(getMaxDifference(snapshot, readBitmap(renderLayer([BACKDROP])))).toBe(0);
+  expect(getMaxDifference(snapshot, readBitmap(renderLayer([BACKGROUND_STROKE])))).toBe(0);
 });
 
 test.each([
-  [{ x: 200, y: 170 }, BACKDROP.colour],
+  [{ x: 200, y: 170 }, BACKGROUND_STROKE.colour],
   [{ x: 5, y: 5 }, PAPER_COLOUR],
   [{ x: 1200, y: -3 }, PAPER_COLOUR],
 ])('reads the colour at %j', (position, expectedColour) => {
-  renderer = openRenderer({ strokes: [BACKDROP] });
+  renderer = openRenderer({ strokes: [BACKGROUND_STROKE] });
 
   expect(renderer.readColour(position)).toBe(expectedColour);
 });

@@ -5,7 +5,7 @@ import { buildChunkMesh } from '../../src/rendering/geometry/buildChunkMesh';
 import { flattenCurve } from '../../src/rendering/geometry/flattenCurve';
 import { containsRect, expandRect, getBoundingRect } from '../../src/rendering/geometry/rects';
 import { getStrokeChunks } from '../../src/rendering/geometry/strokeChunks';
-import { createStroke } from '../support/strokePixels';
+import { createStroke } from '../support/rendering/strokePixels';
 
 function flattenPositions(positions) {
   const { points } = createStroke({ tool: 'pen', positions });
@@ -45,14 +45,14 @@ test('follows a circle sampled every 30 degrees within 0.3% of its radius', () =
 });
 
 test('does not overshoot where a long step is followed by a short one', () => {
-  const xs = flattenPositions([
+  const positionsX = flattenPositions([
     [0, 0],
     [200, 0],
     [201, 1],
     [202, 1],
   ]).map(({ x }) => x);
 
-  expect(xs).toEqual([...xs].sort((first, second) => first - second));
+  expect(positionsX).toEqual([...positionsX].sort((first, second) => first - second));
 });
 
 test('keeps every mesh within the bounds of its chunk', () => {

@@ -10,7 +10,7 @@ import { createBlotPath } from '../../src/rendering/blot/createBlotPath';
 import { loadBlotAssets } from '../../src/rendering/blot/loadBlotAssets';
 import { renderBlot } from '../../src/rendering/blot/renderBlot';
 import { renderImage } from '../../src/rendering/renderImage';
-import { TEST_BLOT_NUMBER } from '../support/fixtures';
+import { TEST_BLOT_NUMBER } from '../support/fixtures/drawingFixtures';
 
 const IMAGE_SIZE = { width: 500, height: 500 };
 const PIXELS_PER_UNIT = IMAGE_SIZE.width / PAGE_SIZE;

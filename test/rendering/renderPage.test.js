@@ -3,10 +3,10 @@ import { BLOT_LAYERS } from '../../src/drawing/constants';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { renderPage } from '../../src/rendering/renderPage';
 import { renderStrokeLayer } from '../../src/rendering/renderStrokeLayer';
-import { getColour, isOpaque } from '../support/bitmaps';
-import { createDrawingFixture } from '../support/fixtures';
-import { openRenderer, readViewport } from '../support/openRenderer';
-import { createStroke, getMaxDifference } from '../support/strokePixels';
+import { getColour, isOpaque } from '../support/rendering/bitmaps';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { openRenderer, readViewport } from '../support/rendering/openRenderer';
+import { createStroke, getMaxDifference } from '../support/rendering/strokePixels';
 
 const WHOLE_PAGE = { x: 0, y: 0, width: 1000, height: 1000, pixelsPerUnit: 0.5 };
 const ACROSS_BLOT = [

@@ -1,14 +1,14 @@
 import { trackSnapshots } from '../../dev/node/trackSnapshots';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { renderStrokeLayer } from '../../src/rendering/renderStrokeLayer';
-import { readBitmap } from '../support/bitmaps';
-import { shortenSlices } from '../support/openRenderer';
+import { readBitmap } from '../support/rendering/bitmaps';
+import { shortenSlices } from '../support/rendering/openRenderer';
 import {
   createLoopingStroke,
   getMaxDifference,
   getMeanAlpha,
   MARKING_TOOLS,
-} from '../support/strokePixels';
+} from '../support/rendering/strokePixels';
 
 const STROKES = ['pen', 'crayon'].map((tool) => createLoopingStroke({ tool }));
 
@@ -53,7 +53,7 @@ test('rejects and frees its images when aborted', async () => {
   expect(tracker.getByteCount()).toBe(0);
 });
 
-test.each(MARKING_TOOLS)('gives %s the same weight at a third of the size', async (tool) => {
+test.each(MARKING_TOOLS)('gives %s the same mean alpha at a third of the size', async (tool) => {
   const strokes = [createLoopingStroke({ tool })];
   const measureAlpha = async (pixelSize) => {
     const bitmap = readBitmap(await renderStrokeLayer(strokes, { pixelSize }));

@@ -1,8 +1,8 @@
 import { TOOLS } from '../../src/drawing/tools';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { renderToolSample } from '../../src/rendering/renderToolSample';
-import { getColour, readBitmap } from '../support/bitmaps';
-import { countMarkedPixels, getMeanAlpha } from '../support/strokePixels';
+import { getColour, readBitmap } from '../support/rendering/bitmaps';
+import { countMarkedPixels, getMeanAlpha } from '../support/rendering/strokePixels';
 
 const CENTRE = { x: 120, y: 40, width: 1, height: 1 };
 

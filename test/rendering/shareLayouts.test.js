@@ -1,5 +1,6 @@
 /** The pure layouts of the four formats and the two grids. */
 import { formatDayKey } from '../../src/calendar/dayKeys';
+import { containsRect, hasOverlap } from '../../src/rendering/geometry/rects';
 import {
   SHARE_FORMATS,
   STORY_COVERED_BANDS,
@@ -7,7 +8,6 @@ import {
 } from '../../src/rendering/share/getFormatLayout';
 import { getMonthLayout, getWeekLayout } from '../../src/rendering/share/gridLayouts';
 import { THUMBNAIL_SIZE } from '../../src/storage/createDrawingImages';
-import { containsRect } from '../support/bitmaps';
 
 const MONTHS = [
   { dayKey: '2027-02-10', rowCount: 4, dayCount: 28 },
@@ -33,15 +33,6 @@ function listContentRects(layout) {
     ...cells.flatMap(({ rect, labelRect }) => [rect, labelRect]),
     ...columnHeadings.map(({ rect }) => rect),
   ].filter(Boolean);
-}
-
-function hasOverlap(first, second) {
-  return (
-    first.x < second.x + second.width &&
-    second.x < first.x + first.width &&
-    first.y < second.y + second.height &&
-    second.y < first.y + first.height
-  );
 }
 
 test.each(LAYOUTS)('the %s layout stays inside its image', (_, layout) => {
@@ -92,9 +83,9 @@ test.each(MONTHS)('$dayKey has $dayCount cells in $rowCount rows', ({ dayKey, ..
 
 test.each(MONTHS)('every cell of $dayKey is under its weekday', ({ dayKey }) => {
   const { cells, columnHeadings } = getMonthLayout(dayKey);
-  const findHeading = (cell) => columnHeadings.find(({ rect }) => rect.x === cell.rect.x).label;
+  const findColumnLabel = (cell) => columnHeadings.find(({ rect }) => rect.x === cell.rect.x).label;
   const expectedHeadings = cells.map((cell) => formatDayKey(cell.dayKey, 'ddd').toUpperCase());
-  expect(cells.map(findHeading)).toEqual(expectedHeadings);
+  expect(cells.map(findColumnLabel)).toEqual(expectedHeadings);
 });
 
 test('the largest grid cell does not enlarge a thumbnail', () => {

@@ -1,13 +1,14 @@
 /** The caption and the watermark. CanvasKit has no system fonts, so fallback is not covered. */
 import { Skia } from '@shopify/react-native-skia';
+import { containsRect, expandRect } from '../../src/rendering/geometry/rects';
 import { renderImage } from '../../src/rendering/renderImage';
 import { drawCaption, getCaption } from '../../src/rendering/share/drawCaption';
 import { drawWatermark } from '../../src/rendering/share/drawWatermark';
 import { getFormatLayout } from '../../src/rendering/share/getFormatLayout';
 import { isRightToLeft } from '../../src/rendering/share/isRightToLeft';
 import { loadShareFonts } from '../../src/rendering/share/loadShareFonts';
-import { containsRect, findDifferenceRect, getColour, readBitmap } from '../support/bitmaps';
-import { createDrawingFixture } from '../support/fixtures';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { findDifferenceRect, getColour, readBitmap } from '../support/rendering/bitmaps';
 
 const IMAGE_SIZE = { width: 1500, height: 400 };
 const ORIGIN = { x: 50, y: 80 };
@@ -17,12 +18,12 @@ const WATERMARK_RECT = { ...getFormatLayout('square').watermarkRect, ...ORIGIN }
 
 beforeAll(loadShareFonts);
 
-const renderBitmap = (drawContent) => readBitmap(renderImage(IMAGE_SIZE, drawContent));
+const renderContent = (drawContent) => readBitmap(renderImage(IMAGE_SIZE, drawContent));
 const getCaptionRect = (format) => ({ ...getFormatLayout(format).captionRect, ...ORIGIN });
 
 function findDrawnRect(drawContent) {
-  const emptyBitmap = renderBitmap(() => {});
-  return findDifferenceRect(renderBitmap(drawContent), emptyBitmap);
+  const emptyBitmap = renderContent(() => {});
+  return findDifferenceRect(renderContent(drawContent), emptyBitmap);
 }
 
 function findCaptionRect(rect, title) {
@@ -46,9 +47,9 @@ describe.each(['feed', 'story', 'pair'])('the caption of the %s format', (format
     ['emoji', '🦖'.repeat(60)],
     ['CJK', '墨'.repeat(60)],
     ['right-to-left', 'מפלצת '.repeat(10)],
-  ])('holds a %s title', (_, title) => {
+  ])('fits a %s title', (_, title) => {
     const rect = getCaptionRect(format);
-    expect(containsRect(rect, findCaptionRect(rect, title), OVERHANG)).toBe(true);
+    expect(containsRect(expandRect(rect, OVERHANG), findCaptionRect(rect, title))).toBe(true);
   });
 });
 
@@ -68,15 +69,15 @@ test.each([
   expect(isRightToLeft(text)).toBe(expected);
 });
 
-test.each(['No. 1', 'No. 99999', 'R-WWWWW'])('the watermark holds %s', (blotLabel) => {
+test.each(['No. 1', 'No. 99999', 'R-WWWWW'])('the watermark fits %s', (blotLabel) => {
   const drawnRect = findDrawnRect((canvas) => drawWatermark(canvas, WATERMARK_RECT, blotLabel));
-  expect(containsRect(WATERMARK_RECT, drawnRect, OVERHANG)).toBe(true);
+  expect(containsRect(expandRect(WATERMARK_RECT, OVERHANG), drawnRect)).toBe(true);
 });
 
 test("the watermark's text has the same pixels over black and over white", () => {
   const { x, y, width, height } = WATERMARK_RECT;
   const [overBlack, overWhite] = ['black', 'white'].map((colour) => {
-    const bitmap = renderBitmap((canvas) => {
+    const bitmap = renderContent((canvas) => {
       canvas.drawColor(Skia.Color(colour));
       drawWatermark(canvas, WATERMARK_RECT, 'No. 372');
     });

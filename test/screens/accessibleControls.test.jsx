@@ -1,7 +1,7 @@
 /** What a screen reader is told about each control of each screen, sheet and dialog. */
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import Lock from 'lucide-react-native/icons/lock';
-import { DIALOGS, SCREENS, SHEETS, openView } from '../support/appViews';
+import { DIALOGS, SCREENS, SHEETS, openView } from '../support/app/appViews';
 
 const HANDLER_NAMES = ['onClick', 'onChangeText', 'onAccessibilityAction'];
 const STATE_MATCHERS_BY_ROLE = {

@@ -1,17 +1,13 @@
 /** What the Calendar's days show and open. */
 import { screen } from '@testing-library/react-native';
-import { drawStroke, findPage } from '../support/canvasInput';
-import { createUnlockedServices } from '../support/createUnlockedServices';
-import { createDayDrawing, renderLibrary } from '../support/libraryFixtures';
-import { pressButton } from '../support/renderApp';
-
-async function openCalendar(drawings, options) {
-  await renderLibrary(drawings, options);
-  await pressButton('Calendar');
-}
+import { drawStroke, findPage } from '../support/app/canvasInput';
+import { pressButton } from '../support/app/renderApp';
+import { renderCalendar } from '../support/app/renderScreens';
+import { createDayDrawing } from '../support/fixtures/libraryFixtures';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
 test("opens a marked day's drawing on Result while locked", async () => {
-  await openCalendar([createDayDrawing('2027-01-03', { title: 'Heron' })]);
+  await renderCalendar([createDayDrawing('2027-01-03', { title: 'Heron' })]);
 
   await pressButton('3 January, 1 drawing');
 
@@ -19,7 +15,7 @@ test("opens a marked day's drawing on Result while locked", async () => {
 });
 
 test('offers a choice when a day has several drawings', async () => {
-  await openCalendar([
+  await renderCalendar([
     createDayDrawing('2027-01-03', { title: 'Heron' }),
     createDayDrawing('2027-01-03', { title: 'Teapot', blot: { randomSeed: 'R-7K2Q9' } }),
   ]);
@@ -34,7 +30,7 @@ describe('a day marked only by a drawing of another blot', () => {
   const drawing = createDayDrawing('2027-01-03', { blot: { randomSeed: 'R-7K2Q9' } });
 
   test('offers its own blot', async () => {
-    await openCalendar([drawing], { services: createUnlockedServices() });
+    await renderCalendar([drawing], { services: createUnlockedServices() });
 
     await pressButton('3 January, 1 drawing');
     await pressButton('Draw No. 368');
@@ -44,7 +40,7 @@ describe('a day marked only by a drawing of another blot', () => {
   });
 
   test('opens Unlock from its own blot while locked', async () => {
-    await openCalendar([drawing]);
+    await renderCalendar([drawing]);
 
     await pressButton('3 January, 1 drawing');
     await pressButton('Draw No. 368, locked');
@@ -54,7 +50,7 @@ describe('a day marked only by a drawing of another blot', () => {
 });
 
 test("opens today's blot from an empty today", async () => {
-  await openCalendar([]);
+  await renderCalendar([]);
 
   await pressButton('7 January, today');
 
@@ -63,13 +59,13 @@ test("opens today's blot from an empty today", async () => {
 });
 
 test('has no button for a future day', async () => {
-  await openCalendar([]);
+  await renderCalendar([]);
 
   expect(screen.getAllByRole('button', { name: /^\d+ January/ })).toHaveLength(7);
 });
 
 test('opens Unlock from a past empty day while locked', async () => {
-  await openCalendar([]);
+  await renderCalendar([]);
 
   await pressButton('3 January, locked');
 
@@ -77,13 +73,13 @@ test('opens Unlock from a past empty day while locked', async () => {
 });
 
 test('says that a past blot counts on the day it is drawn', async () => {
-  await openCalendar([]);
+  await renderCalendar([]);
 
   expect(screen.getByText(/counts on the day you draw it/)).toBeOnTheScreen();
 });
 
 test('marks today for a back-drawn blot, and its own day as drawn later', async () => {
-  await openCalendar([], { services: createUnlockedServices() });
+  await renderCalendar([], { services: createUnlockedServices() });
 
   await pressButton('3 January');
   await drawStroke();
@@ -94,7 +90,7 @@ test('marks today for a back-drawn blot, and its own day as drawn later', async 
 });
 
 test('opens the drawing of a day drawn later while locked', async () => {
-  await openCalendar([
+  await renderCalendar([
     createDayDrawing('2027-01-06', { title: 'Heron', blot: { blotNumber: 368 } }),
   ]);
 
@@ -104,7 +100,7 @@ test('opens the drawing of a day drawn later while locked', async () => {
 });
 
 test('leaves the day of a drawing without strokes unmarked', async () => {
-  await openCalendar([createDayDrawing('2027-01-07', { strokeCount: 0 })]);
+  await renderCalendar([createDayDrawing('2027-01-07', { strokeCount: 0 })]);
 
   expect(screen.getByLabelText('7 January, today')).toBeOnTheScreen();
 });

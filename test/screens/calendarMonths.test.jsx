@@ -1,15 +1,13 @@
 /** Moving between the Calendar's months, and sharing their grids. */
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createUnlockedServices } from '../support/createUnlockedServices';
-import { createDayDrawing, renderLibrary } from '../support/libraryFixtures';
-import { advanceTime, pressButton } from '../support/renderApp';
-import { shareImage } from '../support/shareActions';
+import { advanceTime, pressButton } from '../support/app/renderApp';
+import { renderCalendar } from '../support/app/renderScreens';
+import { shareImage } from '../support/app/shareActions';
+import { createDayDrawing } from '../support/fixtures/libraryFixtures';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
-async function openCalendar(options) {
-  await renderLibrary([createDayDrawing('2026-12-09')], options);
-  await pressButton('Calendar');
-}
+const DECEMBER_DRAWINGS = [createDayDrawing('2026-12-09')];
 
 async function swipePage(translationX) {
   act(() => fireGestureHandler(getByGestureTestId('page-swipe'), [{ translationX, velocityX: 0 }]));
@@ -17,7 +15,7 @@ async function swipePage(translationX) {
 }
 
 test('shows the previous month with its drawings', async () => {
-  await openCalendar();
+  await renderCalendar(DECEMBER_DRAWINGS);
 
   await pressButton('Previous month');
 
@@ -29,7 +27,7 @@ test.each([
   ['a short drag', 30, 'January 2027'],
   ['a swipe towards the future', -120, 'January 2027'],
 ])('after %s of %d dp shows %s', async (_, translationX, expectedTitle) => {
-  await openCalendar();
+  await renderCalendar(DECEMBER_DRAWINGS);
 
   await swipePage(translationX);
 
@@ -37,7 +35,7 @@ test.each([
 });
 
 test('jumps to the month of No. 1 and no further', async () => {
-  await openCalendar();
+  await renderCalendar(DECEMBER_DRAWINGS);
 
   await pressButton('January 2027');
   await pressButton('Previous year');
@@ -48,7 +46,7 @@ test('jumps to the month of No. 1 and no further', async () => {
 });
 
 test('returns to the current month with "Today"', async () => {
-  await openCalendar();
+  await renderCalendar(DECEMBER_DRAWINGS);
   await pressButton('Previous month');
 
   await pressButton('Today');
@@ -57,7 +55,7 @@ test('returns to the current month with "Today"', async () => {
 });
 
 test('follows today into a new month at midnight', async () => {
-  await openCalendar({ date: new Date(2027, 0, 31, 23, 59, 55) });
+  await renderCalendar(DECEMBER_DRAWINGS, { date: new Date(2027, 0, 31, 23, 59, 55) });
 
   await advanceTime(10_000);
 
@@ -66,7 +64,7 @@ test('follows today into a new month at midnight', async () => {
 
 test('shares the week that the user picks', async () => {
   const services = createUnlockedServices();
-  await openCalendar({ services });
+  await renderCalendar(DECEMBER_DRAWINGS, { services });
   await pressButton('Previous month');
 
   await pressButton('Share week');
@@ -78,7 +76,7 @@ test('shares the week that the user picks', async () => {
 
 test('shares the month on screen', async () => {
   const services = createUnlockedServices();
-  await openCalendar({ services });
+  await renderCalendar(DECEMBER_DRAWINGS, { services });
   await pressButton('Previous month');
 
   await pressButton('Share month');

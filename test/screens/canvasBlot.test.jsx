@@ -1,6 +1,7 @@
 /** The blot controls on the Canvas. */
 import { screen } from '@testing-library/react-native';
 import {
+  DEFAULT_PEN_COLOUR,
   DEFAULT_POINTS,
   dragSlider,
   drawStroke,
@@ -9,11 +10,10 @@ import {
   readCanvasHash,
   renderCanvas,
   setSlider,
-} from '../support/canvasInput';
-import { createDrawingFixture } from '../support/fixtures';
-import { pressButton, pressControl } from '../support/renderApp';
+} from '../support/app/canvasInput';
+import { pressButton, pressControl } from '../support/app/renderApp';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
 
-const BLACK = '#171516';
 const POINTS_ACROSS_BLOT = [
   { x: 100, y: 500 },
   { x: 900, y: 500 },
@@ -36,7 +36,7 @@ test('turning the blot leaves the strokes where they are', async () => {
 
   await pressButton('Turn');
 
-  expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(BLACK);
+  expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(DEFAULT_PEN_COLOUR);
 });
 
 test('"Free turn" makes a drag rotate the blot instead of drawing', async () => {
@@ -62,7 +62,7 @@ test('choosing a tool ends free rotation', async () => {
   await pressControl('radio', 'Pen');
   await drawStroke();
 
-  expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(BLACK);
+  expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(DEFAULT_PEN_COLOUR);
 });
 
 test('the style sheet sets the mode, opacity and colour of the ink', async () => {

@@ -1,7 +1,8 @@
 /** A free user who draws across midnight. */
 import { screen } from '@testing-library/react-native';
-import { drawStroke, renderCanvas } from '../support/canvasInput';
-import { advanceTime, pressButton, readStoredDrawings } from '../support/renderApp';
+import { drawStroke, renderCanvas } from '../support/app/canvasInput';
+import { advanceTime, pressButton } from '../support/app/renderApp';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
 
 const TWO_MINUTES_TO_MIDNIGHT = new Date(2027, 0, 7, 23, 58);
 const SEVEN_MINUTES_MS = 7 * 60_000;

@@ -2,16 +2,15 @@
 import { screen } from '@testing-library/react-native';
 import { AUTOSAVE_INTERVAL_MS } from '../../src/storage/createAutosave';
 import {
+  DEFAULT_PEN_COLOUR,
   DEFAULT_POINTS,
   drawStroke,
   readAutosavedDrawing,
   readCanvasColour,
   renderCanvas,
-} from '../support/canvasInput';
-import { createDrawingFixture } from '../support/fixtures';
-import { advanceTime, pressButton, renderApp, waitForToday } from '../support/renderApp';
-
-const BLACK = '#171516';
+} from '../support/app/canvasInput';
+import { advanceTime, pressButton, renderApp, waitForToday } from '../support/app/renderApp';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
 
 describe('on a full disk', () => {
   async function drawUnsavedStroke() {
@@ -22,11 +21,21 @@ describe('on a full disk', () => {
     return services;
   }
 
-  test('keeps the stroke on screen and the last good file, and says so', async () => {
-    const services = await drawUnsavedStroke();
+  test('says that it could not save', async () => {
+    await drawUnsavedStroke();
 
     expect(screen.getByText(/Couldn't save\./)).toBeOnTheScreen();
-    expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(BLACK);
+  });
+
+  test('keeps the stroke on screen', async () => {
+    await drawUnsavedStroke();
+
+    expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(DEFAULT_PEN_COLOUR);
+  });
+
+  test('keeps the last saved file', async () => {
+    const services = await drawUnsavedStroke();
+
     expect((await readAutosavedDrawing(services)).strokes).toHaveLength(1);
   });
 
@@ -45,7 +54,7 @@ describe('on a full disk', () => {
     await pressButton(buttonName);
     await pressButton('Cancel');
 
-    expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(BLACK);
+    expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(DEFAULT_PEN_COLOUR);
   });
 
   test('drops the stroke when the user leaves anyway', async () => {

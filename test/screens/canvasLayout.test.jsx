@@ -9,8 +9,8 @@ import {
   readAutosavedDrawing,
   readCanvasHash,
   renderCanvas,
-} from '../support/canvasInput';
-import { PHONE_WINDOW, TABLET_WINDOW, pressButton, restartApp } from '../support/renderApp';
+} from '../support/app/canvasInput';
+import { PHONE_WINDOW, TABLET_WINDOW, pressButton, restartApp } from '../support/app/renderApp';
 
 const POINTS_ACROSS_BLOT = [
   { x: 100, y: 400 },

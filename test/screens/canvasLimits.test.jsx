@@ -1,9 +1,9 @@
 /** The point meter and "Canvas full". */
 import { screen } from '@testing-library/react-native';
 import { MAX_POINT_COUNT } from '../../src/drawing/constants';
-import { drawStroke, readAutosavedDrawing, renderCanvas } from '../support/canvasInput';
-import { createDrawingFixture, createStrokeFixture } from '../support/fixtures';
-import { pressButton } from '../support/renderApp';
+import { drawStroke, readAutosavedDrawing, renderCanvas } from '../support/app/canvasInput';
+import { createDrawingFixture, createStrokeFixture } from '../support/fixtures/drawingFixtures';
+import { pressButton } from '../support/app/renderApp';
 
 const ZIGZAG_POINTS = Array.from({ length: 10 }, (_, index) => ({
   x: 100 + index * 80,
@@ -28,12 +28,19 @@ test('shows the meter from 80% of the points', async () => {
   expect(screen.getByLabelText('Canvas used')).toHaveAccessibilityValue({ now: 80 });
 });
 
-test('keeps the part of a stroke that fits, and says "Canvas full"', async () => {
-  const services = await renderCanvasWithPoints(MAX_POINT_COUNT - 4);
+test('says "Canvas full" when a stroke reaches the limit', async () => {
+  await renderCanvasWithPoints(MAX_POINT_COUNT - 4);
 
   await drawStroke(ZIGZAG_POINTS);
 
   expect(screen.getByText('Canvas full')).toBeOnTheScreen();
+});
+
+test('keeps the part of a stroke that fits', async () => {
+  const services = await renderCanvasWithPoints(MAX_POINT_COUNT - 4);
+
+  await drawStroke(ZIGZAG_POINTS);
+
   expect((await readAutosavedDrawing(services)).strokes.at(-1).points).toHaveLength(4);
 });
 
@@ -45,7 +52,7 @@ test('adds no stroke to a full canvas', async () => {
   expect((await readAutosavedDrawing(services)).strokes).toHaveLength(2);
 });
 
-test('undo makes room again', async () => {
+test('undo clears "Canvas full"', async () => {
   await renderCanvasWithPoints(MAX_POINT_COUNT - 4);
   await drawStroke(ZIGZAG_POINTS);
 
@@ -62,7 +69,7 @@ test('removes the last stroke of a reopened full drawing', async () => {
   expect((await readAutosavedDrawing(services)).strokes).toMatchObject([{ tool: 'monoline' }]);
 });
 
-test('still offers removal after a short stroke has made little room', async () => {
+test('still offers removal after removing a stroke frees only 10 points', async () => {
   await renderCanvasWithPoints(MAX_POINT_COUNT);
 
   await pressButton('Remove last stroke');

@@ -6,19 +6,10 @@ import {
   drawStroke,
   readAutosavedDrawing,
   renderCanvas,
-} from '../support/canvasInput';
-import { createDrawingFixture } from '../support/fixtures';
-import {
-  advanceTime,
-  pressButton,
-  readStoredDrawings,
-  setAppState,
-  waitForToday,
-} from '../support/renderApp';
-
-async function readStrokeCounts(services) {
-  return (await readStoredDrawings(services)).map(({ strokes }) => strokes.length);
-}
+} from '../support/app/canvasInput';
+import { advanceTime, pressButton, setAppState, waitForToday } from '../support/app/renderApp';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { readStoredDrawings, readStrokeCounts } from '../support/fixtures/drawingStoreFixtures';
 
 test('stores a new drawing at its first stroke', async () => {
   const services = await renderCanvas();

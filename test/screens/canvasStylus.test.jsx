@@ -9,8 +9,8 @@ import {
   getDisplayedTransform,
   readAutosavedDrawing,
   renderCanvas,
-} from '../support/canvasInput';
-import { pressControl } from '../support/renderApp';
+} from '../support/app/canvasInput';
+import { pressControl } from '../support/app/renderApp';
 
 const STYLUS_LINE = { start: { x: 30, y: 50 }, end: { x: 150, y: 50 } };
 
@@ -80,7 +80,7 @@ test('fingers stop drawing once a stylus is used', async () => {
   expect(await readStrokeEnds(services)).toMatchObject([STYLUS_LINE]);
 });
 
-test('the switch gives drawing back to fingers, also after another stylus stroke', async () => {
+test('the switch enables finger drawing again, also after another stylus stroke', async () => {
   const services = await renderCanvas();
   await drawStroke(DEFAULT_POINTS, { isStylus: true });
 

@@ -1,11 +1,8 @@
 /** Tools, colours, size and opacity on the Canvas. */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { colord } from 'colord';
 import { impactAsync } from 'expo-haptics';
-import { PAGE_SIZE } from '../../src/drawing/constants';
 import { DEFAULT_TOOL_SIZES } from '../../src/drawing/tools';
-import { renderImage } from '../../src/rendering/renderImage';
-import { readBitmap } from '../support/bitmaps';
 import {
   DEFAULT_POINTS,
   dragSlider,
@@ -14,9 +11,16 @@ import {
   readCanvasColour,
   renderCanvas,
   setSlider,
-} from '../support/canvasInput';
-import { advanceTime, pressButton, pressControl, restartApp } from '../support/renderApp';
-import { countMarkedPixels } from '../support/strokePixels';
+} from '../support/app/canvasInput';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  restartApp,
+  sendAccessibilityAction,
+} from '../support/app/renderApp';
+import { rasterizePicture } from '../support/rendering/bitmaps';
+import { countMarkedPixels } from '../support/rendering/strokePixels';
 
 jest.mock('expo-haptics');
 
@@ -24,6 +28,12 @@ const RED = '#d9483b';
 
 async function readBrightness(point) {
   return colord(await readCanvasColour(point)).brightness();
+}
+
+async function countPreviewPixels() {
+  await advanceTime(100);
+  const { picture } = screen.getByLabelText('Brush preview').findByType('skPicture').props;
+  return countMarkedPixels(rasterizePicture(picture.get()));
 }
 
 test('starts with the default tool from the settings', async () => {
@@ -78,34 +88,29 @@ test("remembers a tool's opacity after a restart", async () => {
   expect((await readAutosavedDrawing(services)).strokes).toMatchObject([{ opacity: 0.35 }]);
 });
 
-async function countPreviewPixels() {
-  await advanceTime(100);
-  const picture = screen
-    .getByLabelText('Brush preview')
-    .findByType('skPicture')
-    .props.picture.get();
-  const size = { width: PAGE_SIZE, height: PAGE_SIZE };
-  return countMarkedPixels(readBitmap(renderImage(size, (canvas) => canvas.drawPicture(picture))));
-}
-
-test('previews the brush only while a slider is dragged', async () => {
+test('the brush preview grows while the size slider is dragged', async () => {
   await renderCanvas();
   await dragSlider('Size', 20);
   const smallPixelCount = await countPreviewPixels();
 
-  const releaseSlider = await dragSlider('Size', 70);
+  await dragSlider('Size', 70);
+
   expect(await countPreviewPixels()).toBeGreaterThan(smallPixelCount);
+});
+
+test('releasing a slider hides the brush preview', async () => {
+  await renderCanvas();
+  const releaseSlider = await dragSlider('Size', 70);
 
   await releaseSlider();
+
   expect(screen.queryByLabelText('Brush preview')).toBeNull();
 });
 
 test('a screen reader adjusts the size', async () => {
   await renderCanvas();
 
-  fireEvent(screen.getByLabelText('Size'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  await sendAccessibilityAction(screen.getByLabelText('Size'), 'increment');
 
   expect(screen.getByLabelText('Size')).toHaveAccessibilityValue({
     text: `${DEFAULT_TOOL_SIZES.pen + 1}`,

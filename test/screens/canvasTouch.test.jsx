@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { PAPER_COLOUR } from '../../src/drawing/constants';
 import { TOOLS, TOOL_LABELS } from '../../src/drawing/tools';
 import {
+  DEFAULT_PEN_COLOUR,
   DEFAULT_POINTS,
   createPageInput,
   drawStroke,
@@ -13,10 +14,8 @@ import {
   readCanvasHash,
   renderCanvas,
   tapWithFingers,
-} from '../support/canvasInput';
-import { advanceTime, pressButton, pressControl } from '../support/renderApp';
-
-const BLACK = '#171516';
+} from '../support/app/canvasInput';
+import { advanceTime, pressButton, pressControl } from '../support/app/renderApp';
 
 /** Doubles the zoom about the page centre, with fingers that land 40 ms apart. */
 async function pinchOut() {
@@ -64,7 +63,7 @@ test('shows the line before the finger lifts', async () => {
   await finger.pressAt({ x: 30, y: 50 });
   await finger.moveTo({ x: 200, y: 50 });
 
-  expect(await readCanvasColour({ x: 90, y: 50 })).toBe(BLACK);
+  expect(await readCanvasColour({ x: 90, y: 50 })).toBe(DEFAULT_PEN_COLOUR);
 });
 
 test('does not render the page component during a stroke', async () => {
@@ -154,7 +153,7 @@ test('a three-finger tap redoes', async () => {
 
   await tapWithFingers(3);
 
-  expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(BLACK);
+  expect(await readCanvasColour(DEFAULT_POINTS[1])).toBe(DEFAULT_PEN_COLOUR);
 });
 
 test('a tap on the page behind an open sheet leaves no dot', async () => {

@@ -1,23 +1,24 @@
 /** Every source of colour, for the brush and for the blot's ink, without leaving the Canvas. */
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { drawStroke } from '../support/canvasInput';
-import { createUnlockedServices } from '../support/createUnlockedServices';
+import { closeAndReadDrawing, drawStroke } from '../support/app/canvasInput';
+import {
+  advanceTime,
+  findHeading,
+  pressButton,
+  pressControl,
+  renderApp,
+  sendAccessibilityAction,
+  typeText,
+} from '../support/app/renderApp';
 import {
   createPaletteFixture,
   readStoredPalettes,
   storePalettes,
-} from '../support/paletteFixtures';
-import {
-  advanceTime,
-  pressButton,
-  pressControl,
-  readStoredDrawings,
-  renderApp,
-} from '../support/renderApp';
-import { findHeading, typeText } from '../support/unlockActions';
+} from '../support/fixtures/paletteFixtures';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
-async function renderSheet(sheetName, services = createUnlockedServices()) {
+async function renderCanvasSheet(sheetName, services = createUnlockedServices()) {
   await renderApp({ services });
   await pressButton('Draw');
   await pressButton(sheetName);
@@ -30,11 +31,10 @@ async function mixColour(hexText) {
   await pressButton('Use colour');
 }
 
-async function saveDrawing(services) {
+async function drawAndReadDrawing(services) {
   await pressButton('Close');
   await drawStroke();
-  await pressButton('Back');
-  return (await readStoredDrawings(services))[0];
+  return closeAndReadDrawing(services);
 }
 
 describe.each([
@@ -42,12 +42,12 @@ describe.each([
   ['Blot style', (drawing) => drawing.blotStyle.colour],
 ])('%s', (sheetName, getAppliedColour) => {
   test('applies a themed ink', async () => {
-    const services = await renderSheet(sheetName);
+    const services = await renderCanvasSheet(sheetName);
 
     await pressControl('tab', 'Inkwell');
     await pressControl('radio', 'Sepia');
 
-    expect(getAppliedColour(await saveDrawing(services))).toBe('#70482a');
+    expect(getAppliedColour(await drawAndReadDrawing(services))).toBe('#70482a');
   });
 
   test("applies a colour of the user's palette", async () => {
@@ -55,20 +55,20 @@ describe.each([
     await storePalettes(services, [
       createPaletteFixture({ name: 'Harbour', colours: ['#001a66'] }),
     ]);
-    await renderSheet(sheetName, services);
+    await renderCanvasSheet(sheetName, services);
 
     await pressControl('tab', 'Harbour');
     await pressControl('radio', 'Dark blue');
 
-    expect(getAppliedColour(await saveDrawing(services))).toBe('#001a66');
+    expect(getAppliedColour(await drawAndReadDrawing(services))).toBe('#001a66');
   });
 
   test('applies a hex code', async () => {
-    const services = await renderSheet(sheetName);
+    const services = await renderCanvasSheet(sheetName);
 
     await mixColour('12AB9C');
 
-    expect(getAppliedColour(await saveDrawing(services))).toBe('#12ab9c');
+    expect(getAppliedColour(await drawAndReadDrawing(services))).toBe('#12ab9c');
   });
 });
 
@@ -83,18 +83,17 @@ test('the picker opens Unlock while locked', async () => {
 });
 
 test('the hue slider updates the hex code', async () => {
-  await renderSheet('Blot style');
+  await renderCanvasSheet('Blot style');
   await pressButton('Mix');
 
-  const event = { nativeEvent: { actionName: 'increment' } };
-  await act(async () => fireEvent(screen.getByLabelText('Hue'), 'accessibilityAction', event));
+  await sendAccessibilityAction(screen.getByLabelText('Hue'), 'increment');
   await advanceTime(1000);
 
   expect(screen.getByLabelText('Hex code')).toHaveDisplayValue(/^#2F(?!4F)..9E$/);
 });
 
 test('a mixed colour stays under the page after another is chosen', async () => {
-  await renderSheet('Tool palette');
+  await renderCanvasSheet('Tool palette');
   await mixColour('#001a66');
   await pressButton('Close');
 
@@ -104,7 +103,7 @@ test('a mixed colour stays under the page after another is chosen', async () => 
 });
 
 test('a palette created on the Canvas starts with the current colour', async () => {
-  const services = await renderSheet('Tool palette');
+  const services = await renderCanvasSheet('Tool palette');
   await mixColour('#001a66');
 
   await pressButton('New palette');
@@ -117,7 +116,7 @@ test('a palette created on the Canvas starts with the current colour', async () 
 });
 
 test("no scroll view around a dialog takes a button's press to dismiss the keyboard", async () => {
-  await renderSheet('Tool palette');
+  await renderCanvasSheet('Tool palette');
 
   await pressButton('Mix');
 

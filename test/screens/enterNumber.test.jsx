@@ -1,11 +1,18 @@
 /** The Enter number screen. */
 import { screen } from '@testing-library/react-native';
-import { readCanvasColour } from '../support/canvasInput';
-import { createUnlockedServices } from '../support/createUnlockedServices';
-import { createDrawingFixture } from '../support/fixtures';
-import { renderLibrary } from '../support/libraryFixtures';
-import { advanceTime, pressButton, pressControl, renderApp } from '../support/renderApp';
-import { findHeading, submitBlotInput, typeText } from '../support/unlockActions';
+import { readCanvasColour } from '../support/app/canvasInput';
+import {
+  advanceTime,
+  findHeading,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/app/renderApp';
+import { renderLibrary } from '../support/app/renderScreens';
+import { submitBlotInput } from '../support/app/unlockActions';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
 const FIELD_LABEL = 'Blot number or code';
 

@@ -1,10 +1,11 @@
 /** A render error while the Canvas holds an unsaved stroke. */
 import { screen } from '@testing-library/react-native';
-import { drawStroke, renderCanvas } from '../support/canvasInput';
-import { createDrawingFixture } from '../support/fixtures';
-import { advanceTime, pressButton, readStoredDrawings } from '../support/renderApp';
-
-const SYNC_WAIT_MS = 60_000;
+import { drawStroke, renderCanvas } from '../support/app/canvasInput';
+import { waitForSync } from '../support/app/journeyActions';
+import { pressButton } from '../support/app/renderApp';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { readStrokeCounts } from '../support/fixtures/drawingStoreFixtures';
+import { setRemoteDrawing } from '../support/sync/syncDevices';
 
 jest.mock('../../src/components/canvas/BlotStyleSheet', () => ({
   BlotStyleSheet() {
@@ -18,17 +19,18 @@ afterEach(() => console.error.mockRestore());
 
 async function crashCanvas() {
   const services = await renderCanvas();
+  // The first stroke is saved at once; the second waits for the autosave.
+  await drawStroke();
   await drawStroke();
   await pressButton('Blot style');
   await screen.findByText('Something went wrong');
   return services;
 }
 
-test('saves the open drawing', async () => {
+test('saves the unsaved stroke', async () => {
   const services = await crashCanvas();
 
-  const [drawing] = await readStoredDrawings(services);
-  expect(drawing.strokes).toHaveLength(1);
+  expect(await readStrokeCounts(services)).toEqual([2]);
 });
 
 test('"Back to Today" offers to continue the drawing', async () => {
@@ -44,8 +46,8 @@ test('lists follow the library again after "Back to Today"', async () => {
   await pressButton('Back to Today');
 
   const remoteDrawing = createDrawingFixture({ blot: { blotNumber: 1 } });
-  services.cloudStorage.setFile(`${remoteDrawing.id}.json`, JSON.stringify(remoteDrawing));
-  await advanceTime(SYNC_WAIT_MS);
+  setRemoteDrawing(services.cloudStorage, remoteDrawing);
+  await waitForSync();
 
   expect(screen.getByText('2 drawings')).toBeOnTheScreen();
 });

@@ -1,9 +1,14 @@
 /** The eyedropper and its magnifier. */
 import { screen } from '@testing-library/react-native';
-import { DEFAULT_POINTS, drawStroke, readCanvasColour } from '../support/canvasInput';
-import { createUnlockedServices } from '../support/createUnlockedServices';
-import { pressButton, pressControl, readStoredDrawings, renderApp } from '../support/renderApp';
-import { sendEyedropperEvent } from '../support/unlockActions';
+import {
+  DEFAULT_POINTS,
+  closeAndReadDrawing,
+  drawStroke,
+  readCanvasColour,
+  sendEyedropperEvent,
+} from '../support/app/canvasInput';
+import { pressButton, pressControl, renderApp } from '../support/app/renderApp';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
 const STROKE_POINT = DEFAULT_POINTS[1];
 const PAPER_POINT = { x: 990, y: 990 };
@@ -24,11 +29,6 @@ async function pickColourAt(point) {
   await sendEyedropperEvent('onTouchesUp', point);
 }
 
-async function saveDrawing(services) {
-  await pressButton('Back');
-  return (await readStoredDrawings(services))[0];
-}
-
 test('picks the colour on screen, not the stored colour of a half-opaque stroke', async () => {
   const services = await renderRedStroke({ toolSettings: { pen: { size: 40, opacity: 0.5 } } });
   const displayedColour = await readCanvasColour(STROKE_POINT);
@@ -36,7 +36,7 @@ test('picks the colour on screen, not the stored colour of a half-opaque stroke'
   await pickColourAt(STROKE_POINT);
   await drawStroke();
 
-  const { strokes } = await saveDrawing(services);
+  const { strokes } = await closeAndReadDrawing(services);
   expect(displayedColour).not.toBe(strokes[0].colour);
   expect(strokes[1].colour).toBe(displayedColour);
 });
@@ -47,7 +47,7 @@ test("picks the blot's ink from the Blot style sheet", async () => {
 
   await pickColourAt(STROKE_POINT);
 
-  const { blotStyle, strokes } = await saveDrawing(services);
+  const { blotStyle, strokes } = await closeAndReadDrawing(services);
   expect(blotStyle.colour).toBe(strokes[0].colour);
 });
 

@@ -1,11 +1,13 @@
 /** The Gallery's list, deletion, conflict copies and unreadable files. */
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createDayDrawing, renderLibrary } from '../support/libraryFixtures';
-import { advanceTime, pressButton, readStoredDrawings } from '../support/renderApp';
+import { advanceTime, pressButton, sendAccessibilityAction } from '../support/app/renderApp';
+import { renderLibrary } from '../support/app/renderScreens';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
+import { createDayDrawing } from '../support/fixtures/libraryFixtures';
 
 const TODAY_ROW_LABEL = 'No. 372, 7 January 2027';
 
-async function openGallery(drawings) {
+async function renderGallery(drawings) {
   const services = await renderLibrary(drawings);
   await pressButton('Gallery');
   await advanceTime(100);
@@ -17,13 +19,11 @@ function getRowLabels() {
 }
 
 function requestDelete(rowLabel) {
-  fireEvent(screen.getByLabelText(rowLabel), 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
-  });
+  return sendAccessibilityAction(screen.getByLabelText(rowLabel), 'delete');
 }
 
 test('lists drawings newest first with title, number or code, and date', async () => {
-  await openGallery([
+  await renderGallery([
     createDayDrawing('2027-01-03', { title: 'Heron' }),
     createDayDrawing('2027-01-07'),
     createDayDrawing('2027-01-05', { blot: { randomSeed: 'R-7K2Q9' } }),
@@ -37,7 +37,7 @@ test('lists drawings newest first with title, number or code, and date', async (
 });
 
 test('opens a drawing of a past number on Result while locked', async () => {
-  await openGallery([createDayDrawing('2027-01-03', { title: 'Heron' })]);
+  await renderGallery([createDayDrawing('2027-01-03', { title: 'Heron' })]);
 
   await pressButton(/^Heron/);
 
@@ -45,7 +45,7 @@ test('opens a drawing of a past number on Result while locked', async () => {
 });
 
 test('asks for confirmation after a swipe to the left', async () => {
-  await openGallery([createDayDrawing('2027-01-07')]);
+  await renderGallery([createDayDrawing('2027-01-07')]);
 
   // Swipeable cannot measure its actions under Jest, so the test sends its event.
   fireEvent(screen.getByLabelText(TODAY_ROW_LABEL), 'swipeableWillOpen', 'left');
@@ -55,7 +55,7 @@ test('asks for confirmation after a swipe to the left', async () => {
 });
 
 test('offers Delete as an accessibility action', async () => {
-  await openGallery([createDayDrawing('2027-01-07')]);
+  await renderGallery([createDayDrawing('2027-01-07')]);
 
   expect(screen.getByLabelText(TODAY_ROW_LABEL)).toHaveProp('accessibilityActions', [
     { name: 'delete', label: 'Delete' },
@@ -63,33 +63,51 @@ test('offers Delete as an accessibility action', async () => {
 });
 
 test('keeps the drawing when the confirmation is cancelled', async () => {
-  await openGallery([createDayDrawing('2027-01-07')]);
+  await renderGallery([createDayDrawing('2027-01-07')]);
 
-  requestDelete(TODAY_ROW_LABEL);
+  await requestDelete(TODAY_ROW_LABEL);
   await pressButton('Cancel');
 
   expect(getRowLabels()).toEqual([TODAY_ROW_LABEL]);
 });
 
-test('updates the Gallery, Today, the streak and the Calendar after a delete', async () => {
-  await openGallery([createDayDrawing('2027-01-06'), createDayDrawing('2027-01-07')]);
+describe("deleting today's drawing", () => {
+  async function deleteTodaysDrawing() {
+    await renderGallery([createDayDrawing('2027-01-06'), createDayDrawing('2027-01-07')]);
+    await requestDelete(TODAY_ROW_LABEL);
+    await pressButton('Delete');
+  }
 
-  requestDelete(TODAY_ROW_LABEL);
-  await pressButton('Delete');
+  test('removes its row', async () => {
+    await deleteTodaysDrawing();
 
-  expect(getRowLabels()).toEqual(['No. 371, 6 January 2027']);
-  await pressButton('Back');
-  expect(screen.getByRole('button', { name: 'Draw' })).toBeOnTheScreen();
-  expect(screen.getByLabelText('Day streak: 1')).toBeOnTheScreen();
-  await pressButton('Calendar');
-  expect(screen.getByLabelText('7 January, today')).toBeOnTheScreen();
+    expect(getRowLabels()).toEqual(['No. 371, 6 January 2027']);
+  });
+
+  test('makes Today undrawn, with a shorter streak', async () => {
+    await deleteTodaysDrawing();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Draw' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Day streak: 1')).toBeOnTheScreen();
+  });
+
+  test('unmarks its day in the Calendar', async () => {
+    await deleteTodaysDrawing();
+
+    await pressButton('Back');
+    await pressButton('Calendar');
+
+    expect(screen.getByLabelText('7 January, today')).toBeOnTheScreen();
+  });
 });
 
 test('reports a delete that cannot be written, and keeps the drawing', async () => {
-  const { fileStorage } = await openGallery([createDayDrawing('2027-01-07')]);
+  const { fileStorage } = await renderGallery([createDayDrawing('2027-01-07')]);
   fileStorage.setDiskFull(true);
 
-  requestDelete(TODAY_ROW_LABEL);
+  await requestDelete(TODAY_ROW_LABEL);
   await pressButton('Delete');
 
   expect(screen.getByText(/Couldn't delete the drawing/)).toBeOnTheScreen();
@@ -97,13 +115,13 @@ test('reports a delete that cannot be written, and keeps the drawing', async () 
 });
 
 test('marks a conflict copy', async () => {
-  await openGallery([createDayDrawing('2027-01-07', { syncState: 'conflict' })]);
+  await renderGallery([createDayDrawing('2027-01-07', { syncState: 'conflict' })]);
 
   expect(screen.getByText('Conflict copy')).toBeOnTheScreen();
 });
 
 test('keeps a conflict copy as an ordinary drawing', async () => {
-  const services = await openGallery([createDayDrawing('2027-01-07', { syncState: 'conflict' })]);
+  const services = await renderGallery([createDayDrawing('2027-01-07', { syncState: 'conflict' })]);
 
   await pressButton('Keep copy');
 
@@ -119,7 +137,7 @@ test.each([
   const newerDrawing = createDayDrawing('2027-01-05', { formatVersion: 2 });
   const damagedDrawing = createDayDrawing('2027-01-06', { strokes: null });
 
-  await openGallery([newerDrawing, damagedDrawing, ...readableDrawings]);
+  await renderGallery([newerDrawing, damagedDrawing, ...readableDrawings]);
 
   expect(screen.getByText(`${newerDrawing.id}.json`)).toBeOnTheScreen();
   expect(screen.getByText(/newer Blotling/)).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 import { createFakeWidget } from '../../dev/fakeWidget';
 import { PAGE_SIZE, PAPER_COLOUR } from '../../src/drawing/constants';
 import { WIDGET_IMAGE_SIZE } from '../../src/widgetTimeline/widgetImages';
-import { decodeBitmap, findDifferenceRect, getColour } from '../support/bitmaps';
-import { DEFAULT_POINTS, drawStroke } from '../support/canvasInput';
-import { createTestServices } from '../support/createTestServices';
-import { advanceTime, pressButton, renderApp, setAppState } from '../support/renderApp';
+import { decodeBitmap, findDifferenceRect, getColour } from '../support/rendering/bitmaps';
+import { DEFAULT_POINTS, drawStroke } from '../support/app/canvasInput';
+import { createTestServices } from '../support/services/createTestServices';
+import { advanceTime, pressButton, renderApp, setAppState } from '../support/app/renderApp';
 
 const IMAGE_SCALE = WIDGET_IMAGE_SIZE / PAGE_SIZE;
 const STROKE_PIXEL = { x: DEFAULT_POINTS[1].x * IMAGE_SCALE, y: DEFAULT_POINTS[1].y * IMAGE_SCALE };

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { drawStroke, findPage } from '../support/canvasInput';
-import { createUnlockedServices } from '../support/createUnlockedServices';
-import { advanceTime, pressButton, readStoredDrawings, renderApp } from '../support/renderApp';
+import { drawStroke, findPage } from '../support/app/canvasInput';
+import { advanceTime, pressButton, renderApp } from '../support/app/renderApp';
+import { readStrokeCounts } from '../support/fixtures/drawingStoreFixtures';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
 const urlListeners = new Set();
 
@@ -26,10 +27,6 @@ async function tapReminder({ reminders }) {
 const countCanvases = () =>
   screen.queryAllByLabelText('Drawing page', { includeHiddenElements: true }).length;
 const getHeading = (name) => screen.getByRole('heading', { name });
-
-async function readStrokeCounts(services) {
-  return (await readStoredDrawings(services)).map(({ strokes }) => strokes.length);
-}
 
 /** The first stroke is saved at once; the second waits for the autosave. */
 async function drawTwoStrokes() {

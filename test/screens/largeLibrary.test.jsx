@@ -4,10 +4,11 @@ import { LAUNCH_DAY_KEY } from '../../src/blot/getBlotNumber';
 import * as statisticsModule from '../../src/calendar/computeStatistics';
 import { addDays, getDayStart } from '../../src/calendar/dayKeys';
 import * as weeksModule from '../../src/calendar/getCalendarWeeks';
-import { drawStroke } from '../support/canvasInput';
-import { createTestServices } from '../support/createTestServices';
-import { createDayDrawing, storeLibrary } from '../support/libraryFixtures';
-import { advanceTime, pressButton, readStoredDrawings, renderApp } from '../support/renderApp';
+import { drawStroke } from '../support/app/canvasInput';
+import { advanceTime, pressButton, renderApp } from '../support/app/renderApp';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
+import { createDayDrawing, storeLibrary } from '../support/fixtures/libraryFixtures';
+import { createTestServices } from '../support/services/createTestServices';
 
 const DRAWING_COUNT = 3650;
 const MAX_MOUNTED_ROW_COUNT = 20;

@@ -1,8 +1,7 @@
 /** Each locked feature before and after a purchase. Acceptance check 8 uses each one unlocked. */
-import { LOCKED_FEATURES } from '../support/lockedFeatures';
-import { renderLibrary } from '../support/libraryFixtures';
-import { pressButton, pressControl } from '../support/renderApp';
-import { findHeading } from '../support/unlockActions';
+import { LOCKED_FEATURES } from '../support/app/lockedFeatures';
+import { findHeading, pressButton, pressControl } from '../support/app/renderApp';
+import { renderLibrary } from '../support/app/renderScreens';
 
 describe.each(LOCKED_FEATURES)(
   '$name',

@@ -1,5 +1,5 @@
 /** The animations that reducedMotion.test.jsx expects to be off. */
-import { sampleCardRise, samplePressScale, sampleShakeOffset } from '../support/motionSamples';
+import { sampleCardRise, samplePressScale, sampleShakeOffset } from '../support/app/motionSamples';
 
 test('a pressed button scales down', async () => {
   expect(await samplePressScale()).toBeLessThan(1);

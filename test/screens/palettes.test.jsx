@@ -1,14 +1,19 @@
 /** The Palettes screen. */
 import { screen } from '@testing-library/react-native';
-import { createUnlockedServices } from '../support/createUnlockedServices';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../support/app/renderApp';
 import {
   createColourList,
   createPaletteFixture,
   readStoredPalettes,
   storePalettes,
-} from '../support/paletteFixtures';
-import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
-import { typeText } from '../support/unlockActions';
+} from '../support/fixtures/paletteFixtures';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
 async function renderPalettes(palettes = []) {
   const services = createUnlockedServices();
@@ -134,22 +139,27 @@ test('a selected ink set appears on the Canvas', async () => {
   expect(await screen.findByRole('radio', { name: 'Golden hour' })).toBeOnTheScreen();
 });
 
-test('a failed write shows a message and keeps the palette on screen', async () => {
+test('a failed write shows a message', async () => {
   const { preferenceStorage } = await renderPalettes();
   preferenceStorage.setItem = () => Promise.reject(new Error('ENOSPC'));
 
   await createPalette('Quay');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't save/);
+});
+
+test('a failed write keeps the palette on screen', async () => {
+  const { preferenceStorage } = await renderPalettes();
+  preferenceStorage.setItem = () => Promise.reject(new Error('ENOSPC'));
+
+  await createPalette('Quay');
+
   expect(screen.getByRole('radio', { name: 'Quay' })).toBeOnTheScreen();
 });
 
 test('the Canvas shows the base colours while the chosen palette is empty', async () => {
-  await renderApp({ services: createUnlockedServices() });
-  await pressButton('Palettes');
-  await pressButton('New palette');
-  await typeText('Palette name', 'Harbour');
-  await pressButton('Create');
+  await renderPalettes();
+  await createPalette('Harbour');
 
   await pressButton('Back');
   await pressButton('Draw');

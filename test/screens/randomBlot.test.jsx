@@ -1,9 +1,8 @@
 /** Random blots and their codes. */
-import { drawStroke } from '../support/canvasInput';
-import { createUnlockedServices } from '../support/createUnlockedServices';
-import { pressButton, renderApp } from '../support/renderApp';
-import { findDrawingPicture } from '../support/shareActions';
-import { findHeading } from '../support/unlockActions';
+import { drawStroke } from '../support/app/canvasInput';
+import { findHeading, pressButton, renderApp } from '../support/app/renderApp';
+import { findDrawingPicture } from '../support/app/shareActions';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
 async function readDisplayedCode() {
   return (await findHeading(/^R-\w{5}$/)).props.children;

@@ -1,5 +1,5 @@
 /** The app with the system's Reduce Motion setting on. */
-import { sampleCardRise, samplePressScale, sampleShakeOffset } from '../support/motionSamples';
+import { sampleCardRise, samplePressScale, sampleShakeOffset } from '../support/app/motionSamples';
 
 // Reanimated's native module sets this global from the system setting before its JavaScript loads.
 jest.mock('react-native-reanimated', () => {

@@ -1,26 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createFakeReminders } from '../fakeReminders';
-import { createTestServices } from '../support/createTestServices';
-import {
-  pressButton,
-  pressControl,
-  renderApp,
-  restartApp,
-  setAppState,
-} from '../support/renderApp';
+import { pressButton, pressControl, restartApp, setAppState } from '../support/app/renderApp';
+import { renderSettings } from '../support/app/renderScreens';
+import { createTestServices } from '../support/services/createTestServices';
 
 const PERMISSION_MESSAGE = 'Allow notifications in system settings';
 
-async function openSettings({ settings, ...permissionOptions } = {}) {
+function renderReminderSettings({ settings, ...permissionOptions } = {}) {
   const reminders = createFakeReminders(permissionOptions);
-  const services = await renderApp({ services: createTestServices({ reminders }), settings });
-  await pressButton('Settings');
-  return services;
+  return renderSettings({ services: createTestServices({ reminders }), settings });
 }
 
-const openSettingsWithReminderOn = () =>
-  openSettings({ permission: 'granted', settings: { reminderOn: true } });
+const renderWithReminderOn = () =>
+  renderReminderSettings({ permission: 'granted', settings: { reminderOn: true } });
 const getSwitch = () => screen.getByRole('switch', { name: 'Daily reminder' });
 const pressSwitch = () => pressControl('switch', 'Daily reminder');
 const getPicker = () => screen.UNSAFE_getByType('DateTimePicker');
@@ -32,14 +25,21 @@ function selectTime(hour, minute) {
   return act(async () => fireEvent(getPicker(), 'valueChange', {}, date));
 }
 
+/** As in system settings, with the app in the background. */
+async function changePermission(reminders, permission) {
+  await setAppState('background');
+  reminders.setPermission(permission);
+  await setAppState('active');
+}
+
 test('the reminder is off on a fresh install', async () => {
-  await openSettings();
+  await renderReminderSettings();
 
   expect(getSwitch()).not.toBeChecked();
 });
 
 test('turning the reminder on schedules it for 18:00', async () => {
-  const { reminders } = await openSettings();
+  const { reminders } = await renderReminderSettings();
 
   await pressSwitch();
 
@@ -48,7 +48,7 @@ test('turning the reminder on schedules it for 18:00', async () => {
 });
 
 test('turning the reminder off cancels it', async () => {
-  const { reminders } = await openSettingsWithReminderOn();
+  const { reminders } = await renderWithReminderOn();
 
   await pressSwitch();
 
@@ -56,7 +56,7 @@ test('turning the reminder off cancels it', async () => {
 });
 
 test('the time picker moves the reminder', async () => {
-  const { reminders } = await openSettingsWithReminderOn();
+  const { reminders } = await renderWithReminderOn();
 
   await pressButton('Reminder time');
   await selectTime(20, 30);
@@ -67,7 +67,7 @@ test('the time picker moves the reminder', async () => {
 });
 
 test('cancelling the time picker keeps the time', async () => {
-  await openSettingsWithReminderOn();
+  await renderWithReminderOn();
   await pressButton('Reminder time');
 
   if (Platform.OS === 'ios') {
@@ -82,7 +82,7 @@ test('cancelling the time picker keeps the time', async () => {
 });
 
 test('a refused permission leaves the switch off and offers system settings', async () => {
-  const { reminders } = await openSettings({ promptResponse: 'denied' });
+  const { reminders } = await renderReminderSettings({ promptResponse: 'denied' });
 
   await pressSwitch();
   await pressButton(PERMISSION_MESSAGE);
@@ -91,33 +91,38 @@ test('a refused permission leaves the switch off and offers system settings', as
   expect(reminders.store.getState().settingsOpenCount).toBe(1);
 });
 
-test('a withdrawn permission turns the switch off and says why, also after a restart', async () => {
-  const services = await openSettingsWithReminderOn();
+describe('a withdrawn permission', () => {
+  test('turns the switch off', async () => {
+    const services = await renderWithReminderOn();
 
-  await setAppState('background');
-  services.reminders.setPermission('denied');
-  await setAppState('active');
-  expect(getSwitch()).not.toBeChecked();
+    await changePermission(services.reminders, 'denied');
 
-  await restartApp(services);
-  await pressButton('Settings');
-  expect(screen.getByText(PERMISSION_MESSAGE)).toBeOnTheScreen();
+    expect(getSwitch()).not.toBeChecked();
+  });
+
+  test('is still explained after a restart', async () => {
+    const services = await renderWithReminderOn();
+    await changePermission(services.reminders, 'denied');
+
+    await restartApp(services);
+    await pressButton('Settings');
+
+    expect(screen.getByText(PERMISSION_MESSAGE)).toBeOnTheScreen();
+  });
 });
 
-test('the message goes once notifications are allowed in system settings', async () => {
-  const { reminders } = await openSettings({ permission: 'denied' });
+test('the message is hidden once notifications are allowed in system settings', async () => {
+  const { reminders } = await renderReminderSettings({ permission: 'denied' });
   await pressSwitch();
   await pressButton(PERMISSION_MESSAGE);
 
-  await setAppState('background');
-  reminders.setPermission('granted');
-  await setAppState('active');
+  await changePermission(reminders, 'granted');
 
   expect(screen.queryByText(PERMISSION_MESSAGE)).not.toBeOnTheScreen();
 });
 
 test('a scheduling failure offers another try', async () => {
-  const { reminders } = await openSettings();
+  const { reminders } = await renderReminderSettings();
   jest.spyOn(reminders, 'scheduleReminders').mockRejectedValueOnce(new Error('Refused'));
   await pressSwitch();
 

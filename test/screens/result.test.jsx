@@ -1,27 +1,24 @@
 /** Result: the drawing, Replay, the menu, and what sync can do to an open drawing. */
 import { screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { PAPER_COLOUR } from '../../src/drawing/constants';
 import { appendRevision } from '../../src/drawing/revisions';
-import { getColour } from '../support/bitmaps';
-import { drawStroke } from '../support/canvasInput';
-import { advanceTime, pressButton, readStoredDrawings, renderApp } from '../support/renderApp';
-import { findDrawingPicture, openResult, readDisplayedPage } from '../support/shareActions';
+import { drawStroke } from '../support/app/canvasInput';
+import { advanceTime, pressButton } from '../support/app/renderApp';
+import { renderResult } from '../support/app/renderScreens';
+import { findDrawingPicture, readDisplayedPage } from '../support/app/shareActions';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
 import {
   DOT_COLOUR,
   createDotDrawing,
   createDotStroke,
   getDotPixel,
-} from '../support/sharingFixtures';
+} from '../support/fixtures/imageFixtures';
+import { getColour } from '../support/rendering/bitmaps';
+import { setRemoteDrawing } from '../support/sync/syncDevices';
+import { createTestUuid } from '../support/uuids';
 
 const BLUE = '#0000ff';
 const SYNC_WAIT_MS = 30_000;
-
-async function renderResult(drawing = createDotDrawing()) {
-  const services = await renderApp({ drawings: [drawing] });
-  await openResult();
-  return services;
-}
 
 function readDisplayedDotColour() {
   const bitmap = readDisplayedPage(100);
@@ -29,8 +26,11 @@ function readDisplayedDotColour() {
 }
 
 async function changeOnOtherDevice({ cloudStorage }, changedDrawing) {
-  const revision = appendRevision(changedDrawing, { revisionId: randomUUID(), nowMs: Date.now() });
-  cloudStorage.setFile(`${revision.id}.json`, JSON.stringify(revision));
+  const revision = appendRevision(changedDrawing, {
+    revisionId: createTestUuid(),
+    nowMs: Date.now(),
+  });
+  setRemoteDrawing(cloudStorage, revision);
   await advanceTime(SYNC_WAIT_MS);
 }
 

@@ -1,26 +1,21 @@
 /** The title on Result: whichever way the user leaves, what was typed is kept. */
 import { screen } from '@testing-library/react-native';
+import { containsRect } from '../../src/rendering/geometry/rects';
 import { getFormatLayout } from '../../src/rendering/share/getFormatLayout';
-import { containsRect, decodeBitmap, findDifferenceRect } from '../support/bitmaps';
-import { drawStroke } from '../support/canvasInput';
+import { drawStroke } from '../support/app/canvasInput';
 import {
   advanceTime,
   pressButton,
   pressControl,
-  readStoredDrawings,
-  renderApp,
   setAppState,
-} from '../support/renderApp';
-import { findDrawingPicture, openResult, shareImage, typeTitle } from '../support/shareActions';
-import { createDotDrawing } from '../support/sharingFixtures';
+  typeText,
+} from '../support/app/renderApp';
+import { renderResult } from '../support/app/renderScreens';
+import { findDrawingPicture, shareImage } from '../support/app/shareActions';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
+import { decodeBitmap, findDifferenceRect } from '../support/rendering/bitmaps';
 
 const PAUSE_MS = 2000;
-
-async function renderResult() {
-  const services = await renderApp({ drawings: [createDotDrawing()] });
-  await openResult();
-  return services;
-}
 
 async function readStoredTitles(services) {
   return (await readStoredDrawings(services)).map(({ title }) => title);
@@ -41,14 +36,14 @@ test.each([
   ['"Draw it again"', () => pressButton('More').then(() => pressButton('Draw it again'))],
 ])('saves the title after %s', async (_, leaveField) => {
   const services = await renderResult();
-  await typeTitle(' Heron ');
+  await typeText('Title', ' Heron ');
   await leaveField();
   expect(await readStoredTitles(services)).toEqual(['Heron']);
 });
 
 test('a title typed just before "Edit" survives the next stroke without a conflict copy', async () => {
   const services = await renderResult();
-  await typeTitle('Heron');
+  await typeText('Title', 'Heron');
 
   await pressButton('Edit');
   await drawStroke();
@@ -60,7 +55,7 @@ test('a title typed just before "Edit" survives the next stroke without a confli
 
 test('a save between two words leaves the space in the field', async () => {
   await renderResult();
-  await typeTitle('Grey ');
+  await typeText('Title', 'Grey ');
   await advanceTime(PAUSE_MS);
   expect(screen.getByLabelText('Title').props.value).toBe('Grey ');
 });
@@ -69,7 +64,7 @@ test('a title is in the caption of an export made right after typing', async () 
   const services = await renderResult();
   const untitledBitmap = await shareFeedImage(services);
 
-  await typeTitle('Heron');
+  await typeText('Title', 'Heron');
   const titledBitmap = await shareFeedImage(services);
 
   const differenceRect = findDifferenceRect(titledBitmap, untitledBitmap);
@@ -81,14 +76,19 @@ describe('when the disk is full', () => {
   async function failToSaveTitle() {
     const services = await renderResult();
     services.fileStorage.setDiskFull(true);
-    await typeTitle('Heron');
+    await typeText('Title', 'Heron');
     await advanceTime(PAUSE_MS);
     return services;
   }
 
-  test('the title is marked as unsaved, and saved once there is space', async () => {
-    const services = await failToSaveTitle();
+  test('the title is marked as unsaved', async () => {
+    await failToSaveTitle();
+
     expect(screen.getByText('Not saved yet.')).toBeOnTheScreen();
+  });
+
+  test('the title is saved once there is space', async () => {
+    const services = await failToSaveTitle();
 
     await setAppState('background');
     services.fileStorage.setDiskFull(false);

@@ -1,19 +1,20 @@
 /** The dev panel's sample library. */
 import { screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { createSampleDrawing } from '../../dev/sampleDrawings/createSampleDrawing';
 import { clearLibrary, fillLibrary } from '../../dev/sampleDrawings/sampleLibrary';
 import { SCENES } from '../../dev/sampleDrawings/scenes';
 import { parseDrawing } from '../../src/drawing/drawingFormat';
-import { createTestServices } from '../support/createTestServices';
-import { TEST_DATE } from '../support/fixtures';
-import { createDayDrawing, renderLibrary } from '../support/libraryFixtures';
-import { advanceTime, renderApp, restartApp } from '../support/renderApp';
+import { advanceTime, renderApp, restartApp } from '../support/app/renderApp';
+import { renderLibrary } from '../support/app/renderScreens';
+import { TEST_DATE } from '../support/fixtures/drawingFixtures';
+import { createDayDrawing } from '../support/fixtures/libraryFixtures';
+import { createTestServices } from '../support/services/createTestServices';
+import { createTestUuid } from '../support/uuids';
 
 test.each(SCENES.map((_, index) => index + 1))(
   'the sample of No. %d passes the schema',
   (blotNumber) => {
-    const drawing = createSampleDrawing({ id: randomUUID(), blotNumber });
+    const drawing = createSampleDrawing({ id: createTestUuid(), blotNumber });
 
     expect(parseDrawing(drawing.id, JSON.stringify(drawing)).strokes).not.toEqual([]);
   },

@@ -3,18 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import appConfig from '../../app.json';
 import { THEME_COLOURS } from '../../src/theme';
-import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { pressButton, pressControl, renderApp, restartApp } from '../support/app/renderApp';
+import { renderSettings } from '../support/app/renderScreens';
 
 jest.mock('expo-haptics');
 
-async function openSettings() {
-  const services = await renderApp();
-  await pressButton('Settings');
-  return services;
-}
-
 test('opens the Canvas with the chosen default tool', async () => {
-  await openSettings();
+  await renderSettings();
 
   await pressControl('radio', 'Crayon');
   await pressButton('Back');
@@ -24,13 +19,13 @@ test('opens the Canvas with the chosen default tool', async () => {
 });
 
 test('does not offer the eraser as the default tool', async () => {
-  await openSettings();
+  await renderSettings();
 
   expect(screen.queryByRole('radio', { name: 'Eraser' })).toBeNull();
 });
 
 test('applies the chosen theme at once', async () => {
-  await openSettings();
+  await renderSettings();
 
   await pressControl('radio', 'Dark');
 
@@ -49,8 +44,7 @@ test.each([
   ['Light', 'light'],
   ['System', 'unspecified'],
 ])('choosing %s sets the scheme of native views to %s', async (themeLabel, expectedScheme) => {
-  const { appearance } = await renderApp({ settings: { themeMode: 'dark' } });
-  await pressButton('Settings');
+  const { appearance } = await renderSettings({ settings: { themeMode: 'dark' } });
 
   await pressControl('radio', themeLabel);
 
@@ -58,7 +52,7 @@ test.each([
 });
 
 test('plays no haptic once haptics are off', async () => {
-  await openSettings();
+  await renderSettings();
   await pressControl('switch', 'Haptics');
   expect(impactAsync).toHaveBeenCalled();
   impactAsync.mockClear();
@@ -69,7 +63,7 @@ test('plays no haptic once haptics are off', async () => {
 });
 
 test('keeps the left-handed layout after a restart', async () => {
-  const services = await openSettings();
+  const services = await renderSettings();
   await pressControl('switch', 'Left-handed layout');
 
   await restartApp(services);
@@ -78,15 +72,20 @@ test('keeps the left-handed layout after a restart', async () => {
   expect(screen.getByRole('switch', { name: 'Left-handed layout' })).toBeChecked();
 });
 
-test('shows the version and the privacy promise', async () => {
-  await openSettings();
+test('shows the version', async () => {
+  await renderSettings();
 
   expect(screen.getByText(appConfig.expo.version)).toBeOnTheScreen();
+});
+
+test('shows the privacy statement', async () => {
+  await renderSettings();
+
   expect(screen.getByText(/No accounts, no ads, no tracking/)).toBeOnTheScreen();
 });
 
 test("opens a font's licence text", async () => {
-  await openSettings();
+  await renderSettings();
 
   await pressButton('Licences');
   await pressButton('Fraunces');

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { useCalendars } from 'expo-localization';
 import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
-import { createTestServices } from '../support/createTestServices';
-import { createDrawingFixture, TEST_BLOT_NUMBER } from '../support/fixtures';
-import { advanceTime, pressButton, readStoredDrawings, renderApp } from '../support/renderApp';
-import { getRemoteDrawing, setRemoteDrawing } from '../support/syncFixtures';
+import { advanceTime, pressButton, renderApp } from '../support/app/renderApp';
+import { renderSettings } from '../support/app/renderScreens';
+import { createDrawingFixture, TEST_BLOT_NUMBER } from '../support/fixtures/drawingFixtures';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
+import { createTestServices } from '../support/services/createTestServices';
+import { getRemoteDrawing, setRemoteDrawing } from '../support/sync/syncDevices';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
@@ -13,21 +15,19 @@ jest.mock('expo-localization', () => ({
 
 beforeEach(() => useCalendars.mockReturnValue([{ uses24hourClock: true }]));
 
-async function renderWithCloud({ switches, drawings, remoteDrawings = [] }) {
+function createCloudServices({ switches, remoteDrawings = [] }) {
   const cloudStorage = createFakeCloudStorage();
   cloudStorage.switches.setState({ ...switches });
   remoteDrawings.forEach((drawing) => setRemoteDrawing(cloudStorage, drawing));
-  return renderApp({ services: createTestServices({ cloudStorage }), drawings });
+  return createTestServices({ cloudStorage });
 }
 
-async function openSettings(options = {}) {
-  const services = await renderWithCloud(options);
-  await pressButton('Settings');
-  return services;
+function renderSyncSettings({ drawings, ...cloudOptions } = {}) {
+  return renderSettings({ services: createCloudServices(cloudOptions), drawings });
 }
 
 test('shows when sync last finished and which devices iCloud reaches', async () => {
-  await openSettings();
+  await renderSyncSettings();
 
   expect(screen.getByText('Last finished 7 January at 12:00')).toBeOnTheScreen();
   expect(screen.getByText(/iPhones and iPads.*not Android/)).toBeOnTheScreen();
@@ -36,7 +36,7 @@ test('shows when sync last finished and which devices iCloud reaches', async () 
 test("shows the time of the last sync on the device's 12-hour clock", async () => {
   useCalendars.mockReturnValue([{ uses24hourClock: false }]);
 
-  await openSettings();
+  await renderSyncSettings();
 
   expect(screen.getByText('Last finished 7 January at 12:00 PM')).toBeOnTheScreen();
 });
@@ -45,14 +45,17 @@ test.each([
   ['isSignedOut', 'Sync off', /sign in to iCloud/],
   ['isQuotaExceeded', 'Sync waiting', /storage is full\. Free up/],
 ])('with %s shows "%s" and what to do', async (switchName, expectedLabel, expectedAdvice) => {
-  await openSettings({ switches: { [switchName]: true }, drawings: [createDrawingFixture()] });
+  await renderSyncSettings({
+    switches: { [switchName]: true },
+    drawings: [createDrawingFixture()],
+  });
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   expect(screen.getByText(expectedAdvice)).toBeOnTheScreen();
 });
 
 test('says that the device is offline as soon as the connection drops', async () => {
-  const { network } = await openSettings();
+  const { network } = await renderSyncSettings();
 
   await act(async () => network.setConnected(false));
 
@@ -60,7 +63,7 @@ test('says that the device is offline as soon as the connection drops', async ()
 });
 
 test('"Try again now" syncs without waiting for the retry', async () => {
-  const { cloudStorage } = await openSettings({ switches: { isUnavailable: true } });
+  const { cloudStorage } = await renderSyncSettings({ switches: { isUnavailable: true } });
   cloudStorage.switches.setState({ isUnavailable: false });
 
   await pressButton('Try again now');
@@ -70,7 +73,7 @@ test('"Try again now" syncs without waiting for the retry', async () => {
 
 test('shows progress during a long first sync', async () => {
   const remoteDrawings = Array.from({ length: 12 }, () => createDrawingFixture());
-  await openSettings({ switches: { latencyMs: 10_000 }, remoteDrawings });
+  await renderSyncSettings({ switches: { latencyMs: 10_000 }, remoteDrawings });
 
   await advanceTime(20_000);
 
@@ -79,19 +82,20 @@ test('shows progress during a long first sync', async () => {
 });
 
 test('asks for an update when the cloud holds a newer format', async () => {
-  await openSettings({ remoteDrawings: [createDrawingFixture({ formatVersion: 2 })] });
+  await renderSyncSettings({ remoteDrawings: [createDrawingFixture({ formatVersion: 2 })] });
 
   expect(screen.getByText(/Update this app/)).toBeOnTheScreen();
 });
 
-test('a new phone gets back the calendar and the streak', async () => {
+test('a new phone restores the calendar and the streak', async () => {
   const remoteDrawings = [1, 2, 3].map((dayCount) =>
     createDrawingFixture({
       blot: { blotNumber: TEST_BLOT_NUMBER - dayCount },
       creationDate: new Date(2027, 0, 7 - dayCount, 12),
     }),
   );
-  await renderWithCloud({ switches: { latencyMs: 5000 }, remoteDrawings });
+  const services = createCloudServices({ switches: { latencyMs: 5000 }, remoteDrawings });
+  await renderApp({ services });
   await pressButton('Calendar');
 
   await advanceTime(10_000);
@@ -107,7 +111,7 @@ describe('with a directory as the storage', () => {
   ])('"%s" uploads the library there', async (buttonName, isSignedOut, expectedLabel) => {
     const drawing = createDrawingFixture();
     const switches = { provider: 'directory', isSignedOut };
-    const { cloudStorage } = await openSettings({ switches, drawings: [drawing] });
+    const { cloudStorage } = await renderSyncSettings({ switches, drawings: [drawing] });
 
     await pressButton(buttonName);
 
@@ -116,7 +120,7 @@ describe('with a directory as the storage', () => {
   });
 
   test('disconnecting turns sync off and keeps the drawings', async () => {
-    const services = await openSettings({
+    const services = await renderSyncSettings({
       switches: { provider: 'directory' },
       remoteDrawings: [createDrawingFixture()],
     });
@@ -128,7 +132,7 @@ describe('with a directory as the storage', () => {
   });
 
   test('a directory that cannot be used is reported', async () => {
-    const { cloudStorage } = await openSettings({ switches: { provider: 'directory' } });
+    const { cloudStorage } = await renderSyncSettings({ switches: { provider: 'directory' } });
     jest.spyOn(cloudStorage, 'chooseDirectory').mockRejectedValue(new Error('no cursor'));
 
     await pressButton('Change folder');

@@ -1,16 +1,16 @@
 /** When the screens render a thumbnail, and when they must not. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AUTOSAVE_INTERVAL_MS } from '../../src/storage/createAutosave';
-import { drawStroke } from '../support/canvasInput';
-import { advanceTime, pressButton, readStoredDrawings, renderApp } from '../support/renderApp';
-import { openResult } from '../support/shareActions';
-import { createDotDrawing } from '../support/sharingFixtures';
+import { drawStroke } from '../support/app/canvasInput';
+import { advanceTime, pressButton, renderApp } from '../support/app/renderApp';
+import { renderResult } from '../support/app/renderScreens';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
+import { createDotDrawing } from '../support/fixtures/imageFixtures';
 
 const findThumbnail = () => screen.findByTestId('drawing-thumbnail');
 
 test('the screens under the Canvas render no image for an autosave', async () => {
-  const services = await renderApp({ drawings: [createDotDrawing()] });
-  await openResult();
+  const services = await renderResult();
   await pressButton('Edit');
   const { documents, cache } = services.fileStorage;
   const writeSpies = [documents, cache].map((directory) => jest.spyOn(directory, 'writeFile'));

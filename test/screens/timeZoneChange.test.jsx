@@ -1,9 +1,9 @@
 /** The app stays open in the background during a flight from London to Tokyo. */
 import { screen } from '@testing-library/react-native';
 import { createFakeReminders } from '../fakeReminders';
-import { drawStroke, readAutosavedDrawing, renderCanvas } from '../support/canvasInput';
-import { createTestServices } from '../support/createTestServices';
-import { advanceTime, renderApp, setAppState } from '../support/renderApp';
+import { drawStroke, readAutosavedDrawing, renderCanvas } from '../support/app/canvasInput';
+import { createTestServices } from '../support/services/createTestServices';
+import { advanceTime, renderApp, setAppState } from '../support/app/renderApp';
 import { setTimeZone } from '../support/setTimeZone';
 
 /** 7 January in London, 8 January in Tokyo. */

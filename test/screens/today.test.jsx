@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { drawStroke } from '../support/canvasInput';
-import { createTestServices } from '../support/createTestServices';
-import { createDrawingFixture } from '../support/fixtures';
-import { createDayDrawing, renderLibrary } from '../support/libraryFixtures';
-import {
-  TABLET_WINDOW,
-  advanceTime,
-  pressButton,
-  readStoredDrawings,
-  renderApp,
-} from '../support/renderApp';
+import { drawStroke } from '../support/app/canvasInput';
+import { TABLET_WINDOW, advanceTime, pressButton, renderApp } from '../support/app/renderApp';
+import { renderLibrary } from '../support/app/renderScreens';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { readStoredDrawings } from '../support/fixtures/drawingStoreFixtures';
+import { createDayDrawing } from '../support/fixtures/libraryFixtures';
+import { createTestServices } from '../support/services/createTestServices';
 
 test("shows today's date and number", async () => {
   await renderApp();

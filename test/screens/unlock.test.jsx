@@ -2,8 +2,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { FAKE_PRICE } from '../../dev/fakeBilling';
-import { advanceTime, pressButton, renderApp } from '../support/renderApp';
-import { openUnlock } from '../support/unlockActions';
+import { advanceTime, pressButton, renderApp } from '../support/app/renderApp';
+import { openUnlock } from '../support/app/unlockActions';
 
 async function renderUnlock(outcome = 'purchased') {
   const { billing } = await renderApp();

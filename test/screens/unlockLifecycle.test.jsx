@@ -1,13 +1,13 @@
 /** The unlock across restarts, refunds and an abandoned purchase. */
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createUnlockedServices } from '../support/createUnlockedServices';
-import { createDrawingFixture } from '../support/fixtures';
-import { renderLibrary } from '../support/libraryFixtures';
-import { createPaletteFixture, storePalettes } from '../support/paletteFixtures';
-import { pressButton, renderApp, restartApp } from '../support/renderApp';
-import { openResult } from '../support/shareActions';
-import { findHeading, openUnlock } from '../support/unlockActions';
+import { findHeading, pressButton, renderApp, restartApp } from '../support/app/renderApp';
+import { renderLibrary } from '../support/app/renderScreens';
+import { openResult } from '../support/app/shareActions';
+import { openUnlock } from '../support/app/unlockActions';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { createPaletteFixture, storePalettes } from '../support/fixtures/paletteFixtures';
+import { createUnlockedServices } from '../support/services/createUnlockedServices';
 
 const refundPurchase = ({ billing }) => act(async () => billing.refundPurchase());
 

@@ -1,6 +1,6 @@
 /** A grid's caption and its choice of drawings. */
 import { describeGrid } from '../../src/sharing/describeGrid';
-import { createDrawingFixture } from '../support/fixtures';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
 
 test.each([
   ['week', '2027-01-07', '4–10 January', '2027  ·  1 day drawn'],

@@ -2,8 +2,8 @@
 import { createFakeFileStorage } from '../../dev/fakeFileStorage';
 import { removeOldExports, writeExportFile } from '../../src/sharing/exportFiles';
 import { getExportFileName } from '../../src/sharing/getExportFileName';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../support/fakeClock';
+import { TEST_DATE } from '../support/fixtures/drawingFixtures';
 
 test.each([
   [{ kind: 'drawing', summary: { blotNumber: 372 } }, 'square', 'Blotling-372-square.png'],
@@ -20,7 +20,7 @@ test.each([
 });
 
 test('removeOldExports keeps only the exports of the last hour', async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: TEST_DATE });
   const { cache } = createFakeFileStorage();
   await writeExportFile(cache, 'old.png', new Uint8Array(1));
   jest.advanceTimersByTime(2 * MINUTE_MS);

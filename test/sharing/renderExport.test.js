@@ -4,13 +4,13 @@ import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { getFormatLayout } from '../../src/rendering/share/getFormatLayout';
 import { describeGrid } from '../../src/sharing/describeGrid';
 import { renderExport } from '../../src/sharing/renderExport';
-import { decodeBitmap, getColour, isOpaque, roundColour } from '../support/bitmaps';
+import { decodeBitmap, getColour, isOpaque, roundColour } from '../support/rendering/bitmaps';
 import {
   DOT_COLOUR,
   createDotDrawing,
   createImageLibrary,
   getDotPixel,
-} from '../support/sharingFixtures';
+} from '../support/fixtures/imageFixtures';
 
 const { blotRect, pageRect } = getFormatLayout('pair');
 

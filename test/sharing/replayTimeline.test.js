@@ -1,9 +1,9 @@
-/** The pace of a replay. */
+/** The timing of a replay. */
 import * as fc from 'fast-check';
 import { createReplayTimeline, getReplayPosition } from '../../src/sharing/replayTimeline';
 
-const createStroke = (timesMs) => ({ points: timesMs.map((t) => ({ t })) });
-const strokesArbitrary = fc.array(fc.array(fc.nat(), { minLength: 1 }).map(createStroke), {
+const createTimedStroke = (timesMs) => ({ points: timesMs.map((t) => ({ t })) });
+const strokesArbitrary = fc.array(fc.array(fc.nat(), { minLength: 1 }).map(createTimedStroke), {
   minLength: 1,
   maxLength: 200,
   size: 'max',
@@ -32,8 +32,11 @@ test('lasts less than 10 s', () => {
   assertForAnyStrokes((timeline) => expect(timeline.durationMs).toBeLessThan(10_000));
 });
 
-test('plays a short drawing at its recorded pace', () => {
-  const timeline = createReplayTimeline([createStroke([0]), createStroke([0, 50, 100, 150])]);
+test('plays a short drawing at its recorded speed', () => {
+  const timeline = createReplayTimeline([
+    createTimedStroke([0]),
+    createTimedStroke([0, 50, 100, 150]),
+  ]);
   const [strokeStartMs] = timeline.pointTimesMs[1];
   expect(getReplayPosition(timeline, strokeStartMs + 75)).toEqual({
     strokeCount: 1,
@@ -41,6 +44,6 @@ test('plays a short drawing at its recorded pace', () => {
   });
 });
 
-test('skips a long rest in the middle of a stroke', () => {
-  expect(createReplayTimeline([createStroke([0, 16, 60_000])]).durationMs).toBeLessThan(1000);
+test('skips a long pause in the middle of a stroke', () => {
+  expect(createReplayTimeline([createTimedStroke([0, 16, 60_000])]).durationMs).toBeLessThan(1000);
 });

@@ -1,20 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { createFakeFileStorage } from '../../dev/fakeFileStorage';
 import { createDrawingEditor } from '../../src/drawing/createDrawingEditor';
 import { createStrokeDrag } from '../../src/drawing/createStrokeDrag';
 import { applyRotation, toggleBlotLayer } from '../../src/drawing/edits';
 import { AUTOSAVE_INTERVAL_MS, createAutosave } from '../../src/storage/createAutosave';
-import { createDrawingStore } from '../../src/storage/createDrawingStore';
-import { TEST_DATE, createDrawingFixture } from '../support/fixtures';
+import { TEST_DATE, createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { loadDrawingStore } from '../support/fixtures/drawingStoreFixtures';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
 
 async function openStoredDrawing() {
-  const drawingStore = createDrawingStore({
-    fileStorage: createFakeFileStorage(),
-    createUuid: randomUUID,
-  });
-  await drawingStore.loadLibrary();
+  const drawingStore = await loadDrawingStore();
   const drawing = await drawingStore.saveDrawing(createDrawingFixture({ revisionIds: [] }));
   const editor = createDrawingEditor(drawing);
   return { drawing, drawingStore, editor, autosave: createAutosave({ editor, drawingStore }) };

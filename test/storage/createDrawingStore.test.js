@@ -1,14 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { createFakeFileStorage } from '../../dev/fakeFileStorage';
 import { createConflictCopy, getHeadRevisionId } from '../../src/drawing/revisions';
+import { createDrawingFixture, TEST_DATE } from '../support/fixtures/drawingFixtures';
 import {
-  appendStroke,
+  appendStrokeFixture,
   createFileStorageWithDrawings,
   getDrawingPath,
   getListedIds,
   loadDrawingStore,
-} from '../support/drawingStoreFixtures';
-import { createDrawingFixture, TEST_DATE } from '../support/fixtures';
+} from '../support/fixtures/drawingStoreFixtures';
+import { createTestUuid } from '../support/uuids';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
 afterEach(() => jest.useRealTimers());
@@ -26,8 +26,8 @@ async function readStoredJson(fileStorage, drawing) {
 
 /** Returns `drawing` as another device saved it at `updatedAt`, with one more stroke. */
 function createRemoteEdit(drawing, updatedAt) {
-  const revisionIds = [...drawing.revisionIds, randomUUID()];
-  return { ...appendStroke(drawing, { tool: 'crayon' }), revisionIds, updatedAt };
+  const revisionIds = [...drawing.revisionIds, createTestUuid()];
+  return { ...appendStrokeFixture(drawing, { tool: 'crayon' }), revisionIds, updatedAt };
 }
 
 describe('saveDrawing', () => {
@@ -35,20 +35,20 @@ describe('saveDrawing', () => {
     const fileStorage = createFakeFileStorage();
     const store = await loadDrawingStore(fileStorage);
 
-    const saved = await store.saveDrawing(
+    const savedDrawing = await store.saveDrawing(
       createDrawingFixture({ revisionIds: [], title: '猫 "1"' }),
     );
 
     const restartedStore = await loadDrawingStore(fileStorage);
-    expect(await restartedStore.readDrawing(saved.id)).toEqual(saved);
+    expect(await restartedStore.readDrawing(savedDrawing.id)).toEqual(savedDrawing);
   });
 
   test('appends one revision', async () => {
     const { store, drawing } = await loadStoreWithDrawing();
 
-    const saved = await store.saveDrawing(appendStroke(drawing));
+    const savedDrawing = await store.saveDrawing(appendStrokeFixture(drawing));
 
-    expect(saved.revisionIds).toEqual([...drawing.revisionIds, expect.any(String)]);
+    expect(savedDrawing.revisionIds).toEqual([...drawing.revisionIds, expect.any(String)]);
   });
 
   test.each([
@@ -57,9 +57,9 @@ describe('saveDrawing', () => {
   ])('sets updatedAt to %s', async (_description, updatedAt, expectedUpdatedAt) => {
     const { store, drawing } = await loadStoreWithDrawing({ updatedAt });
 
-    const saved = await store.saveDrawing(appendStroke(drawing));
+    const savedDrawing = await store.saveDrawing(appendStrokeFixture(drawing));
 
-    expect(saved.updatedAt).toBe(expectedUpdatedAt);
+    expect(savedDrawing.updatedAt).toBe(expectedUpdatedAt);
   });
 
   test('keeps an edit of a drawing that has the largest valid updatedAt', async () => {
@@ -67,7 +67,7 @@ describe('saveDrawing', () => {
       updatedAt: '9999-12-31T23:59:59.999Z',
     });
 
-    await store.saveDrawing(appendStroke(drawing));
+    await store.saveDrawing(appendStrokeFixture(drawing));
 
     expect(store.getState().summaries).toContainEqual(expect.objectContaining({ strokeCount: 2 }));
   });
@@ -75,15 +75,15 @@ describe('saveDrawing', () => {
   test('makes no revision when nothing changed', async () => {
     const { store, drawing } = await loadStoreWithDrawing();
 
-    const saved = await store.saveDrawing({ ...drawing, strokes: [...drawing.strokes] });
+    const savedDrawing = await store.saveDrawing({ ...drawing, strokes: [...drawing.strokes] });
 
-    expect(saved.revisionIds).toEqual(drawing.revisionIds);
+    expect(savedDrawing.revisionIds).toEqual(drawing.revisionIds);
   });
 
   test('rejects a drawing that fails the schema and keeps the stored one', async () => {
     const { store, fileStorage, drawing } = await loadStoreWithDrawing();
 
-    await expect(store.saveDrawing(appendStroke(drawing, { size: 81 }))).rejects.toThrow(
+    await expect(store.saveDrawing(appendStrokeFixture(drawing, { size: 81 }))).rejects.toThrow(
       'strokes.1',
     );
 
@@ -95,9 +95,9 @@ describe('saveDrawing', () => {
     const remoteEdit = createRemoteEdit(drawing, '2030-01-01T00:00:00.000Z');
     await store.mergeRemoteDrawing(drawing.id, remoteEdit);
 
-    const saved = await store.saveDrawing(appendStroke(drawing));
+    const savedDrawing = await store.saveDrawing(appendStrokeFixture(drawing));
 
-    expect((await store.readDrawing(drawing.id)).strokes).toEqual(saved.strokes);
+    expect((await store.readDrawing(drawing.id)).strokes).toEqual(savedDrawing.strokes);
     expect(await store.readDrawing(getHeadRevisionId(remoteEdit))).toMatchObject({
       syncState: 'conflict',
       strokes: remoteEdit.strokes,
@@ -217,7 +217,7 @@ describe('a conflict copy whose version was continued', () => {
 
 describe('a conflict copy stored before its winner', () => {
   async function loadStoreWithDuplicate() {
-    const drawing = createDrawingFixture({ revisionIds: [randomUUID(), randomUUID()] });
+    const drawing = createDrawingFixture({ revisionIds: [createTestUuid(), createTestUuid()] });
     const conflictCopy = createConflictCopy(drawing);
     const store = await loadDrawingStore(
       await createFileStorageWithDrawings([drawing, conflictCopy]),
@@ -246,7 +246,7 @@ describe('a conflict copy stored before its winner', () => {
 
 test('markSynced leaves a drawing that was edited since the upload', async () => {
   const { store, drawing } = await loadStoreWithDrawing();
-  await store.saveDrawing(appendStroke(drawing));
+  await store.saveDrawing(appendStrokeFixture(drawing));
 
   await store.markSynced(drawing.id, getHeadRevisionId(drawing));
 

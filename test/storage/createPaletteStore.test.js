@@ -1,12 +1,12 @@
 /** How stored palettes survive invalid data and invalid edits. */
-import { randomUUID } from 'node:crypto';
 import { createPaletteStore } from '../../src/storage/createPaletteStore';
-import { createFakePreferenceStorage } from '../support/createFakePreferenceStorage';
-import { createColourList, createPaletteFixture } from '../support/paletteFixtures';
+import { createColourList, createPaletteFixture } from '../support/fixtures/paletteFixtures';
+import { createFakePreferenceStorage } from '../support/services/createFakePreferenceStorage';
+import { createTestUuid } from '../support/uuids';
 
 async function loadStoreFromText(storedText) {
   const preferenceStorage = createFakePreferenceStorage({ palettes: storedText });
-  const store = createPaletteStore({ preferenceStorage, createUuid: randomUUID });
+  const store = createPaletteStore({ preferenceStorage, createUuid: createTestUuid });
   await store.loadState();
   return store;
 }

@@ -1,5 +1,5 @@
 import { createSettingsStore } from '../../src/storage/createSettingsStore';
-import { createFakePreferenceStorage } from '../support/createFakePreferenceStorage';
+import { createFakePreferenceStorage } from '../support/services/createFakePreferenceStorage';
 
 async function loadSettings(storedText) {
   const store = createSettingsStore(createFakePreferenceStorage({ settings: storedText }));

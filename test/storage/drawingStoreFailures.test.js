@@ -1,15 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { createFakeFileStorage } from '../../dev/fakeFileStorage';
 import { MAX_FILE_BYTE_COUNT } from '../../src/drawing/drawingFormat';
-import { createKillableFileStorage } from '../support/createKillableFileStorage';
+import { createDrawingFixture, TEST_DATE } from '../support/fixtures/drawingFixtures';
 import {
-  appendStroke,
+  appendStrokeFixture,
   createFileStorageWithDrawings,
   getDrawingPath,
   getListedIds,
   loadDrawingStore,
-} from '../support/drawingStoreFixtures';
-import { createDrawingFixture, TEST_DATE } from '../support/fixtures';
+} from '../support/fixtures/drawingStoreFixtures';
+import { createKillableFileStorage } from '../support/services/createKillableFileStorage';
+import { createTestUuid } from '../support/uuids';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
 afterEach(() => jest.useRealTimers());
@@ -21,16 +21,16 @@ describe('a kill during a save and the index write after it', () => {
   const FIRST_STEP_WITH_WHOLE_TEMPORARY_FILE = 4;
 
   async function saveAndRestart({ fileStorage, drawing, killStep }) {
-    const killable = createKillableFileStorage(fileStorage);
-    const store = await loadDrawingStore(killable);
-    const killed = killable.killAfterSteps(killStep);
-    await Promise.race([killed, store.saveDrawing(drawing).then(store.writeIndex)]);
+    const killableStorage = createKillableFileStorage(fileStorage);
+    const store = await loadDrawingStore(killableStorage);
+    const killPromise = killableStorage.killAfterSteps(killStep);
+    await Promise.race([killPromise, store.saveDrawing(drawing).then(store.writeIndex)]);
     return loadDrawingStore(fileStorage);
   }
 
   test.each(KILL_STEPS)('after %i steps leaves the old or the new version', async (killStep) => {
     const oldVersion = createDrawingFixture();
-    const newVersion = appendStroke(oldVersion);
+    const newVersion = appendStrokeFixture(oldVersion);
     const fileStorage = await createFileStorageWithDrawings([oldVersion]);
 
     const store = await saveAndRestart({ fileStorage, drawing: newVersion, killStep });
@@ -65,15 +65,15 @@ describe('a kill while a concurrent remote version replaces the local one', () =
       id: localVersion.id,
       updatedAt: '2027-02-01T00:00:00.000Z',
     });
-    const rootRevisionId = randomUUID();
+    const rootRevisionId = createTestUuid();
     localVersion.revisionIds.unshift(rootRevisionId);
     remoteVersion.revisionIds.unshift(rootRevisionId);
     const fileStorage = await createFileStorageWithDrawings([localVersion]);
-    const killable = createKillableFileStorage(fileStorage);
-    const store = await loadDrawingStore(killable);
+    const killableStorage = createKillableFileStorage(fileStorage);
+    const store = await loadDrawingStore(killableStorage);
 
-    const killed = killable.killAfterSteps(killStep);
-    await Promise.race([killed, store.mergeRemoteDrawing(localVersion.id, remoteVersion)]);
+    const killPromise = killableStorage.killAfterSteps(killStep);
+    await Promise.race([killPromise, store.mergeRemoteDrawing(localVersion.id, remoteVersion)]);
 
     const { summaries } = (await loadDrawingStore(fileStorage)).getState();
     expect(summaries.filter(({ title }) => title === 'Local')).toHaveLength(1);
@@ -97,21 +97,21 @@ describe('a full disk', () => {
   test('rejects a save and leaves the last good file intact', async () => {
     const fileStorage = createFakeFileStorage();
     const store = await loadDrawingStore(fileStorage);
-    const saved = await store.saveDrawing(createDrawingFixture());
+    const savedDrawing = await store.saveDrawing(createDrawingFixture());
     fileStorage.setDiskFull(true);
 
-    await expect(store.saveDrawing(appendStroke(saved))).rejects.toThrow('ENOSPC');
+    await expect(store.saveDrawing(appendStrokeFixture(savedDrawing))).rejects.toThrow('ENOSPC');
 
     const restartedStore = await loadDrawingStore(fileStorage);
-    expect(await restartedStore.readDrawing(saved.id)).toEqual(saved);
+    expect(await restartedStore.readDrawing(savedDrawing.id)).toEqual(savedDrawing);
   });
 
   test('allows the retry once there is space, without a conflict copy', async () => {
     const { store, fileStorage, drawing } = await loadStoreOnFullDisk();
-    await expect(store.saveDrawing(appendStroke(drawing))).rejects.toThrow('ENOSPC');
+    await expect(store.saveDrawing(appendStrokeFixture(drawing))).rejects.toThrow('ENOSPC');
     fileStorage.setDiskFull(false);
 
-    await store.saveDrawing(appendStroke(drawing));
+    await store.saveDrawing(appendStrokeFixture(drawing));
 
     expect(store.getState().summaries).toMatchObject([{ id: drawing.id, strokeCount: 2 }]);
   });
@@ -150,7 +150,7 @@ describe.each([
   test('is untouched by a save, which is kept as a conflict copy', async () => {
     const { store, fileStorage, invalidDrawing, text } = await loadStoreWithInvalidFile();
 
-    await store.saveDrawing(appendStroke(invalidDrawing));
+    await store.saveDrawing(appendStrokeFixture(invalidDrawing));
 
     expect(await fileStorage.documents.readText(getDrawingPath(invalidDrawing))).toBe(text);
     expect(store.getState().summaries).toContainEqual(

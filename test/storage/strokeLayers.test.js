@@ -2,7 +2,7 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
 import { renderStrokeLayer } from '../../src/rendering/renderStrokeLayer';
-import { findDifferenceRect, getColour, readBitmap } from '../support/bitmaps';
+import { yieldToEventLoop } from '../../src/scheduling/yieldToEventLoop';
 import {
   DOT_COLOUR,
   createDotDrawing,
@@ -10,7 +10,8 @@ import {
   createImageLibrary,
   getDotPixel,
   loadImageLibrary,
-} from '../support/sharingFixtures';
+} from '../support/fixtures/imageFixtures';
+import { findDifferenceRect, getColour, readBitmap } from '../support/rendering/bitmaps';
 
 const DIRECTORY_PATH = 'stroke-layers';
 
@@ -27,7 +28,7 @@ async function createLibraryWithLayer() {
   return library;
 }
 
-function readDotColour(image) {
+function readLayerDotColour(image) {
   const bitmap = readBitmap(image);
   return getColour(bitmap, getDotPixel(bitmap));
 }
@@ -77,7 +78,7 @@ test('loads a cached layer without reading the drawing', async () => {
   const { fileStorage } = await createLibraryWithLayer();
   const { drawingImages, drawingStore, summary } = await loadImageLibrary(fileStorage);
   const readDrawing = jest.spyOn(drawingStore, 'readDrawing');
-  expect(readDotColour(await drawingImages.loadStrokeLayer(summary))).toBe(DOT_COLOUR);
+  expect(readLayerDotColour(await drawingImages.loadStrokeLayer(summary))).toBe(DOT_COLOUR);
   expect(readDrawing).not.toHaveBeenCalled();
 });
 
@@ -122,7 +123,7 @@ test('treats a truncated file as missing', async () => {
 test('still returns a rendered layer when the disk is full', async () => {
   const { fileStorage, drawingImages, summary } = await createImageLibrary();
   fileStorage.setDiskFull(true);
-  expect(readDotColour(await drawingImages.loadStrokeLayer(summary))).toBe(DOT_COLOUR);
+  expect(readLayerDotColour(await drawingImages.loadStrokeLayer(summary))).toBe(DOT_COLOUR);
 });
 
 test('evicts the oldest files rather than exceed 100 MB', async () => {
@@ -145,7 +146,7 @@ test('evicts the oldest files rather than exceed 100 MB', async () => {
 test("removes a deleted drawing's layer from the disk and from memory", async () => {
   const { fileStorage, drawingImages, drawingStore, summary } = await createLibraryWithLayer();
   await drawingStore.deleteDrawing(summary.id);
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await yieldToEventLoop();
   expect(await fileStorage.cache.listFileNames(DIRECTORY_PATH)).toEqual([]);
   expect(await drawingImages.readCachedStrokeLayer(summary)).toBeNull();
 });
@@ -160,5 +161,5 @@ test('stores a layer that another replaces in memory before it is encoded', asyn
   );
 
   const summary = drawingStore.getSummary(drawings[0].id);
-  expect(readDotColour(await drawingImages.readCachedStrokeLayer(summary))).toBe(DOT_COLOUR);
+  expect(readLayerDotColour(await drawingImages.readCachedStrokeLayer(summary))).toBe(DOT_COLOUR);
 });

@@ -1,13 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { createDrawingStore } from '../../src/storage/createDrawingStore';
+import { createDrawingFixture, TEST_DATE } from '../support/fixtures/drawingFixtures';
 import {
-  appendStroke,
+  appendStrokeFixture,
   createFileStorageWithDrawings,
   getDrawingPath,
   getListedIds,
   loadDrawingStore,
-} from '../support/drawingStoreFixtures';
-import { createDrawingFixture, TEST_DATE } from '../support/fixtures';
+} from '../support/fixtures/drawingStoreFixtures';
+import { createTestUuid } from '../support/uuids';
 
 const INDEX_PATH = 'index/summaries.json';
 
@@ -39,9 +39,9 @@ test('a launch with 3,650 drawings reads only the index, and no file metadata', 
 
 test('a launch rereads only the drawings saved since the index was written', async () => {
   const { store, fileStorage, documents, drawings } = await createIndexedLibrary(3);
-  await store.saveDrawing(appendStroke(drawings[0]));
+  await store.saveDrawing(appendStrokeFixture(drawings[0]));
   await store.writeIndex();
-  await store.saveDrawing(appendStroke(drawings[1]));
+  await store.saveDrawing(appendStrokeFixture(drawings[1]));
   const readText = jest.spyOn(documents, 'readText');
 
   const restartedStore = await loadDrawingStore(fileStorage);
@@ -52,14 +52,14 @@ test('a launch rereads only the drawings saved since the index was written', asy
 
 test("a repeated autosave reads nothing and writes only that drawing's file", async () => {
   const { store, documents, drawings } = await createIndexedLibrary(10);
-  const saved = await store.saveDrawing(appendStroke(drawings[0]));
+  const savedDrawing = await store.saveDrawing(appendStrokeFixture(drawings[0]));
   const readText = jest.spyOn(documents, 'readText');
   const writeFile = jest.spyOn(documents, 'writeFile');
 
-  await store.saveDrawing(appendStroke(saved));
+  await store.saveDrawing(appendStrokeFixture(savedDrawing));
 
   expect(readText).not.toHaveBeenCalled();
-  expect(getPaths(writeFile)).toEqual([`${getDrawingPath(saved)}.tmp`]);
+  expect(getPaths(writeFile)).toEqual([`${getDrawingPath(savedDrawing)}.tmp`]);
 });
 
 test('a repeated autosave does not read the points of strokes that are already saved', async () => {
@@ -67,10 +67,10 @@ test('a repeated autosave does not read the points of strokes that are already s
   const drawing = createDrawingFixture();
   const getX = jest.fn(() => 100);
   Object.defineProperty(drawing.strokes[0].points[0], 'x', { get: getX });
-  const saved = await store.saveDrawing(drawing);
+  const savedDrawing = await store.saveDrawing(drawing);
   getX.mockClear();
 
-  await store.saveDrawing(appendStroke(saved));
+  await store.saveDrawing(appendStrokeFixture(savedDrawing));
 
   expect(getX).not.toHaveBeenCalled();
 });
@@ -100,7 +100,7 @@ test.each([
 test('a lost index is rebuilt with progress', async () => {
   const { fileStorage, documents } = await createIndexedLibrary(3);
   await documents.removeFile(INDEX_PATH);
-  const store = createDrawingStore({ fileStorage, createUuid: randomUUID });
+  const store = createDrawingStore({ fileStorage, createUuid: createTestUuid });
   const progressValues = new Set();
   store.subscribe(({ loadProgress }) => progressValues.add(loadProgress));
 

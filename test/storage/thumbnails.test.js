@@ -1,12 +1,11 @@
 /** The thumbnail cache, through createDrawingImages. */
-import { randomUUID } from 'node:crypto';
 import { createFakeFileStorage, createMemoryDirectory } from '../../dev/fakeFileStorage';
 import { createSummary } from '../../src/drawing/createSummary';
 import { loadRenderingAssets } from '../../src/rendering/loadRenderingAssets';
+import { yieldToEventLoop } from '../../src/scheduling/yieldToEventLoop';
 import { createDrawingImages } from '../../src/storage/createDrawingImages';
 import { createDrawingStore } from '../../src/storage/createDrawingStore';
-import { decodeBitmap, getColour, roundColour } from '../support/bitmaps';
-import { loadDrawingStore } from '../support/drawingStoreFixtures';
+import { loadDrawingStore } from '../support/fixtures/drawingStoreFixtures';
 import {
   DOT_COLOUR,
   createDotDrawing,
@@ -14,7 +13,9 @@ import {
   createImageLibrary,
   getDotPixel,
   loadImageLibrary,
-} from '../support/sharingFixtures';
+} from '../support/fixtures/imageFixtures';
+import { decodeBitmap, getColour, roundColour } from '../support/rendering/bitmaps';
+import { createTestUuid } from '../support/uuids';
 
 const { blotStyle } = createDotDrawing();
 
@@ -25,16 +26,14 @@ async function createLibraryWithThumbnail() {
   return { ...library, uri: await library.drawingImages.loadThumbnailUri(library.summary) };
 }
 
-async function readDotColour({ documents }, { thumbnailPath }) {
+async function readThumbnailDotColour({ documents }, { thumbnailPath }) {
   const bitmap = decodeBitmap(await documents.readBytes(thumbnailPath));
   return roundColour(getColour(bitmap, getDotPixel(bitmap)));
 }
 
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));
-
 test("renders a missing thumbnail to the drawing's thumbnailPath", async () => {
   const { fileStorage, summary } = await createLibraryWithThumbnail();
-  expect(await readDotColour(fileStorage, summary)).toBe(DOT_COLOUR);
+  expect(await readThumbnailDotColour(fileStorage, summary)).toBe(DOT_COLOUR);
 });
 
 test('readThumbnailBytes returns null instead of rendering', async () => {
@@ -93,7 +92,7 @@ test('a rewritten thumbnail has a new URI and the new pixels', async () => {
   const newUri = await drawingImages.loadThumbnailUri(drawingStore.getSummary(summary.id));
 
   expect(newUri).not.toBe(uri);
-  expect(await readDotColour(fileStorage, summary)).toBe('#0000ff');
+  expect(await readThumbnailDotColour(fileStorage, summary)).toBe('#0000ff');
 });
 
 test.each([
@@ -144,7 +143,7 @@ test('does not read the drawing of a request that is aborted while it waits', as
 test("removes a deleted drawing's thumbnail", async () => {
   const { fileStorage, drawingStore, summary } = await createLibraryWithThumbnail();
   await drawingStore.deleteDrawing(summary.id);
-  await flushPromises();
+  await yieldToEventLoop();
   expect(await fileStorage.documents.listFileNames('thumbnails')).toEqual([]);
 });
 
@@ -152,10 +151,10 @@ test('removes at startup a thumbnail that outlived its drawing', async () => {
   const { fileStorage, summary } = await createLibraryWithThumbnail();
   await (await loadDrawingStore(fileStorage)).deleteDrawing(summary.id);
 
-  const drawingStore = createDrawingStore({ fileStorage, createUuid: randomUUID });
+  const drawingStore = createDrawingStore({ fileStorage, createUuid: createTestUuid });
   createDrawingImages({ fileStorage, drawingStore });
   await drawingStore.loadLibrary();
-  await flushPromises();
+  await yieldToEventLoop();
 
   expect(await fileStorage.documents.listFileNames('thumbnails')).toEqual([]);
 });

@@ -2,18 +2,16 @@ import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
 import { CALL_TIMEOUT_MS } from '../../src/sync/addCallTimeouts';
 import { CloudError } from '../../src/sync/CloudError';
 import { POLL_INTERVAL_MS } from '../../src/sync/createSyncEngine';
-import { getListedIds } from '../support/drawingStoreFixtures';
-import { createDrawingFixture, TEST_DATE } from '../support/fixtures';
+import { MINUTE_MS, advanceClock } from '../support/fakeClock';
+import { createDrawingFixture, TEST_DATE } from '../support/fixtures/drawingFixtures';
+import { getListedIds } from '../support/fixtures/drawingStoreFixtures';
 import {
-  advanceClock,
   getRemoteContent,
   getRemoteDrawing,
   recordCloudCalls,
   setRemoteDrawing,
   startDevice,
-} from '../support/syncFixtures';
-
-const MINUTE_MS = 60_000;
+} from '../support/sync/syncDevices';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
 afterEach(() => jest.useRealTimers());
@@ -24,26 +22,33 @@ function startWithSwitches(switches = {}) {
   return startDevice({ cloudStorage });
 }
 
-async function saveNewDrawing({ drawingStore }) {
+async function saveAndSyncDrawing({ drawingStore }) {
   const { id } = await drawingStore.saveDrawing(createDrawingFixture());
   await advanceClock(0);
   return id;
 }
 
 describe('triggers', () => {
-  test('a save is uploaded at once, with its thumbnail, and marked as synced', async () => {
+  test('a save is uploaded at once, with its thumbnail', async () => {
     const device = await startWithSwitches();
 
-    const id = await saveNewDrawing(device);
+    const id = await saveAndSyncDrawing(device);
 
     expect([...device.cloudStorage.getFiles().keys()]).toEqual([`${id}.json`, `${id}.jpg`]);
+  });
+
+  test('an uploaded save is marked as synced', async () => {
+    const device = await startWithSwitches();
+
+    const id = await saveAndSyncDrawing(device);
+
     expect(device.drawingStore.getSummary(id).syncState).toBe('synced');
   });
 
   test('a thumbnail rendered after the upload follows on the next pass', async () => {
     const device = await startWithSwitches();
     device.drawingImages.isRendered = false;
-    const id = await saveNewDrawing(device);
+    const id = await saveAndSyncDrawing(device);
 
     device.drawingImages.isRendered = true;
     await advanceClock(POLL_INTERVAL_MS);
@@ -79,16 +84,24 @@ describe('triggers', () => {
     const device = await startWithSwitches();
     device.lifecycleStore.setState({ isCanvasOpen: true, isForeground: false });
 
-    const id = await saveNewDrawing(device);
+    const id = await saveAndSyncDrawing(device);
 
     expect(getRemoteDrawing(device.cloudStorage, id)).toMatchObject({ id });
+  });
+
+  test('an offline save is shown as waiting', async () => {
+    const device = await startWithSwitches();
+    device.network.setConnected(false);
+
+    await saveAndSyncDrawing(device);
+
+    expect(device.syncEngine.getState()).toMatchObject({ status: 'waiting', cause: 'offline' });
   });
 
   test('an offline save is uploaded as soon as the connection returns', async () => {
     const device = await startWithSwitches();
     device.network.setConnected(false);
-    const id = await saveNewDrawing(device);
-    expect(device.syncEngine.getState()).toMatchObject({ status: 'waiting', cause: 'offline' });
+    const id = await saveAndSyncDrawing(device);
 
     device.network.setConnected(true);
     await advanceClock(0);
@@ -98,7 +111,7 @@ describe('triggers', () => {
 
   test('a pending upload survives a restart', async () => {
     const device = await startWithSwitches({ isUnavailable: true });
-    const id = await saveNewDrawing(device);
+    const id = await saveAndSyncDrawing(device);
     device.stopSync();
     device.cloudStorage.switches.setState({ isUnavailable: false });
 
@@ -124,7 +137,7 @@ describe('failures', () => {
     ['isQuotaExceeded', { status: 'waiting', cause: 'quotaExceeded' }],
   ])('with %s the status is %j until it clears', async (switchName, expectedState) => {
     const device = await startWithSwitches({ [switchName]: true });
-    const id = await saveNewDrawing(device);
+    const id = await saveAndSyncDrawing(device);
     await advanceClock(10 * MINUTE_MS);
     expect(device.syncEngine.getState()).toMatchObject(expectedState);
 
@@ -173,7 +186,7 @@ describe('failures', () => {
     async (methodName) => {
       const device = await startWithSwitches();
       jest.spyOn(device.cloudStorage, methodName).mockReturnValueOnce(new Promise(() => {}));
-      const id = await saveNewDrawing(device);
+      const id = await saveAndSyncDrawing(device);
 
       await advanceClock(CALL_TIMEOUT_MS);
       expect(device.syncEngine.getState().cause).toBe('unavailable');
@@ -185,7 +198,7 @@ describe('failures', () => {
 
   test('downloads continue while a full cloud refuses many uploads', async () => {
     const device = await startWithSwitches({ isQuotaExceeded: true });
-    await Promise.all(Array.from({ length: 30 }, () => saveNewDrawing(device)));
+    await Promise.all(Array.from({ length: 30 }, () => saveAndSyncDrawing(device)));
     const remoteDrawing = createDrawingFixture();
 
     setRemoteDrawing(device.cloudStorage, remoteDrawing, 0);
@@ -194,7 +207,7 @@ describe('failures', () => {
     expect(getListedIds(device.drawingStore)).toContain(remoteDrawing.id);
   });
 
-  test('files whose reads keep failing do not hold back an older one', async () => {
+  test('files whose reads keep failing do not block an older one', async () => {
     const { cloudStorage, drawingStore } = await startWithSwitches();
     const drawings = Array.from({ length: 20 }, () => createDrawingFixture());
     drawings.forEach((drawing, index) => setRemoteDrawing(cloudStorage, drawing, index));
@@ -213,7 +226,7 @@ describe('failures', () => {
 describe('a change of account or directory', () => {
   test('uploads the library and its thumbnails to the new location', async () => {
     const device = await startWithSwitches();
-    const id = await saveNewDrawing(device);
+    const id = await saveAndSyncDrawing(device);
 
     device.cloudStorage.switches.setState({ locationNumber: 2 });
     await device.syncEngine.requestSync();
@@ -224,7 +237,7 @@ describe('a change of account or directory', () => {
   test('while the app is closed forgets version tags, which can coincide', async () => {
     const device = await startWithSwitches();
     const { cloudStorage } = device;
-    const id = await saveNewDrawing(device);
+    const id = await saveAndSyncDrawing(device);
     const file = cloudStorage.getFiles().get(`${id}.json`);
     device.stopSync();
     cloudStorage.switches.setState({ locationNumber: 2 });

@@ -2,23 +2,23 @@
 import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
 import { createConflictCopy } from '../../src/drawing/revisions';
 import { POLL_INTERVAL_MS } from '../../src/sync/createSyncEngine';
-import { getDrawingPath, getListedIds } from '../support/drawingStoreFixtures';
-import { createDrawingFixture, TEST_DATE } from '../support/fixtures';
+import { advanceClock } from '../support/fakeClock';
+import { createDrawingFixture, TEST_DATE } from '../support/fixtures/drawingFixtures';
+import { getDrawingPath, getListedIds } from '../support/fixtures/drawingStoreFixtures';
 import {
-  advanceClock,
-  drawStroke,
+  saveNewStroke,
   readListedDrawings,
   recordCloudCalls,
   setRemoteDrawing,
   startDevice,
-} from '../support/syncFixtures';
+} from '../support/sync/syncDevices';
 
 const DAMAGED_TEXT = '{"formatVersion":1,"id';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
 afterEach(() => jest.useRealTimers());
 
-const waitForSync = () => advanceClock(4 * POLL_INTERVAL_MS);
+const waitForSyncPasses = () => advanceClock(4 * POLL_INTERVAL_MS);
 
 describe.each([
   ['a drawing', createDrawingFixture({ syncState: 'synced' })],
@@ -32,11 +32,11 @@ describe.each([
     stopSync();
     await fileStorage.documents.writeFile(getDrawingPath(drawing), DAMAGED_TEXT);
     const phone = await startDevice({ cloudStorage, fileStorage });
-    await waitForSync();
+    await waitForSyncPasses();
     return { phone, tablet };
   }
 
-  test("is joined by a copy with the cloud's strokes", async () => {
+  test("gets a conflict copy with the cloud's strokes", async () => {
     const { phone } = await restartPhoneAfterPowerCut();
 
     expect(await readListedDrawings(phone)).toMatchObject([
@@ -71,25 +71,25 @@ describe.each([
     const { phone } = await restartPhoneAfterPowerCut();
 
     setRemoteDrawing(phone.cloudStorage, drawing);
-    await waitForSync();
+    await waitForSyncPasses();
 
     expect(getListedIds(phone.drawingStore)).toHaveLength(1);
   });
 
-  test("does not hold back another device's later edit", async () => {
+  test("does not block another device's later edit", async () => {
     const { phone, tablet } = await restartPhoneAfterPowerCut();
 
-    const { strokes } = await drawStroke(tablet, getListedIds(tablet.drawingStore)[0]);
-    await waitForSync();
+    const { strokes } = await saveNewStroke(tablet, getListedIds(tablet.drawingStore)[0]);
+    await waitForSyncPasses();
 
     expect(await readListedDrawings(phone)).toMatchObject([{ strokes }]);
   });
 
-  test("does not hold back another device's later delete", async () => {
+  test("does not block another device's later delete", async () => {
     const { phone, tablet } = await restartPhoneAfterPowerCut();
 
     await tablet.drawingStore.deleteDrawing(getListedIds(tablet.drawingStore)[0]);
-    await waitForSync();
+    await waitForSyncPasses();
 
     expect(getListedIds(phone.drawingStore)).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import { decideSyncAction } from '../../src/sync/decideSyncAction';
-import { createDrawingFixture } from '../support/fixtures';
+import { createDrawingFixture } from '../support/fixtures/drawingFixtures';
 
 const DRAWING = createDrawingFixture();
 

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 import * as decisionModule from '../../src/sync/decideSyncAction';
-import { runSchedule } from '../support/syncSimulation/runSchedule';
+import { HOUR_MS } from '../support/fakeClock';
+import { runSchedule } from '../support/sync/runSchedule';
 
 const SEED = 20270107;
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 100);
 const TIMEOUT_PER_SCHEDULE_MS = 2000;
-const HOUR_MS = 3_600_000;
 
-function chooseWeighted(weights) {
+function createWeightedArbitrary(weights) {
   return fc.oneof(
     ...Object.entries(weights).map(([value, weight]) => ({
       arbitrary: fc.constant(value),
@@ -18,11 +18,11 @@ function chooseWeighted(weights) {
 
 const faultArbitrary = fc.record({
   delayMs: fc.constantFrom(0, 50, 900, 8000),
-  kind: chooseWeighted({ none: 10, failure: 1, stale: 2, truncated: 1, timeout: 1 }),
+  kind: createWeightedArbitrary({ none: 10, failure: 1, stale: 2, truncated: 1, timeout: 1 }),
 });
 
 const stepArbitrary = fc.record({
-  action: chooseWeighted({
+  action: createWeightedArbitrary({
     draw: 10,
     closeCanvas: 7,
     delete: 2,
@@ -66,7 +66,7 @@ async function checkSchedule(schedule) {
   libraries.forEach((library) => expect(library).toEqual(libraries[0]));
 }
 
-const convergesWithoutLoss = fc.asyncProperty(scheduleArbitrary, checkSchedule);
+const convergenceProperty = fc.asyncProperty(scheduleArbitrary, checkSchedule);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
@@ -76,7 +76,7 @@ afterEach(() => {
 
 test(
   'three devices converge with no lost stroke, needless copy or restored deletion',
-  () => fc.assert(convergesWithoutLoss, { seed: SEED, numRuns: SCHEDULE_COUNT }),
+  () => fc.assert(convergenceProperty, { seed: SEED, numRuns: SCHEDULE_COUNT }),
   SCHEDULE_COUNT * TIMEOUT_PER_SCHEDULE_MS,
 );
 
@@ -86,7 +86,7 @@ test('the simulation finds lost strokes when conflict copies are switched off', 
     action: decideSyncAction(...drawings).action,
   }));
 
-  const { errorInstance } = await fc.check(convergesWithoutLoss, {
+  const { errorInstance } = await fc.check(convergenceProperty, {
     seed: SEED,
     endOnFailure: true,
   });

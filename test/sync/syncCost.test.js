@@ -2,14 +2,14 @@ import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
 import { POLL_INTERVAL_MS } from '../../src/sync/createSyncEngine';
 import { MAX_CANVAS_TRANSFER_COUNT } from '../../src/sync/createSyncPass';
 import { MAX_CONCURRENT_TRANSFER_COUNT } from '../../src/sync/createTransferQueue';
-import { createDrawingFixture, TEST_DATE } from '../support/fixtures';
+import { advanceClock } from '../support/fakeClock';
+import { createDrawingFixture, TEST_DATE } from '../support/fixtures/drawingFixtures';
 import {
-  advanceClock,
-  drawStroke,
+  saveNewStroke,
   recordCloudCalls,
   setRemoteDrawing,
   startDevice,
-} from '../support/syncFixtures';
+} from '../support/sync/syncDevices';
 
 const LATENCY_MS = 1000;
 
@@ -43,7 +43,7 @@ describe('with 3,650 synced drawings', () => {
     const device = await startDevice({ cloudStorage });
     const calls = recordCloudCalls(cloudStorage);
 
-    const { id } = await drawStroke(device, ids[1000]);
+    const { id } = await saveNewStroke(device, ids[1000]);
     await advanceClock(POLL_INTERVAL_MS);
 
     expect(calls).toEqual([
@@ -83,12 +83,19 @@ describe('a first sync', () => {
     expect(calls).toEqual(['listFiles', ...firstIds.map((id) => `readFile ${id}.json`)]);
   });
 
-  test('stores each drawing as it arrives and reports progress', async () => {
+  test('stores each drawing as it arrives', async () => {
     const { device } = await startFirstSync(20);
 
     await advanceClock(2 * LATENCY_MS);
 
     expect(device.drawingStore.getState().summaries).toHaveLength(6);
+  });
+
+  test('reports progress', async () => {
+    const { device } = await startFirstSync(20);
+
+    await advanceClock(2 * LATENCY_MS);
+
     expect(device.syncEngine.getState().progress).toEqual({ completedCount: 6, totalCount: 20 });
   });
 
@@ -102,7 +109,7 @@ describe('a first sync', () => {
     expect(syncEngine.getState().progress.totalCount).toBeLessThanOrEqual(40);
   });
 
-  test('slows to a few files a pass while the Canvas is open, and resumes after it', async () => {
+  test('slows to a few files a pass while the Canvas is open', async () => {
     const { device } = await startFirstSync(20);
 
     device.lifecycleStore.setState({ isCanvasOpen: true });
@@ -110,6 +117,13 @@ describe('a first sync', () => {
     expect(device.drawingStore.getState().summaries).toHaveLength(
       MAX_CONCURRENT_TRANSFER_COUNT + MAX_CANVAS_TRANSFER_COUNT,
     );
+  });
+
+  test('completes once the Canvas closes', async () => {
+    const { device } = await startFirstSync(20);
+    device.lifecycleStore.setState({ isCanvasOpen: true });
+    await advanceClock(POLL_INTERVAL_MS);
+
     device.lifecycleStore.setState({ isCanvasOpen: false });
     await advanceClock(10 * LATENCY_MS);
 
@@ -122,7 +136,7 @@ describe('an autosave on the open Canvas', () => {
     const { cloudStorage, ids } = createFilledCloud(3);
     const device = await startDevice({ cloudStorage });
     device.lifecycleStore.setState({ isCanvasOpen: true });
-    await drawStroke(device, ids[0]);
+    await saveNewStroke(device, ids[0]);
     await advanceClock(0);
     return { cloudStorage, device, id: ids[0] };
   }
@@ -131,7 +145,7 @@ describe('an autosave on the open Canvas', () => {
     const { cloudStorage, device, id } = await startDrawingSession();
     const calls = recordCloudCalls(cloudStorage);
 
-    await drawStroke(device, id);
+    await saveNewStroke(device, id);
     await advanceClock(POLL_INTERVAL_MS - 1);
 
     expect(calls).toEqual([`readFile ${id}.json`, `writeFile ${id}.json`]);
@@ -141,7 +155,7 @@ describe('an autosave on the open Canvas', () => {
     const { device, id } = await startDrawingSession();
     const parseJson = jest.spyOn(JSON, 'parse');
 
-    await drawStroke(device, id);
+    await saveNewStroke(device, id);
     await advanceClock(0);
 
     expect(parseJson).not.toHaveBeenCalled();

@@ -1,19 +1,15 @@
 import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
-import { appendStroke, getListedIds } from '../support/drawingStoreFixtures';
-import { createDrawingFixture, TEST_DATE } from '../support/fixtures';
+import { HOUR_MS, MINUTE_MS, advanceClock, runWithClockOffset } from '../support/fakeClock';
+import { createDrawingFixture, TEST_DATE } from '../support/fixtures/drawingFixtures';
+import { appendStrokeFixture, getListedIds } from '../support/fixtures/drawingStoreFixtures';
 import {
-  advanceClock,
   BLANK_THUMBNAIL,
-  drawStroke,
+  saveNewStroke,
   getRemoteContent,
   getRemoteDrawing,
   readListedDrawings,
   startDevice,
-  withClockOffset,
-} from '../support/syncFixtures';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+} from '../support/sync/syncDevices';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
 afterEach(() => jest.useRealTimers());
@@ -52,7 +48,7 @@ test('24 autosaves with 8 s calls make no conflict copy, and the last arrives', 
 
   let drawing = await phone.drawingStore.readDrawing(id);
   for (let saveCount = 0; saveCount < 24; saveCount += 1) {
-    drawing = await phone.drawingStore.saveDrawing(appendStroke(drawing));
+    drawing = await phone.drawingStore.saveDrawing(appendStrokeFixture(drawing));
     await advanceClock(5000);
   }
   await advanceClock(2 * MINUTE_MS);
@@ -69,8 +65,8 @@ test.each([
   phone.network.setConnected(false);
   tablet.network.setConnected(false);
 
-  await withClockOffset(hourCount * HOUR_MS, () => drawStroke(phone, id, { tool: 'crayon' }));
-  await drawStroke(tablet, id, { tool: 'marker' });
+  await runWithClockOffset(hourCount * HOUR_MS, () => saveNewStroke(phone, id, { tool: 'crayon' }));
+  await saveNewStroke(tablet, id, { tool: 'marker' });
   await reconnectDevices(phone, tablet);
 
   await expectLibraries([phone, tablet], expected);
@@ -80,7 +76,7 @@ test('viewing offline while the other device extends the drawing makes no copy',
   const { phone, tablet, id } = await startSyncedDevices();
   phone.network.setConnected(false);
 
-  await drawStroke(tablet, id, { tool: 'marker' });
+  await saveNewStroke(tablet, id, { tool: 'marker' });
   await phone.drawingStore.saveDrawing(await phone.drawingStore.readDrawing(id));
   await reconnectDevices(phone);
 
@@ -105,8 +101,8 @@ test.each([
   const { phone, tablet, id } = await startSyncedDevices();
   phone.network.setConnected(false);
 
-  await withClockOffset(editOffsetMs, () => drawStroke(phone, id, { tool: 'crayon' }));
-  await withClockOffset(2 * HOUR_MS, () => tablet.drawingStore.deleteDrawing(id));
+  await runWithClockOffset(editOffsetMs, () => saveNewStroke(phone, id, { tool: 'crayon' }));
+  await runWithClockOffset(2 * HOUR_MS, () => tablet.drawingStore.deleteDrawing(id));
   await reconnectDevices(phone);
 
   await expectLibraries([phone, tablet], [expectedDrawing]);
@@ -115,8 +111,8 @@ test.each([
 test('keeping a conflict copy makes it an ordinary drawing on both devices', async () => {
   const { phone, tablet, id } = await startSyncedDevices();
   phone.network.setConnected(false);
-  await drawStroke(phone, id, { tool: 'crayon' });
-  await drawStroke(tablet, id, { tool: 'marker' });
+  await saveNewStroke(phone, id, { tool: 'crayon' });
+  await saveNewStroke(tablet, id, { tool: 'marker' });
   await reconnectDevices(phone);
   const copyId = getListedIds(phone.drawingStore).find((listedId) => listedId !== id);
 
@@ -132,11 +128,11 @@ describe('both devices drawing on one open page', () => {
     let tabletDrawing = await tablet.drawingStore.readDrawing(id);
     for (let roundIndex = 0; roundIndex < 2; roundIndex += 1) {
       phoneDrawing = await phone.drawingStore.saveDrawing(
-        appendStroke(phoneDrawing, { tool: 'crayon' }),
+        appendStrokeFixture(phoneDrawing, { tool: 'crayon' }),
       );
       await advanceClock(MINUTE_MS);
       tabletDrawing = await tablet.drawingStore.saveDrawing(
-        appendStroke(tabletDrawing, { tool: 'marker' }),
+        appendStrokeFixture(tabletDrawing, { tool: 'marker' }),
       );
       await advanceClock(MINUTE_MS);
     }
@@ -171,22 +167,38 @@ describe('both devices drawing on one open page', () => {
   });
 });
 
-test('a delete is a flag with a blank thumbnail, and removes no file', async () => {
+test('a delete uploads a record without strokes', async () => {
+  const { cloudStorage, tablet, id } = await startSyncedDevices();
+
+  await tablet.drawingStore.deleteDrawing(id);
+  await advanceClock(MINUTE_MS);
+
+  expect(getRemoteDrawing(cloudStorage, id)).toMatchObject({ deleted: true, strokes: [] });
+});
+
+test('a delete uploads a blank thumbnail', async () => {
+  const { cloudStorage, tablet, id } = await startSyncedDevices();
+
+  await tablet.drawingStore.deleteDrawing(id);
+  await advanceClock(MINUTE_MS);
+
+  expect(getRemoteContent(cloudStorage, `${id}.jpg`)).toEqual(BLANK_THUMBNAIL);
+});
+
+test('a delete removes no cloud file', async () => {
   const { cloudStorage, tablet, id } = await startSyncedDevices();
   const removeFile = jest.spyOn(cloudStorage, 'removeFile');
 
   await tablet.drawingStore.deleteDrawing(id);
   await advanceClock(MINUTE_MS);
 
-  expect(getRemoteDrawing(cloudStorage, id)).toMatchObject({ deleted: true, strokes: [] });
-  expect(getRemoteContent(cloudStorage, `${id}.jpg`)).toEqual(BLANK_THUMBNAIL);
   expect(removeFile).not.toHaveBeenCalled();
 });
 
 test('a late write of an older version is replaced without a copy', async () => {
   const { cloudStorage, phone, tablet, id } = await startSyncedDevices();
   const oldContent = getRemoteContent(cloudStorage, `${id}.json`);
-  await drawStroke(phone, id, { tool: 'crayon' });
+  await saveNewStroke(phone, id, { tool: 'crayon' });
   await advanceClock(0);
 
   cloudStorage.setFile(`${id}.json`, oldContent);

@@ -1,18 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
 import { MAX_FILE_BYTE_COUNT } from '../../src/drawing/drawingFormat';
 import { POLL_INTERVAL_MS } from '../../src/sync/createSyncEngine';
-import { getListedIds } from '../support/drawingStoreFixtures';
-import { createDrawingFixture, TEST_DATE } from '../support/fixtures';
+import { advanceClock } from '../support/fakeClock';
+import { createDrawingFixture, TEST_DATE } from '../support/fixtures/drawingFixtures';
+import { getListedIds } from '../support/fixtures/drawingStoreFixtures';
 import {
-  advanceClock,
-  drawStroke,
+  saveNewStroke,
   getRemoteContent,
   getRemoteDrawing,
   readListedDrawings,
   setRemoteDrawing,
   startDevice,
-} from '../support/syncFixtures';
+} from '../support/sync/syncDevices';
+import { createTestUuid } from '../support/uuids';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_DATE }));
 afterEach(() => jest.useRealTimers());
@@ -27,7 +27,7 @@ async function startDeviceWithDrawing() {
 
 /** Returns the text of a revision that would win if it were accepted. */
 function serializeUpdate(drawing, fields) {
-  const revisionIds = [...drawing.revisionIds, randomUUID()];
+  const revisionIds = [...drawing.revisionIds, createTestUuid()];
   return JSON.stringify({
     ...drawing,
     revisionIds,
@@ -47,18 +47,26 @@ const REFUSED_FILES = [
     (drawing) => serializeUpdate(drawing).padEnd(MAX_FILE_BYTE_COUNT + 1),
   ],
   ['a newer format', 'newerFormat', (drawing) => serializeUpdate(drawing, { formatVersion: 2 })],
-  ['foreign JSON', 'damaged', () => '{"shopping":["milk"]}'],
-  ['another id', 'damaged', (drawing) => serializeUpdate(drawing, { id: randomUUID() })],
+  ['unrelated JSON', 'damaged', () => '{"shopping":["milk"]}'],
+  ['another id', 'damaged', (drawing) => serializeUpdate(drawing, { id: createTestUuid() })],
 ];
 
 describe.each([...INCOMPLETE_FILES, ...REFUSED_FILES])('%s', (_name, errorCode, createContent) => {
-  test('changes nothing local and is reported by name', async () => {
+  test('changes nothing local', async () => {
     const { cloudStorage, device, drawing, fileName } = await startDeviceWithDrawing();
 
     cloudStorage.setFile(fileName, createContent(drawing));
     await device.syncEngine.requestSync();
 
     expect(await readListedDrawings(device)).toEqual([drawing]);
+  });
+
+  test('is reported by name', async () => {
+    const { cloudStorage, device, drawing, fileName } = await startDeviceWithDrawing();
+
+    cloudStorage.setFile(fileName, createContent(drawing));
+    await device.syncEngine.requestSync();
+
     expect(device.syncEngine.getState().skippedFiles).toEqual([{ fileName, errorCode }]);
   });
 
@@ -81,7 +89,7 @@ test.each(REFUSED_FILES)('%s is never overwritten', async (_name, _errorCode, cr
   cloudStorage.setFile(fileName, createContent(drawing));
   const writeFile = jest.spyOn(cloudStorage, 'writeFile');
 
-  await drawStroke(device, drawing.id);
+  await saveNewStroke(device, drawing.id);
   await advanceClock(10 * POLL_INTERVAL_MS);
 
   expect(writeFile).not.toHaveBeenCalled();
@@ -105,9 +113,10 @@ test.each(INCOMPLETE_FILES)(
 
 test('a skipped file is no longer reported once it is removed', async () => {
   const cloudStorage = createFakeCloudStorage();
-  const fileName = `${randomUUID()}.json`;
+  const fileName = `${createTestUuid()}.json`;
   cloudStorage.setFile(fileName, '{}');
   const { syncEngine } = await startDevice({ cloudStorage });
+  expect(syncEngine.getState().skippedFiles).toHaveLength(1);
 
   await cloudStorage.removeFile(fileName);
   await syncEngine.requestSync();
@@ -124,7 +133,7 @@ test('an empty listing removes nothing local', async () => {
   expect(await readListedDrawings(device)).toEqual([drawing]);
 });
 
-test('a file that vanished from the cloud is uploaded again', async () => {
+test('a file that is missing from the cloud is uploaded again', async () => {
   const { cloudStorage, device, drawing, fileName } = await startDeviceWithDrawing();
 
   await cloudStorage.removeFile(fileName);
@@ -133,10 +142,10 @@ test('a file that vanished from the cloud is uploaded again', async () => {
   expect(getRemoteDrawing(cloudStorage, drawing.id)).toEqual(drawing);
 });
 
-test('a file with a foreign name is never read', async () => {
+test('a file with a name that is not a drawing id is never read', async () => {
   const cloudStorage = createFakeCloudStorage();
   cloudStorage.setFile('notes.json', '{}');
-  cloudStorage.setFile(`../${randomUUID()}.json`, '{}');
+  cloudStorage.setFile(`../${createTestUuid()}.json`, '{}');
   const readFile = jest.spyOn(cloudStorage, 'readFile');
 
   await startDevice({ cloudStorage });
@@ -163,7 +172,7 @@ test('a newer file with unrelated revisions leaves the local version as a visibl
 
   cloudStorage.setFile(
     fileName,
-    serializeUpdate(drawing, { revisionIds: [randomUUID()], strokes: [] }),
+    serializeUpdate(drawing, { revisionIds: [createTestUuid()], strokes: [] }),
   );
   await device.syncEngine.requestSync();
 

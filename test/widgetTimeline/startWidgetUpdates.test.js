@@ -6,8 +6,9 @@ import { createLifecycleStore } from '../../src/runtime/createLifecycleStore';
 import { createDrawingImages } from '../../src/storage/createDrawingImages';
 import { startWidgetUpdates } from '../../src/widgetTimeline/startWidgetUpdates';
 import { renderBlotImage } from '../../src/widgetTimeline/widgetImages';
-import { loadDrawingStore } from '../support/drawingStoreFixtures';
-import { TEST_DATE, createDrawingFixture } from '../support/fixtures';
+import { setLocalTime } from '../support/fakeClock';
+import { TEST_DATE, createDrawingFixture } from '../support/fixtures/drawingFixtures';
+import { loadDrawingStore } from '../support/fixtures/drawingStoreFixtures';
 import { setTimeZone } from '../support/setTimeZone';
 
 // These tests count blot images; test/screens/homeScreenWidget.test.jsx checks their pixels.
@@ -154,6 +155,7 @@ test('does nothing once stopped', async () => {
 
 test('publishes the same days again in another time zone', async () => {
   setTimeZone('Europe/London');
+  setLocalTime('2027-01-07 12:00');
   const { widget, lifecycleStore } = await startUpdates();
   await waitUntilIdle();
   const setTimeline = jest.spyOn(widget, 'setTimeline');

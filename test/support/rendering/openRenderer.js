@@ -1,9 +1,9 @@
 /** A canvas renderer whose pictures a test can read. Needs Jest's fake timers. */
-import { SLICE_DURATION_MS } from '../../src/rendering/constants';
-import { createCanvasRenderer } from '../../src/rendering/createCanvasRenderer';
-import { renderImage } from '../../src/rendering/renderImage';
+import { SLICE_DURATION_MS } from '../../../src/rendering/constants';
+import { createCanvasRenderer } from '../../../src/rendering/createCanvasRenderer';
+import { renderImage } from '../../../src/rendering/renderImage';
 import { readBitmap } from './bitmaps';
-import { createDrawingFixture } from './fixtures';
+import { createDrawingFixture } from '../fixtures/drawingFixtures';
 
 /** The page's top left 400 units, at the resolution of an export. */
 const CORNER_VIEWPORT = { x: 0, y: 0, width: 400, height: 400, pixelsPerUnit: 1.08 };

@@ -23,7 +23,7 @@ export function resetNotificationSystem({
 }
 
 /** A calendar trigger is read in the current time zone. */
-export function getFireTime({ type, date, year, month, day, hour, minute }) {
+function getFireTime({ type, date, year, month, day, hour, minute }) {
   return type === 'date' ? date : new Date(year, month - 1, day, hour, minute).getTime();
 }
 

@@ -1,10 +1,11 @@
 /** A user's actions on one device with a skewed clock, whose app restarts whenever it is killed. */
 import { createFakeFileStorage } from '../../../dev/fakeFileStorage';
 import { createFakeNetwork } from '../../../dev/fakeNetwork';
-import { createKillableFileStorage } from '../createKillableFileStorage';
-import { appendStroke } from '../drawingStoreFixtures';
-import { createDrawingFixture } from '../fixtures';
-import { startDevice, withClockOffset } from '../syncFixtures';
+import { runWithClockOffset } from '../fakeClock';
+import { createDrawingFixture } from '../fixtures/drawingFixtures';
+import { appendStrokeFixture } from '../fixtures/drawingStoreFixtures';
+import { createKillableFileStorage } from '../services/createKillableFileStorage';
+import { startDevice } from './syncDevices';
 
 /** Returns `cloudStorage` as seen by a process that makes no call once `isKilled()` is true. */
 function connectProcess(cloudStorage, isKilled) {
@@ -33,7 +34,7 @@ export async function createSimulatedDevice({ cloudStorage, clockOffsetMs, creat
 
   /** Resolves to undefined when the app is killed during `action`. */
   function runAction(action) {
-    return withClockOffset(clockOffsetMs, () => Promise.race([app.killPromise, action()]));
+    return runWithClockOffset(clockOffsetMs, () => Promise.race([app.killPromise, action()]));
   }
 
   function readListedDrawing(listIndex) {
@@ -64,7 +65,7 @@ export async function createSimulatedDevice({ cloudStorage, clockOffsetMs, creat
         (await readListedDrawing(listIndex)) ??
         createDrawingFixture({ id: createUuid(), strokeCount: 0, revisionIds: [] });
       app.lifecycleStore.setState({ isCanvasOpen: true });
-      const editedDrawing = appendStroke(drawing, { colour, pointCount: 1 });
+      const editedDrawing = appendStrokeFixture(drawing, { colour, pointCount: 1 });
       app.openDrawing = await runAction(() => app.drawingStore.saveDrawing(editedDrawing));
       return app.openDrawing;
     },

@@ -1,15 +1,16 @@
 /** Renders the whole app on fake services and a fake clock, and acts on it as a user does. */
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState, Dimensions, View } from 'react-native';
-import { App } from '../../App';
-import { createTestServices } from './createTestServices';
-import { TEST_DATE } from './fixtures';
+import { App } from '../../../App';
+import { TEST_DATE } from '../fixtures/drawingFixtures';
+import { storeDrawings } from '../fixtures/drawingStoreFixtures';
+import { createTestServices } from '../services/createTestServices';
 
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 1, fontScale: 1 };
 export const TABLET_WINDOW = { width: 1180, height: 820, scale: 1, fontScale: 1 };
 
 // Fake milliseconds: a query advances the fake clock while it waits.
-const FIND_OPTIONS = { timeout: 3000 };
+export const FIND_OPTIONS = { timeout: 3000 };
 const STARTUP_OPTIONS = { timeout: 60_000 };
 
 const appStateListeners = new Set();
@@ -17,23 +18,6 @@ const appStateListeners = new Set();
 function addAppStateListener(eventName, listener) {
   if (eventName === 'change') appStateListeners.add(listener);
   return { remove: () => appStateListeners.delete(listener) };
-}
-
-/** Writes `drawings` where a launch finds them. */
-export async function storeDrawings({ fileStorage }, drawings) {
-  for (const drawing of drawings) {
-    await fileStorage.documents.writeFile(`drawings/${drawing.id}.json`, JSON.stringify(drawing));
-  }
-}
-
-export async function readStoredDrawings({ fileStorage }) {
-  const files = await fileStorage.documents.listFiles('drawings');
-  const texts = await Promise.all(
-    files
-      .filter(({ fileName }) => fileName.endsWith('.json'))
-      .map(({ fileName }) => fileStorage.documents.readText(`drawings/${fileName}`)),
-  );
-  return texts.map((text) => JSON.parse(text));
 }
 
 /** Fakes the clock, the window and the app state, which every rendered app shares. */
@@ -101,4 +85,18 @@ export async function pressControl(role, name, app = screen) {
 
 export function pressButton(name, app) {
   return pressControl('button', name, app);
+}
+
+export function findHeading(name, app = screen) {
+  return app.findByRole('heading', { name }, FIND_OPTIONS);
+}
+
+export function typeText(label, text, app = screen) {
+  return act(async () => fireEvent.changeText(app.getByLabelText(label), text));
+}
+
+export function sendAccessibilityAction(element, actionName) {
+  return act(async () =>
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
 }

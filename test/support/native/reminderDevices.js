@@ -3,9 +3,9 @@
  * mocks 'expo-notifications' with mockExpoNotifications.js.
  */
 import dayjs from 'dayjs';
-import { createNativeReminders } from '../../src/native/createNativeReminders';
-import { createFakeReminders } from '../fakeReminders';
-import { createFakePreferenceStorage } from './createFakePreferenceStorage';
+import { createNativeReminders } from '../../../src/native/createNativeReminders';
+import { createFakeReminders } from '../../fakeReminders';
+import { createFakePreferenceStorage } from '../services/createFakePreferenceStorage';
 import {
   deliverDueNotifications,
   notificationSystem,
@@ -40,9 +40,4 @@ export function getDeliveryTimes(device) {
   return device
     .getDeliveredReminders()
     .map(({ fireAtMs }) => dayjs(fireAtMs).format('D MMM HH:mm'));
-}
-
-/** `localTime` is `YYYY-MM-DD HH:mm`. No timer fires, as when the app is closed. */
-export function setLocalTime(localTime) {
-  jest.setSystemTime(dayjs(localTime).toDate());
 }

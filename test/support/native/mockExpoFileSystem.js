@@ -1,5 +1,5 @@
 /** expo-file-system in memory. As in its native source, missing parents and files throw. */
-import { toBytes, toText } from '../../dev/fileContent';
+import { toBytes, toText } from '../../../dev/fileContent';
 
 /** `files` maps a URI to `{ bytes, modifiedAt }`. */
 export const mockDevice = {};

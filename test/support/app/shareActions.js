@@ -1,9 +1,7 @@
 /** Drives Result and the Share sheet, and reads back what they show and share. */
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { PAGE_SIZE } from '../../src/drawing/constants';
-import { renderImage } from '../../src/rendering/renderImage';
-import { SHARE_COLOURS } from '../../src/rendering/share/shareTheme';
-import { getColour, readBitmap } from './bitmaps';
+import { screen, waitFor } from '@testing-library/react-native';
+import { SHARE_COLOURS } from '../../../src/rendering/share/shareTheme';
+import { getColour, rasterizePicture } from '../rendering/bitmaps';
 import { pressButton } from './renderApp';
 
 // Fake milliseconds.
@@ -22,10 +20,6 @@ export function findDrawingPicture() {
 
 export function findPreview() {
   return screen.findByRole('img', { name: 'Preview' }, WAIT_OPTIONS);
-}
-
-export function typeTitle(text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText('Title'), text));
 }
 
 export function readCacheFile({ fileStorage: { cache } }, fileUri) {
@@ -48,12 +42,7 @@ export function readDisplayedPage(size) {
   const { picture } = screen
     .UNSAFE_getAllByType('skPicture')
     .findLast((element) => element !== originalBlot).props;
-  return readBitmap(
-    renderImage({ width: size, height: size }, (canvas) => {
-      canvas.scale(size / PAGE_SIZE, size / PAGE_SIZE);
-      canvas.drawPicture(picture.get?.() ?? picture);
-    }),
-  );
+  return rasterizePicture(picture.get?.() ?? picture, size);
 }
 
 /** Whether the middle row of the layout's watermark crosses text in the watermark's colour. */

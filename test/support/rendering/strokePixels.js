@@ -1,6 +1,6 @@
 /** Strokes for rendering tests, and measurements of their pixels. */
-import { DEFAULT_TOOL_SIZES, TOOLS } from '../../src/drawing/tools';
-import { renderStrokes } from '../../src/rendering/renderStrokes';
+import { DEFAULT_TOOL_SIZES, TOOLS } from '../../../src/drawing/tools';
+import { renderStrokes } from '../../../src/rendering/renderStrokes';
 import { readBitmap } from './bitmaps';
 
 export const MARKING_TOOLS = TOOLS.filter((tool) => tool !== 'eraser');

@@ -1,6 +1,9 @@
-/** Decoded images as `{ width, height, pixels }`, and questions about their pixels. */
+/** Decoded images as `{ width, height, pixels }`, and measurements of their pixels. */
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { colord } from 'colord';
+import { createHash } from 'node:crypto';
+import { PAGE_SIZE } from '../../../src/drawing/constants';
+import { renderImage } from '../../../src/rendering/renderImage';
 
 const CHANNEL_COUNT = 4;
 
@@ -15,6 +18,20 @@ export function readBitmap(image) {
 
 export function decodeBitmap(bytes) {
   return readBitmap(Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)));
+}
+
+/** Rasterizes a Skia picture of the page, `pixelSize` pixels square. */
+export function rasterizePicture(picture, pixelSize = PAGE_SIZE) {
+  const image = renderImage({ width: pixelSize, height: pixelSize }, (canvas) => {
+    canvas.scale(pixelSize / PAGE_SIZE, pixelSize / PAGE_SIZE);
+    canvas.drawPicture(picture);
+  });
+  return readBitmap(image);
+}
+
+/** A hash compares faster and prints shorter than the bytes. */
+export function hashBitmap({ pixels }) {
+  return createHash('sha1').update(pixels).digest('hex');
 }
 
 export function getColour({ width, pixels }, { x, y }) {
@@ -52,14 +69,4 @@ export function findDifferenceRect(firstBitmap, secondBitmap) {
   if (rows.size === 0) return null;
   const [x, y] = [Math.min(...columns), Math.min(...rows)];
   return { x, y, width: Math.max(...columns) + 1 - x, height: Math.max(...rows) + 1 - y };
-}
-
-/** `margin` widens `outerRect` on every side. */
-export function containsRect(outerRect, innerRect, margin = 0) {
-  return (
-    innerRect.x >= outerRect.x - margin &&
-    innerRect.y >= outerRect.y - margin &&
-    innerRect.x + innerRect.width <= outerRect.x + outerRect.width + margin &&
-    innerRect.y + innerRect.height <= outerRect.y + outerRect.height + margin
-  );
 }

@@ -1,8 +1,8 @@
 /** Two whole apps, each with its own disk and network, that share one fake cloud. */
-import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
-import { createTestServices } from './createTestServices';
+import { createFakeCloudStorage } from '../../../dev/fakeCloudStorage';
+import { createTestServices } from '../services/createTestServices';
 import { renderApps } from './renderApp';
-import { setRemoteDrawing } from './syncFixtures';
+import { setRemoteDrawing } from '../sync/syncDevices';
 
 /** `drawings` are in the cloud at launch. Each app is its queries, plus its `services`. */
 export async function renderSyncedApps(drawings = []) {

@@ -1,24 +1,16 @@
 /** Plays a generated schedule on three devices, then lets them sync undisturbed. */
-import { TEST_DATE } from '../fixtures';
-import { advanceClock, readListedDrawings, startDevice } from '../syncFixtures';
+import { advanceClock } from '../fakeClock';
+import { TEST_DATE } from '../fixtures/drawingFixtures';
+import { createUuidSequence } from '../uuids';
 import { createFaultyCloud } from './createFaultyCloud';
 import { createSimulatedDevice } from './createSimulatedDevice';
+import { readListedDrawings, startDevice } from './syncDevices';
 
 const CONVERGENCE_TIME_MS = 240_000;
 
 /** Every stroke has its own colour, so one version continues another when it starts with it. */
 function getVersion(drawing) {
   return drawing.strokes.map(({ colour }) => colour).join('');
-}
-
-/** Returns a generator of repeatable UUIDs whose sort order differs from their creation order. */
-function createUuidSequence() {
-  let uuidCount = 0;
-  return () => {
-    uuidCount += 1;
-    const prefix = (Math.imul(uuidCount, 0x9e3779b1) >>> 0).toString(16).padStart(8, '0');
-    return `${prefix}-0000-4000-8000-000000000000`;
-  };
 }
 
 async function readLibrary(app) {
@@ -49,8 +41,11 @@ export async function runSchedule({ clockOffsetsMs, faults, steps }) {
 
   const actions = {
     async draw(device, { listIndex }, stepIndex) {
-      const saved = await device.drawStroke(listIndex, `#${String(stepIndex).padStart(6, '0')}`);
-      if (saved) savedVersions.push(getVersion(saved));
+      const savedDrawing = await device.drawStroke(
+        listIndex,
+        `#${String(stepIndex).padStart(6, '0')}`,
+      );
+      if (savedDrawing) savedVersions.push(getVersion(savedDrawing));
     },
     async delete(device, { listIndex }) {
       const { drawing, isConfirmed } = await device.deleteDrawing(listIndex);
@@ -79,6 +74,7 @@ export async function runSchedule({ clockOffsetsMs, faults, steps }) {
   }
   await advanceClock(CONVERGENCE_TIME_MS);
 
-  const apps = [...devices.map((device) => device.getApp()), await startDevice({ cloudStorage })];
+  const newDevice = await startDevice({ cloudStorage, createUuid });
+  const apps = [...devices.map((device) => device.getApp()), newDevice];
   return { savedVersions, deletions, libraries: await Promise.all(apps.map(readLibrary)) };
 }

@@ -1,7 +1,7 @@
 /** Renders the widget as its platform does while the app is closed. Needs mockWidgetPackages.js. */
 import { runInNewContext } from 'node:vm';
 import { AppRegistry, Platform } from 'react-native';
-import { registerWidgetTask } from '../../src/native/registerWidgetTask';
+import { registerWidgetTask } from '../../../src/native/registerWidgetTask';
 import { widgetSystem } from './mockWidgetPackages';
 
 const IOS_FAMILIES = { small: 'systemSmall', medium: 'systemMedium' };

@@ -1,10 +1,10 @@
 /** Every screen, sheet and dialog, as the buttons that lead to it from Today and its heading. */
-import { createTestServices } from './createTestServices';
-import { createUnlockedServices } from './createUnlockedServices';
-import { createDayDrawing, renderLibrary } from './libraryFixtures';
-import { createPaletteFixture, storePalettes } from './paletteFixtures';
-import { pressButton } from './renderApp';
-import { findHeading } from './unlockActions';
+import { createDayDrawing } from '../fixtures/libraryFixtures';
+import { createPaletteFixture, storePalettes } from '../fixtures/paletteFixtures';
+import { createTestServices } from '../services/createTestServices';
+import { createUnlockedServices } from '../services/createUnlockedServices';
+import { findHeading, pressButton } from './renderApp';
+import { renderLibrary } from './renderScreens';
 
 const RESULT_PATH = ['Gallery', 'Heron, No. 368, 3 January 2027'];
 

@@ -1,10 +1,10 @@
 /** Devices that run the real drawing store and sync engine on a fake clock, without the UI. */
 import { setImmediate as flushMicrotasks } from 'node:timers/promises';
-import { createFakeFileStorage } from '../../dev/fakeFileStorage';
-import { createFakeNetwork } from '../../dev/fakeNetwork';
-import { createLifecycleStore } from '../../src/runtime/createLifecycleStore';
-import { createSyncEngine } from '../../src/sync/createSyncEngine';
-import { appendStroke, loadDrawingStore } from './drawingStoreFixtures';
+import { createFakeFileStorage } from '../../../dev/fakeFileStorage';
+import { createFakeNetwork } from '../../../dev/fakeNetwork';
+import { createLifecycleStore } from '../../../src/runtime/createLifecycleStore';
+import { createSyncEngine } from '../../../src/sync/createSyncEngine';
+import { appendStrokeFixture, loadDrawingStore } from '../fixtures/drawingStoreFixtures';
 
 export const BLANK_THUMBNAIL = Uint8Array.of(0);
 
@@ -18,27 +18,6 @@ function createFakeDrawingImages() {
     createBlankThumbnailBytes: () => BLANK_THUMBNAIL,
   };
   return images;
-}
-
-/** Like `jest.advanceTimersByTimeAsync`, without its real millisecond for each timer. */
-export async function advanceClock(durationMs) {
-  let hasElapsed = false;
-  setTimeout(() => {
-    hasElapsed = true;
-  }, durationMs);
-  await flushMicrotasks();
-  while (!hasElapsed) {
-    jest.advanceTimersToNextTimer();
-    await flushMicrotasks();
-  }
-}
-
-/** Runs `action`, which must wait for no timer, with the clock `offsetMs` ahead. */
-export async function withClockOffset(offsetMs, action) {
-  jest.setSystemTime(Date.now() + offsetMs);
-  const result = await action();
-  jest.setSystemTime(Date.now() - offsetMs);
-  return result;
 }
 
 /** Resolves once the launch pass has done all it can without the clock advancing. */
@@ -63,9 +42,9 @@ export async function startDevice({
 }
 
 /** Adds a stroke to the stored drawing and resolves to the saved revision. */
-export async function drawStroke({ drawingStore }, drawingId, strokeOptions) {
+export async function saveNewStroke({ drawingStore }, drawingId, strokeOptions) {
   const drawing = await drawingStore.readDrawing(drawingId);
-  return drawingStore.saveDrawing(appendStroke(drawing, strokeOptions));
+  return drawingStore.saveDrawing(appendStrokeFixture(drawing, strokeOptions));
 }
 
 export function readListedDrawings({ drawingStore }) {

@@ -1,19 +1,17 @@
 /** Touches the Canvas through its real gesture callbacks, and reads the pixels that it shows. */
-import { AlphaType, ColorType } from '@shopify/react-native-skia';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { colord } from 'colord';
-import { createHash } from 'node:crypto';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
-import { PAGE_SIZE } from '../../src/drawing/constants';
-import { DOUBLE_PRESS_TIMEOUT_MS } from '../../src/hooks/useEarlyTapGuard';
-import { renderImage } from '../../src/rendering/renderImage';
-import { AUTOSAVE_INTERVAL_MS } from '../../src/storage/createAutosave';
-import { advanceTime, pressButton, readStoredDrawings, renderApp } from './renderApp';
+import { DOUBLE_PRESS_TIMEOUT_MS } from '../../../src/hooks/useEarlyTapGuard';
+import { AUTOSAVE_INTERVAL_MS } from '../../../src/storage/createAutosave';
+import { readStoredDrawings } from '../fixtures/drawingStoreFixtures';
+import { getColour, hashBitmap, rasterizePicture } from '../rendering/bitmaps';
+import { FIND_OPTIONS, advanceTime, pressButton, renderApp } from './renderApp';
 
 const FRAME_MS = 16;
 /** Fake milliseconds, enough for the renderer's pending slices. */
 const RENDER_TIME_MS = 200;
-const FIND_OPTIONS = { timeout: 3000 };
+
+export const DEFAULT_PEN_COLOUR = '#171516';
 
 /** In the top left corner, which no blot reaches. */
 export const DEFAULT_POINTS = [
@@ -38,6 +36,13 @@ export async function renderCanvas(options = {}) {
 /** Waits for the next autosave and resolves to the only stored drawing, if there is one. */
 export async function readAutosavedDrawing(services) {
   await advanceTime(AUTOSAVE_INTERVAL_MS);
+  const [drawing] = await readStoredDrawings(services);
+  return drawing;
+}
+
+/** Leaves the Canvas with "Back" and resolves to the only stored drawing. */
+export async function closeAndReadDrawing(services) {
+  await pressButton('Back');
   const [drawing] = await readStoredDrawings(services);
   return drawing;
 }
@@ -124,6 +129,15 @@ export async function tapWithFingers(fingerCount) {
   for (const [index, finger] of fingers.entries()) await finger.releaseAt(getPoint(index));
 }
 
+/** Calls the open eyedropper's gesture callback `callbackName` at a point in page units. */
+export async function sendEyedropperEvent(callbackName, { x, y }) {
+  await advanceTime(RENDER_TIME_MS);
+  const { translateX, translateY, scale } = getDisplayedTransform(await findPage());
+  const { handlers } = getGesture(screen.getByLabelText('Pick a colour from the page'));
+  const touch = { x: translateX + x * scale, y: translateY + y * scale };
+  await act(async () => handlers[callbackName]({ ...touch, changedTouches: [touch] }));
+}
+
 /** Drags the last slider named `label` to `value`, and resolves to a function that releases it. */
 export async function dragSlider(label, value) {
   const slider = screen.getAllByLabelText(label).at(-1).findByProps({ tapToSeek: true });
@@ -137,8 +151,8 @@ export async function setSlider(label, value) {
   await releaseSlider();
 }
 
-/** Resolves to the page's RGBA bytes, one pixel a page unit. */
-export async function readCanvasPixels(app = screen) {
+/** Resolves to the page's bitmap, one pixel a page unit. */
+async function readCanvasBitmap(app = screen) {
   // An open sheet hides the page from accessibility queries, but not from view.
   const page = await app.findByLabelText(
     'Drawing page',
@@ -146,28 +160,14 @@ export async function readCanvasPixels(app = screen) {
     FIND_OPTIONS,
   );
   await advanceTime(RENDER_TIME_MS);
-  const picture = page.findByType('skPicture').props.picture.get();
-  const size = { width: PAGE_SIZE, height: PAGE_SIZE };
-  const image = renderImage(size, (canvas) => canvas.drawPicture(picture));
-  const pixels = image.readPixels(0, 0, {
-    ...size,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  });
-  image.dispose();
-  return pixels;
+  return rasterizePicture(page.findByType('skPicture').props.picture.get());
 }
 
-/** Resolves to a hash of every pixel, which compares faster and prints shorter than the bytes. */
 export async function readCanvasHash(app) {
-  return createHash('sha1')
-    .update(await readCanvasPixels(app))
-    .digest('hex');
+  return hashBitmap(await readCanvasBitmap(app));
 }
 
-/** Resolves to the '#rrggbb' colour at a point in whole page units. */
-export async function readCanvasColour({ x, y }, app) {
-  const offset = (y * PAGE_SIZE + x) * 4;
-  const [r, g, b] = (await readCanvasPixels(app)).subarray(offset);
-  return colord({ r, g, b }).toHex();
+/** Resolves to the '#rrggbb' colour at `point`, in page units. */
+export async function readCanvasColour(point) {
+  return getColour(await readCanvasBitmap(), point);
 }

@@ -1,12 +1,12 @@
 /** A fake of every service, as on a fresh install. */
-import { createFakeAppearance } from '../../dev/fakeAppearance';
-import { createFakeBilling } from '../../dev/fakeBilling';
-import { createFakeCloudStorage } from '../../dev/fakeCloudStorage';
-import { createFakeFileStorage } from '../../dev/fakeFileStorage';
-import { createFakeNetwork } from '../../dev/fakeNetwork';
-import { createFakeStylus } from '../../dev/fakeStylus';
-import { createFakeWidget } from '../../dev/fakeWidget';
-import { createFakeReminders } from '../fakeReminders';
+import { createFakeAppearance } from '../../../dev/fakeAppearance';
+import { createFakeBilling } from '../../../dev/fakeBilling';
+import { createFakeCloudStorage } from '../../../dev/fakeCloudStorage';
+import { createFakeFileStorage } from '../../../dev/fakeFileStorage';
+import { createFakeNetwork } from '../../../dev/fakeNetwork';
+import { createFakeStylus } from '../../../dev/fakeStylus';
+import { createFakeWidget } from '../../../dev/fakeWidget';
+import { createFakeReminders } from '../../fakeReminders';
 import { createFakePreferenceStorage } from './createFakePreferenceStorage';
 import { createFakeSharing } from './createFakeSharing';
 

@@ -1,7 +1,7 @@
 /** The native StoreBilling module of the current platform, with the fake billing's switches. */
 import { Platform } from 'react-native';
 
-export const PRODUCT_ID = 'app.blotling.forever';
+const PRODUCT_ID = 'app.blotling.forever';
 
 const ERROR_CODES = {
   cancelled: 'ERR_CANCELLED',

@@ -3,10 +3,9 @@
  * `findResult` resolves to what the control opens when it is usable.
  */
 import { screen } from '@testing-library/react-native';
-import { createDrawingFixture } from './fixtures';
-import { pressButton } from './renderApp';
+import { createDrawingFixture } from '../fixtures/drawingFixtures';
+import { findHeading, pressButton } from './renderApp';
 import { openResult } from './shareActions';
-import { findHeading } from './unlockActions';
 
 async function openToolPalette() {
   await pressButton('Draw');
