@@ -49,7 +49,7 @@ export function Page({ entry, colours, width, height }) {
 }
 
 function WeekDay({ day, colours }) {
-  const restingTextColour = day.isToday ? colours.text : colours.secondaryText;
+  const unmarkedTextColour = day.isToday ? colours.text : colours.secondaryText;
   const ringStyle = { borderWidth: metrics.dayRingWidth, borderColor: colours.accent };
   return (
     <FlexWidget
@@ -64,7 +64,7 @@ function WeekDay({ day, colours }) {
     >
       <Label
         text={day.initial}
-        colour={day.isMarked ? colours.onAccent : restingTextColour}
+        colour={day.isMarked ? colours.onAccent : unmarkedTextColour}
         fontSize={metrics.fontSizes.day}
       />
     </FlexWidget>

@@ -38,7 +38,8 @@ export function IosBlotWidget(props, environment) {
   const entry = isInPlannedZone ? props.entry : props.undatedEntry;
   // A tinted home screen keeps only alpha, so an opaque fill would hide the text on it.
   const isFullColour = environment.widgetRenderingMode === 'fullColor';
-  const getFill = (colour) => (isFullColour ? colour : '#ffffff33');
+  const tintedFill = '#ffffff33';
+  const getFill = (colour) => (isFullColour ? colour : tintedFill);
   const fillParent = (alignment) => frame({ maxWidth: Infinity, maxHeight: Infinity, alignment });
 
   // Text applies its modifiers twice, so padding and backgrounds go on a stack around it.
@@ -50,7 +51,7 @@ export function IosBlotWidget(props, environment) {
           foregroundStyle(colour),
           kerning(letterSpacing ?? 0),
           lineLimit(1),
-          minimumScaleFactor(0.7),
+          minimumScaleFactor(metrics.minTextScale),
         ]}
       >
         {text}
@@ -76,7 +77,7 @@ export function IosBlotWidget(props, environment) {
     );
   }
 
-  function renderSmall() {
+  function renderSmallLayout() {
     // Tinted text is white, which does not show on paper, so the number goes under the page.
     if (!isFullColour) {
       return (
@@ -104,8 +105,8 @@ export function IosBlotWidget(props, environment) {
   }
 
   function renderWeekDay(day, index) {
-    const restingTextColour = day.isToday ? colours.text : colours.secondaryText;
-    const textColour = day.isMarked ? colours.onAccent : restingTextColour;
+    const unmarkedTextColour = day.isToday ? colours.text : colours.secondaryText;
+    const textColour = day.isMarked ? colours.onAccent : unmarkedTextColour;
     const ringColour = day.isMarked || day.isToday ? colours.accent : colours.accentTint;
     return (
       <ZStack key={index} modifiers={[frame({ width: metrics.daySize, height: metrics.daySize })]}>
@@ -125,7 +126,7 @@ export function IosBlotWidget(props, environment) {
     );
   }
 
-  function renderMedium() {
+  function renderMediumLayout() {
     const { left, right, vertical } = metrics.detailsPadding;
     return (
       <HStack spacing={0}>
@@ -153,7 +154,7 @@ export function IosBlotWidget(props, environment) {
     );
   }
 
-  function renderUndated() {
+  function renderUndatedLayout() {
     return (
       <VStack
         spacing={metrics.dayGap}
@@ -171,7 +172,8 @@ export function IosBlotWidget(props, environment) {
     );
   }
 
-  const renderDated = environment.widgetFamily === 'systemSmall' ? renderSmall : renderMedium;
+  const renderDatedLayout =
+    environment.widgetFamily === 'systemSmall' ? renderSmallLayout : renderMediumLayout;
   return (
     <ZStack
       modifiers={[
@@ -183,7 +185,7 @@ export function IosBlotWidget(props, environment) {
         accessibilityLabel(entry.accessibilityLabel),
       ]}
     >
-      {entry.imageUri ? renderDated() : renderUndated()}
+      {entry.imageUri ? renderDatedLayout() : renderUndatedLayout()}
     </ZStack>
   );
 }

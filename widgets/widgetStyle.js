@@ -15,6 +15,8 @@ export const WIDGET_METRICS = {
   dayRingWidth: 1.5,
   dropSize: 34,
   headingLetterSpacing: 1,
+  // iOS shrinks a line by up to this factor before it truncates it.
+  minTextScale: 0.7,
   fontSizes: { heading: 11, title: 28, undatedTitle: 20, footer: 16, badge: 12, body: 13, day: 10 },
 };
 

@@ -1,4 +1,4 @@
-/** The last verified entitlement, kept in step with the app store. */
+/** The last verified entitlement, synchronized with the app store. */
 import pTimeout from 'p-timeout';
 import * as v from 'valibot';
 import { getLifecycleChanges } from '../scheduling/getLifecycleChanges';
@@ -54,9 +54,9 @@ export function createEntitlementStore({ billing, preferenceStorage, lifecycleSt
 
     // Offline, both stores answer from a cache that can be empty; a price shows a connection.
     const isStoreReachable = (await loadPrice()) !== null;
-    // A purchase that completed during these requests is newer than their answer.
-    const isAnswerCurrent = getState() === entitlement;
-    if (isStoreReachable && isAnswerCurrent)
+    // A purchase that completed during these requests is newer than their response.
+    const isStatusCurrent = getState() === entitlement;
+    if (isStoreReachable && isStatusCurrent)
       await saveEntitlement({ unlocked: false, source: null });
   }
 
@@ -69,8 +69,8 @@ export function createEntitlementStore({ billing, preferenceStorage, lifecycleSt
     return pTimeout(request, { milliseconds: RESTORE_TIMEOUT_MS, fallback: () => 'offline' });
   }
 
-  /** Returns a function that stops following the store. */
-  function start() {
+  /** Verifies now, in the foreground and on a store event. Returns a function that stops it. */
+  function startVerification() {
     // A refund is verified before it locks: the account may also hold a family share.
     const removeStatusListener = billing.addStatusListener((status) =>
       status === 'notOwned' ? verifyEntitlement() : unlockIfOwned(status, 'purchase'),
@@ -91,7 +91,7 @@ export function createEntitlementStore({ billing, preferenceStorage, lifecycleSt
     getInitialState,
     subscribe,
     loadState,
-    start,
+    startVerification,
     loadPrice,
     buyForever,
     restorePurchases,

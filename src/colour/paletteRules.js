@@ -1,7 +1,7 @@
 /** A palette's limits, declared once for the forms and for storage. */
 import * as v from 'valibot';
 
-export const MAX_PALETTE_NAME_LENGTH = 30;
+const MAX_PALETTE_NAME_LENGTH = 30;
 export const MAX_PALETTE_COLOUR_COUNT = 24;
 
 export const paletteNameSchema = v.pipe(

@@ -4,7 +4,7 @@
  * Android cancels a resting palm when a stylus comes near, before the stylus lands. A cancelled
  * finger drag therefore stays on screen for this long before it is recorded.
  */
-export const CANCELLED_DRAG_TIMEOUT_MS = 600;
+const CANCELLED_DRAG_TIMEOUT_MS = 600;
 
 /**
  * Returns `routeDragEvent({ source, phase, samples }, createDrag)`. `source` is 'finger' or

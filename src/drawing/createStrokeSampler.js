@@ -10,10 +10,13 @@ const POSITION_TOLERANCE_DP = 0.3;
 const MAX_SPACING_DP = 20;
 /** Bounds the work per sample while the pointer rests. */
 const MAX_CHECKED_POINT_COUNT = 60;
+const STEPS_PER_PAGE_UNIT = 10;
+const PRESSURE_STEP_COUNT = 100;
 
 function roundCoordinate(value) {
+  const coordinate = clamp(value, MIN_COORDINATE, MAX_COORDINATE);
   // Adding 0 turns -0 into 0, which is what JSON stores.
-  return Math.round(clamp(value, MIN_COORDINATE, MAX_COORDINATE) * 10) / 10 + 0;
+  return Math.round(coordinate * STEPS_PER_PAGE_UNIT) / STEPS_PER_PAGE_UNIT + 0;
 }
 
 /**
@@ -32,7 +35,7 @@ export function createStrokeSampler({ style, maxPointCount, pageUnitsPerDp }) {
     return {
       x: roundCoordinate(x),
       y: roundCoordinate(y),
-      pressure: Math.round(clamp(pressure, 0, 1) * 100) / 100,
+      pressure: Math.round(clamp(pressure, 0, 1) * PRESSURE_STEP_COUNT) / PRESSURE_STEP_COUNT,
       tilt: Math.round(clamp(tilt, 0, MAX_TILT_DEG)),
       // The clock can be set back during a stroke.
       t: Math.max(points[points.length - 1]?.t ?? 0, Math.round(timeMs - startTimeMs)),
@@ -52,7 +55,7 @@ export function createStrokeSampler({ style, maxPointCount, pageUnitsPerDp }) {
     const lastIndex = points.length - 1;
     const lastPoint = points[lastIndex];
     if (lastPoint && getDistance(lastPoint, point) === 0) {
-      // Pressing harder in one position grows the mark; easing off cannot shrink it.
+      // A stationary pointer keeps its maximum pressure, because a mark cannot shrink.
       if (point.pressure > lastPoint.pressure) {
         points[lastIndex] = { ...lastPoint, pressure: point.pressure };
       }

@@ -36,7 +36,7 @@ export function toSyncedDrawing(drawing) {
 
 /**
  * Whether `summary` is a conflict copy of a version that `drawing`, another record, has continued
- * or still holds. It still holds it when a kill fell between storing the copy and the winner.
+ * or still holds. It still holds it after a kill between storing the copy and the winner.
  */
 export function isSupersededBy({ id, syncState, headRevisionId }, drawing) {
   if (syncState !== 'conflict') return false;

@@ -58,8 +58,8 @@ function addPointer(state, touch, timeMs) {
     };
   }
   const isDrag = state.mode === 'drag';
-  const isLate = state.hasMoved && timeMs - state.startTimeMs > MULTI_TOUCH_WINDOW_MS;
-  if (state.mode === 'pinch' || (isDrag && isLate)) return { state };
+  const hasWindowExpired = state.hasMoved && timeMs - state.startTimeMs > MULTI_TOUCH_WINDOW_MS;
+  if (state.mode === 'pinch' || (isDrag && hasWindowExpired)) return { state };
 
   const maxPointerCount = Math.max(state.maxPointerCount, pointers.length);
   return {

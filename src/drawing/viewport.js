@@ -4,9 +4,10 @@
  */
 import { PAGE_CENTRE, PAGE_SIZE } from './constants';
 
-export const MAX_ZOOM = 8;
+const MAX_ZOOM = 8;
 export const FITTED_VIEWPORT = { zoom: 1, centreX: PAGE_CENTRE, centreY: PAGE_CENTRE };
 
+// A worklet can call only worklets, which those of interpolation.js are not.
 function clamp(value, minValue, maxValue) {
   'worklet';
   return Math.min(Math.max(value, minValue), maxValue);

@@ -1,4 +1,4 @@
-/** Takes Android's back button while the calling component's screen is focused. */
+/** Handles Android's back button while the calling component's screen is focused. */
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';

@@ -1,8 +1,8 @@
-/** Holds every navigation away from the Canvas until the drawing is saved. */
+/** Blocks every navigation away from the Canvas until the drawing is saved. */
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-/** `isExitBlocked` is true after a save has failed on the way out, until the user decides. */
+/** `isExitBlocked` is true after a save has failed during an exit, until the user decides. */
 export function useCanvasExit(session) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -12,7 +12,7 @@ export function useCanvasExit(session) {
   usePreventRemove(true, async ({ data: { action } }) => {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
-    const isSaved = await session.saveAll();
+    const isSaved = await session.saveSession();
     isSavingRef.current = false;
     if (isSaved) navigation.dispatch(action);
     else setBlockedAction(action);

@@ -1,4 +1,4 @@
-/** A drawing's title as typed. It is saved after a pause, and on every way out of the screen. */
+/** A drawing's title as typed. It is saved after a pause, and on every exit from the screen. */
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
@@ -14,13 +14,13 @@ export function useDrawingTitle({ id, title: storedTitle }) {
   const displayToast = useDisplayToast();
   const [draft, setDraft] = useState(null);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const typedText = useRef('');
-  const isDirty = useRef(false);
+  const typedTextRef = useRef('');
+  const isDirtyRef = useRef(false);
 
   const saveTitle = useCallback(async () => {
-    if (!isDirty.current) return;
-    isDirty.current = false;
-    const title = typedText.current.trim();
+    if (!isDirtyRef.current) return;
+    isDirtyRef.current = false;
+    const title = typedTextRef.current.trim();
     try {
       await drawingStore.updateDrawing(id, { title });
       // A draft that ends in a space stays, or the space would vanish between two words.
@@ -28,7 +28,7 @@ export function useDrawingTitle({ id, title: storedTitle }) {
       setHasSaveFailed(false);
     } catch (error) {
       if (error.code === 'missing') return;
-      isDirty.current = true;
+      isDirtyRef.current = true;
       setHasSaveFailed(true);
       displayToast(SAVE_ERROR_MESSAGE, 'error');
     }
@@ -47,9 +47,9 @@ export function useDrawingTitle({ id, title: storedTitle }) {
   useFocusEffect(useCallback(() => saveTitle, [saveTitle]));
 
   function setTitle(text) {
-    typedText.current = limitTitle(text);
-    isDirty.current = true;
-    setDraft(typedText.current);
+    typedTextRef.current = limitTitle(text);
+    isDirtyRef.current = true;
+    setDraft(typedTextRef.current);
   }
 
   return { title: draft ?? storedTitle, hasSaveFailed, setTitle, saveTitle };

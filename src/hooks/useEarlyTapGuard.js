@@ -1,4 +1,4 @@
-/** Discards a tap that lands as the page appears: the second half of a double press on "Draw". */
+/** Discards a tap that starts as the page appears: the second half of a double press on "Draw". */
 import { useEffect, useRef } from 'react';
 
 export const DOUBLE_PRESS_TIMEOUT_MS = 300;

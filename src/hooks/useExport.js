@@ -19,7 +19,7 @@ export function useExport({ subject, format, hasWatermark }) {
     [subject, summaries],
   );
   const request = { subject, grid, format, hasWatermark };
-  const exportPromise = useRef(null);
+  const exportPromiseRef = useRef(null);
 
   async function createExport(options) {
     const bytes = await renderExport(request, drawingImages, options);
@@ -28,11 +28,15 @@ export function useExport({ subject, format, hasWatermark }) {
   }
 
   const task = useAsyncTask(getExportKey(request), (options) => {
-    exportPromise.current = createExport(options);
-    return exportPromise.current;
+    exportPromiseRef.current = createExport(options);
+    return exportPromiseRef.current;
   });
 
-  useEffect(() => () => void removeOldExports(cache), [cache]);
+  useEffect(() => {
+    return () => {
+      removeOldExports(cache);
+    };
+  }, [cache]);
 
   const { width, height } = grid?.layout ?? SHARE_FORMATS[format];
   return {
@@ -43,6 +47,6 @@ export function useExport({ subject, format, hasWatermark }) {
       hasFailed: Boolean(task.error),
     },
     retryExport: task.retryTask,
-    getExport: () => exportPromise.current,
+    getExport: () => exportPromiseRef.current,
   };
 }

@@ -1,4 +1,4 @@
-/** The page's zoom and pan: live on the UI thread, and settled in React when a pinch ends. */
+/** The page's zoom and pan: live on the UI thread, and committed to React state when a pinch ends. */
 import { useEffect, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,14 +11,14 @@ const RESET_DURATION_MS = 200;
 export function usePageViewport(session, viewSize) {
   const viewport = useSharedValue(FITTED_VIEWPORT);
   const pinchStartViewport = useSharedValue(FITTED_VIEWPORT);
-  const [settledViewport, setSettledViewport] = useState(FITTED_VIEWPORT);
+  const [committedViewport, setCommittedViewport] = useState(FITTED_VIEWPORT);
 
   useEffect(() => {
     session.setViewport({
-      ...getVisibleRect(settledViewport, viewSize),
-      pixelsPerUnit: getDpPerPageUnit(settledViewport, viewSize) * PixelRatio.get(),
+      ...getVisibleRect(committedViewport, viewSize),
+      pixelsPerUnit: getDpPerPageUnit(committedViewport, viewSize) * PixelRatio.get(),
     });
-  }, [session, settledViewport, viewSize]);
+  }, [session, committedViewport, viewSize]);
 
   function updatePinch(pinch) {
     'worklet';
@@ -28,14 +28,14 @@ export function usePageViewport(session, viewSize) {
   function finishPinch() {
     'worklet';
     pinchStartViewport.set(viewport.get());
-    scheduleOnRN(setSettledViewport, viewport.get());
+    scheduleOnRN(setCommittedViewport, viewport.get());
   }
 
   function resetViewport() {
     viewport.set(withTiming(FITTED_VIEWPORT, { duration: RESET_DURATION_MS }));
     pinchStartViewport.set(FITTED_VIEWPORT);
-    setSettledViewport(FITTED_VIEWPORT);
+    setCommittedViewport(FITTED_VIEWPORT);
   }
 
-  return { viewport, settledViewport, updatePinch, finishPinch, resetViewport };
+  return { viewport, committedViewport, updatePinch, finishPinch, resetViewport };
 }

@@ -12,7 +12,7 @@ export function useReminder() {
   const [time, setTime] = useSetting('reminderTime');
   const errorCode = useStore(reminderScheduler, (state) => state.errorCode);
 
-  function switchReminder(isRequestedOn) {
+  function setReminderOn(isRequestedOn) {
     if (isRequestedOn) reminderScheduler.enableReminder();
     else setIsOn(false);
   }
@@ -27,7 +27,7 @@ export function useReminder() {
     isOn,
     time,
     errorCode,
-    switchReminder,
+    setReminderOn,
     setTime,
     openSystemSettings,
     retryScheduling: reminderScheduler.requestUpdate,

@@ -1,4 +1,4 @@
-/** Hands an image or a blot's number to the system share sheet, once for a double press. */
+/** Passes an image or a blot's number to the system share sheet, once for a double press. */
 import { useRef, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useDisplayToast } from '../context/ToastsContext';
@@ -14,7 +14,7 @@ export function useShareActions() {
   const [isSharingImage, setIsSharingImage] = useState(false);
   // A second press can arrive before the render that disables its button.
   const isSharingImageRef = useRef(false);
-  const lastSendMs = useRef(-Infinity);
+  const lastSendMsRef = useRef(-Infinity);
 
   async function shareImage(getExport, anchor) {
     if (isSharingImageRef.current) return;
@@ -37,8 +37,8 @@ export function useShareActions() {
   // A text share's promise cannot be the guard: Android resolves it before the chooser appears,
   // and iOS leaves it pending when the user picks an app and then cancels there.
   function sendNumber(blot, anchor) {
-    if (performance.now() - lastSendMs.current < DOUBLE_PRESS_INTERVAL_MS) return;
-    lastSendMs.current = performance.now();
+    if (performance.now() - lastSendMsRef.current < DOUBLE_PRESS_INTERVAL_MS) return;
+    lastSendMsRef.current = performance.now();
     sharing
       .shareText({ text: formatNumberMessage(blot), anchor })
       .catch(() => displayToast("Couldn't send the number. Please try again.", 'error'));

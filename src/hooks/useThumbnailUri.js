@@ -21,7 +21,7 @@ export function useThumbnailUri(summary) {
   const { drawingImages } = useRuntime();
   const isFocused = useIsFocused();
   const cachedUri = useCachedThumbnailUri(summary);
-  const failedUri = useRef(null);
+  const failedUriRef = useRef(null);
   const { value: renderedUri, error } = useAsyncTask(
     isFocused && !cachedUri ? `${summary.id} ${getPageKey(summary)}` : null,
     ({ signal }) => drawingImages.loadThumbnailUri(summary, { signal }),
@@ -29,8 +29,8 @@ export function useThumbnailUri(summary) {
 
   // A file is rebuilt once, so that an error with another cause cannot loop.
   function handleImageError() {
-    if (!cachedUri || cachedUri === failedUri.current) return;
-    failedUri.current = cachedUri;
+    if (!cachedUri || cachedUri === failedUriRef.current) return;
+    failedUriRef.current = cachedUri;
     drawingImages.removeThumbnail(summary.id);
   }
 

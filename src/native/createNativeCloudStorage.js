@@ -1,4 +1,4 @@
-/** The `cloudStorage` service: the platform's own storage, with no server of ours. */
+/** The `cloudStorage` service: iCloud on iOS, a user-selected directory on Android. */
 import { Platform } from 'react-native';
 import { createDirectoryCloudStorage } from './createDirectoryCloudStorage';
 import { createICloudStorage } from './createICloudStorage';

@@ -6,7 +6,7 @@ export function createNativeNetwork() {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    // `isConnected` is null while unknown, which must not hold sync back.
+    // `isConnected` is null while unknown, which must not block sync.
     addConnectionListener: (listener) =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   };

@@ -1,4 +1,4 @@
-/** Keeps the scheduled reminders in step with the settings, the drawings and the permission. */
+/** Synchronizes the scheduled reminders with the settings, the drawings and the permission. */
 import { Mutex } from 'async-mutex';
 import * as v from 'valibot';
 import { getLifecycleChanges } from '../scheduling/getLifecycleChanges';
@@ -92,7 +92,7 @@ export function createReminderScheduler({
   }
 
   /** Call it once the settings and the library are loaded. Returns a function that stops it. */
-  function start() {
+  function startScheduling() {
     const unsubscribeFunctions = [
       settingsStore.subscribe(handleSettingsChange),
       drawingStore.subscribe(handleDrawingsChange),
@@ -103,5 +103,5 @@ export function createReminderScheduler({
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { getState, getInitialState, subscribe, start, enableReminder, requestUpdate };
+  return { getState, getInitialState, subscribe, startScheduling, enableReminder, requestUpdate };
 }

@@ -6,7 +6,7 @@ import { getDayKey } from '../calendar/getDayKey';
 export const REMINDER_MESSAGE = "Today's blot is ready.";
 
 /** A repeating trigger cannot skip a day, so each day has its own. iOS keeps at most 64. */
-export const REMINDER_DAY_COUNT = 60;
+const REMINDER_DAY_COUNT = 60;
 
 /** Returns `[{ id, dayKey, fireAtMs }]` in order. `time` is local `HH:mm`; `now` is a Date. */
 export function planReminders({ time, now, skippedDayKeys }) {

@@ -56,9 +56,9 @@ export function createAppRuntime(services) {
     const stopFunctions = [
       trackLifecycle(lifecycleStore),
       startIndexWrites({ drawingStore, lifecycleStore }),
-      entitlementStore.start(),
-      syncEngine.start(),
-      reminderScheduler.start(),
+      entitlementStore.startVerification(),
+      syncEngine.startSync(),
+      reminderScheduler.startScheduling(),
       startWidgetUpdates({ widget, drawingStore, drawingImages, lifecycleStore }),
     ];
     return () => stopFunctions.forEach((stopWork) => stopWork());

@@ -35,7 +35,7 @@ export function createCanvasSession({ runtime, drawing, strokeLayer, onPicture }
     else if (previousState.liveStroke) renderer.setLiveStroke(null);
   });
   const unsubscribeFromLifecycle = lifecycleStore.subscribe((state, previousState) => {
-    if (getLifecycleChanges(state, previousState).hasLeftForeground) saveAll();
+    if (getLifecycleChanges(state, previousState).hasLeftForeground) saveSession();
   });
   const unsubscribeFromLibrary = drawingStore.subscribe(autosave.loadNewerRevision);
 
@@ -51,8 +51,8 @@ export function createCanvasSession({ runtime, drawing, strokeLayer, onPicture }
     image.dispose();
   }
 
-  /** Saves the drawing, with the stroke in progress, and its images. Resolves to success. */
-  async function saveAll() {
+  /** Saves the drawing, with the stroke in progress, and its images. Resolves to false on failure. */
+  async function saveSession() {
     editor.finishDrag();
     const savedDrawing = await autosave.saveChanges();
     if (savedDrawing) storeImages(savedDrawing);
@@ -72,7 +72,7 @@ export function createCanvasSession({ runtime, drawing, strokeLayer, onPicture }
     routeDragEvent: createDragRouter(editor),
     setViewport: (viewport) => renderer?.setViewport(viewport),
     readColour: (pagePoint) => renderer.readColour(pagePoint),
-    saveAll,
+    saveSession,
     discardChanges() {
       autosave.stopSaving();
       disposeRenderer();
@@ -81,7 +81,7 @@ export function createCanvasSession({ runtime, drawing, strokeLayer, onPicture }
     closeSession() {
       unsubscribeFromLifecycle();
       unsubscribeFromLibrary();
-      return saveAll().finally(disposeRenderer);
+      return saveSession().finally(disposeRenderer);
     },
   };
 }

@@ -1,4 +1,4 @@
-/** Keeps a lifecycle store in step with the app state and the local clock. */
+/** Synchronizes a lifecycle store with the app state and the local clock. */
 import { AppState } from 'react-native';
 import { getTodayKey } from '../calendar/getTodayKey';
 

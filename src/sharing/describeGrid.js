@@ -3,21 +3,22 @@ import { formatDayKey } from '../calendar/dayKeys';
 import { groupDrawingsByDay } from '../calendar/groupDrawingsByDay';
 import { getMonthLayout, getWeekLayout } from '../rendering/share/gridLayouts';
 
-function formatWeek(cells) {
+function describeWeek(cells) {
   const firstKey = cells[0].dayKey;
   const lastKey = cells[cells.length - 1].dayKey;
-  const formatEnds = (pattern) => [firstKey, lastKey].map((key) => formatDayKey(key, pattern));
-  const [firstMonth, lastMonth] = formatEnds('MMMM');
+  const formatFirstAndLast = (pattern) =>
+    [firstKey, lastKey].map((key) => formatDayKey(key, pattern));
+  const [firstMonth, lastMonth] = formatFirstAndLast('MMMM');
   return {
     heading:
       firstMonth === lastMonth
-        ? `${formatEnds('D').join('–')} ${lastMonth}`
-        : formatEnds('D MMM').join(' – '),
-    years: [...new Set(formatEnds('YYYY'))].join('–'),
+        ? `${formatFirstAndLast('D').join('–')} ${lastMonth}`
+        : formatFirstAndLast('D MMM').join(' – '),
+    years: [...new Set(formatFirstAndLast('YYYY'))].join('–'),
   };
 }
 
-function formatMonth(dayKey) {
+function describeMonth(dayKey) {
   return { heading: formatDayKey(dayKey, 'MMMM'), years: formatDayKey(dayKey, 'YYYY') };
 }
 
@@ -30,9 +31,11 @@ function formatDetail(years, drawnDayCount) {
 export function describeGrid({ kind, dayKey }, summaries) {
   const layout = kind === 'week' ? getWeekLayout(dayKey) : getMonthLayout(dayKey);
   const dayKeys = new Set(layout.cells.map((cell) => cell.dayKey));
-  const drawingsByDay = groupDrawingsByDay(summaries.filter((entry) => dayKeys.has(entry.dayKey)));
+  const drawingsByDay = groupDrawingsByDay(
+    summaries.filter((summary) => dayKeys.has(summary.dayKey)),
+  );
   const summariesByDay = new Map([...drawingsByDay].map(([key, [summary]]) => [key, summary]));
-  const { heading, years } = kind === 'week' ? formatWeek(layout.cells) : formatMonth(dayKey);
+  const { heading, years } = kind === 'week' ? describeWeek(layout.cells) : describeMonth(dayKey);
   const caption = { heading, detail: formatDetail(years, summariesByDay.size) };
   return { layout, caption, summariesByDay };
 }

@@ -1,4 +1,4 @@
-/** Keeps the summary index in step with every drawing file read or written. Callers hold a lock. */
+/** Updates the summary index for every drawing file read or written. Callers hold a lock. */
 import { createSummary } from '../drawing/createSummary';
 import { DrawingError } from '../drawing/DrawingError';
 import { getDrawingFileName } from '../drawing/drawingFormat';
@@ -35,7 +35,7 @@ export function createDrawingRecords({ documents, summaryIndex }) {
     return result ?? {};
   }
 
-  async function checkSuperseded(summary) {
+  async function isCopySuperseded(summary) {
     if (summary.syncState !== 'conflict') return false;
     for (const { id } of summaryIndex.getRelatedSummaries(summary)) {
       const { drawing } = await readFile(id);
@@ -48,7 +48,7 @@ export function createDrawingRecords({ documents, summaryIndex }) {
     const summary = createSummary(drawing);
     const replacedHeadId = summaryIndex.getSummary(drawing.id)?.headRevisionId;
     // No other record can contain a new revision, so an autosave reads none of them.
-    const isSuperseded = !isNewRevision && (await checkSuperseded(summary));
+    const isSuperseded = !isNewRevision && (await isCopySuperseded(summary));
     summaryIndex.setSummary({ ...summary, fileTag, isSuperseded });
     for (const relatedSummary of summaryIndex.getRelatedSummaries(summary)) {
       if (isSupersededBy(relatedSummary, drawing)) {
@@ -58,14 +58,17 @@ export function createDrawingRecords({ documents, summaryIndex }) {
     // A copy that was hidden as a duplicate of the replaced version may now be its only record.
     const copySummary = summaryIndex.getSummary(replacedHeadId);
     if (copySummary?.isSuperseded && !drawing.revisionIds.includes(replacedHeadId)) {
-      summaryIndex.setSummary({ ...copySummary, isSuperseded: await checkSuperseded(copySummary) });
+      summaryIndex.setSummary({
+        ...copySummary,
+        isSuperseded: await isCopySuperseded(copySummary),
+      });
     }
     isIndexFileStale = true;
   }
 
   return {
     getUnreadableFiles: () => unreadableFiles,
-    checkSuperseded,
+    isCopySuperseded,
 
     /** Returns `{ drawing }`, `{ error }` for an unreadable file, or `{}` for none. */
     async readRecord(drawingId) {

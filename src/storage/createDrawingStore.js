@@ -135,11 +135,11 @@ export function createDrawingStore({ fileStorage, createUuid }) {
   }
 
   /** Stores `remoteDrawing` as a conflict copy beside its damaged file, which stays untouched. */
-  async function restoreAsCopy(remoteDrawing) {
+  async function restoreRemoteDrawing(remoteDrawing) {
     const copy = createConflictCopy(remoteDrawing);
     if (copy.id !== remoteDrawing.id) return storeConflictCopy(copy);
     // The damaged file is itself that copy, so only a new revision has a free id.
-    if (!(await records.checkSuperseded(createSummary(copy)))) await saveDrawing(copy);
+    if (!(await records.isCopySuperseded(createSummary(copy)))) await saveDrawing(copy);
   }
 
   /**
@@ -149,7 +149,7 @@ export function createDrawingStore({ fileStorage, createUuid }) {
   async function mergeRemoteDrawing(drawingId, remoteDrawing) {
     const { drawing: localDrawing, error } = await records.readRecord(drawingId);
     if (error?.code === 'damaged' && remoteDrawing) {
-      await restoreAsCopy(remoteDrawing);
+      await restoreRemoteDrawing(remoteDrawing);
       return { isRestored: true };
     }
     if (error) throw error;
@@ -162,7 +162,7 @@ export function createDrawingStore({ fileStorage, createUuid }) {
   }
 
   /** Sets `syncState` without a new revision, unless `headRevisionId` is no longer the head. */
-  async function markSynced(drawingId, headRevisionId) {
+  async function markDrawingSynced(drawingId, headRevisionId) {
     const drawing = await findRecord(drawingId);
     if (drawing?.syncState === 'local' && getHeadRevisionId(drawing) === headRevisionId) {
       await records.writeRecord(toSyncedDrawing(drawing));
@@ -184,6 +184,6 @@ export function createDrawingStore({ fileStorage, createUuid }) {
     updateDrawing: withLock(updateDrawing),
     deleteDrawing: withLock(deleteDrawing),
     mergeRemoteDrawing: withLock(mergeRemoteDrawing),
-    markSynced: withLock(markSynced),
+    markDrawingSynced: withLock(markDrawingSynced),
   };
 }

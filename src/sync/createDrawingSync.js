@@ -51,7 +51,7 @@ export function createDrawingSync({
 
     // The next autosave would outdate the rest, so the pass after the Canvas closes does it.
     if (isCanvasOpen) return;
-    await drawingStore.markSynced(drawing.id, headRevisionId);
+    await drawingStore.markDrawingSynced(drawing.id, headRevisionId);
     await uploadThumbnail(drawing.id);
   }
 

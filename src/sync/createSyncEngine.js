@@ -34,7 +34,7 @@ export function createSyncEngine({ network, ...dependencies }) {
   let isConnected = true;
   let isPassRequested = false;
   let isPassCancelled = false;
-  let runningPasses = null;
+  let passLoopPromise = null;
   let failureCount = 0;
   let timeoutId;
 
@@ -71,7 +71,7 @@ export function createSyncEngine({ network, ...dependencies }) {
       isPassCancelled = false;
       await attemptPass().catch(handlePassError);
     } while (isPassRequested && isStarted);
-    runningPasses = null;
+    passLoopPromise = null;
     if (isStarted && lifecycleStore.getState().isForeground) {
       timeoutId = setTimeout(requestSync, getNextPassDelayMs(failureCount));
     }
@@ -81,11 +81,11 @@ export function createSyncEngine({ network, ...dependencies }) {
   async function requestSync() {
     if (!isStarted || drawingStore.getState().status !== 'ready') return;
     isPassRequested = true;
-    runningPasses ??= runRequestedPasses();
-    await runningPasses;
+    passLoopPromise ??= runRequestedPasses();
+    await passLoopPromise;
   }
 
-  /** Abandons a pass in progress and the backoff, after the user has acted on the status. */
+  /** Cancels a pass in progress and resets the backoff, after a user action in Settings. */
   function restartSync() {
     isPassCancelled = true;
     failureCount = 0;
@@ -95,7 +95,7 @@ export function createSyncEngine({ network, ...dependencies }) {
 
   function handleLibraryChange({ status, lastEdit }, previousState) {
     const isEdit = lastEdit !== previousState.lastEdit;
-    if (isEdit) syncPass.markChanged(lastEdit.drawingId);
+    if (isEdit) syncPass.markDrawingChanged(lastEdit.drawingId);
     if (isEdit || status !== previousState.status) requestSync();
   }
 
@@ -112,8 +112,8 @@ export function createSyncEngine({ network, ...dependencies }) {
   }
 
   /** Returns a function that stops the engine. */
-  function start() {
-    const unsubscribers = [
+  function startSync() {
+    const unsubscribeFunctions = [
       drawingStore.subscribe(handleLibraryChange),
       lifecycleStore.subscribe(handleLifecycleChange),
       network.addConnectionListener(handleConnectionChange),
@@ -124,9 +124,9 @@ export function createSyncEngine({ network, ...dependencies }) {
     return () => {
       isStarted = false;
       clearTimeout(timeoutId);
-      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     };
   }
 
-  return { getState, getInitialState, subscribe, start, requestSync, restartSync };
+  return { getState, getInitialState, subscribe, startSync, requestSync, restartSync };
 }

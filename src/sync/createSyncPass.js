@@ -7,7 +7,7 @@ import { planSync } from './planSync';
 
 /** A kill during a long first sync repeats at most this many transfers. */
 const TRANSFERS_PER_CHECKPOINT = 50;
-/** In each direction. Few enough to be over before a user who has paused draws again. */
+/** Per pass and direction while the Canvas is open: few enough to finish between two strokes. */
 export const MAX_CANVAS_TRANSFER_COUNT = 3;
 
 export function createSyncPass({
@@ -18,7 +18,7 @@ export function createSyncPass({
   lifecycleStore,
 }) {
   const remoteIndex = createRemoteIndex(fileStorage.documents);
-  // Written since the last listing. Only a shortcut: `planSync` finds these drawings too.
+  // Written since the last listing. An optimization: `planSync` finds these drawings too.
   const changedIds = new Set();
   let hasNewConflictCopy = false;
 
@@ -95,5 +95,5 @@ export function createSyncPass({
     };
   }
 
-  return { runPass, markChanged: (drawingId) => changedIds.add(drawingId) };
+  return { runPass, markDrawingChanged: (drawingId) => changedIds.add(drawingId) };
 }

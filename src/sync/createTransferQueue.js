@@ -1,4 +1,4 @@
-/** Syncs a list of drawings a few at a time, so that a failing one holds back no other. */
+/** Syncs a list of drawings a few at a time, so that a failing one blocks no other. */
 import pLimit from 'p-limit';
 
 export const MAX_CONCURRENT_TRANSFER_COUNT = 3;
@@ -6,7 +6,7 @@ export const MAX_CONCURRENT_TRANSFER_COUNT = 3;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 6;
 
 export function createTransferQueue(syncDrawing) {
-  const limit = pLimit(MAX_CONCURRENT_TRANSFER_COUNT);
+  const concurrencyLimit = pLimit(MAX_CONCURRENT_TRANSFER_COUNT);
   // In order of their latest failure.
   const failedIds = new Set();
 
@@ -20,7 +20,7 @@ export function createTransferQueue(syncDrawing) {
   async function transferDrawings(drawingIds, { isCancelled, onTransferred }) {
     const errors = [];
     let consecutiveFailureCount = 0;
-    await limit.map(moveFailedIdsLast(drawingIds), async (drawingId) => {
+    await concurrencyLimit.map(moveFailedIdsLast(drawingIds), async (drawingId) => {
       if (isCancelled() || consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) return;
       failedIds.delete(drawingId);
       try {

@@ -16,11 +16,11 @@ function sortIdsByRecency(changeTimesById) {
  */
 export function planSync({ remoteFiles, remoteIndex, drawingStore, hasThumbnail }) {
   const listedIds = new Set();
-  const incoming = new Map();
-  const outgoing = new Map();
+  const incomingTimesById = new Map();
+  const outgoingTimesById = new Map();
 
   function hasLocalWork(summary, entry) {
-    if (incoming.has(summary.id)) return false;
+    if (incomingTimesById.has(summary.id)) return false;
     if (!entry || !listedIds.has(summary.id)) return true;
     if (entry.errorCode) return false;
     return (
@@ -43,20 +43,27 @@ export function planSync({ remoteFiles, remoteIndex, drawingStore, hasThumbnail 
     const entry = remoteIndex.getEntry(drawingId);
     const isMissingLocally =
       !entry?.errorCode && !entry?.isRestored && !drawingStore.getSummary(drawingId);
-    if (versionTag !== entry?.versionTag || isMissingLocally) incoming.set(drawingId, modifiedAt);
+    if (versionTag !== entry?.versionTag || isMissingLocally) {
+      incomingTimesById.set(drawingId, modifiedAt);
+    }
   }
 
   for (const summary of drawingStore.getAllSummaries()) {
     if (hasLocalWork(summary, remoteIndex.getEntry(summary.id))) {
-      outgoing.set(summary.id, Date.parse(summary.updatedAt));
+      outgoingTimesById.set(summary.id, Date.parse(summary.updatedAt));
     }
   }
 
   // A skipped file that is no longer listed is read once more, which clears its entry.
   for (const drawingId of remoteIndex.getDrawingIds()) {
-    const isUnplanned = !listedIds.has(drawingId) && !outgoing.has(drawingId);
-    if (isUnplanned && remoteIndex.getEntry(drawingId).errorCode) incoming.set(drawingId, 0);
+    const isUnplanned = !listedIds.has(drawingId) && !outgoingTimesById.has(drawingId);
+    if (isUnplanned && remoteIndex.getEntry(drawingId).errorCode) {
+      incomingTimesById.set(drawingId, 0);
+    }
   }
 
-  return { incomingIds: sortIdsByRecency(incoming), outgoingIds: sortIdsByRecency(outgoing) };
+  return {
+    incomingIds: sortIdsByRecency(incomingTimesById),
+    outgoingIds: sortIdsByRecency(outgoingTimesById),
+  };
 }

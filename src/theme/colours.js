@@ -1,4 +1,4 @@
-/** Colour tokens for the dark and light themes. Every text token reaches 4.5:1 on every ground. */
+/** Colour tokens for the dark and light themes. Every text token reaches 4.5:1 on every surface. */
 import { PAPER_COLOUR } from '../drawing/constants';
 
 const fixedColours = {

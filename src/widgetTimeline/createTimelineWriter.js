@@ -1,4 +1,4 @@
-/** Hands a timeline to the `widget` service in steps of one image each. */
+/** Writes a timeline to the `widget` service in steps of one image each. */
 import { getDayStart } from '../calendar/dayKeys';
 import { writeFileAtomically } from '../storage/atomicFiles';
 import { IMAGE_DIRECTORY } from './planWidgetTimeline';

@@ -9,7 +9,7 @@ import { getWeekDayKeys } from '../calendar/getWeekDayKeys';
 import { findLatestDrawing } from '../drawing/findLatestDrawing';
 
 /** Today and two weeks. The iOS extension loads every entry's image within about 30 MB. */
-export const TIMELINE_DAY_COUNT = 15;
+const TIMELINE_DAY_COUNT = 15;
 export const IMAGE_DIRECTORY = 'images';
 
 /** Shown whenever the day's blot is not known. It has no image and no number. */
@@ -22,24 +22,24 @@ export const UNDATED_ENTRY = {
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
-function describeImage(blotNumber, drawing) {
-  if (!drawing) return { imagePath: `${IMAGE_DIRECTORY}/blot-${blotNumber}.png` };
+function describeImage(blotNumber, summary) {
+  if (!summary) return { imagePath: `${IMAGE_DIRECTORY}/blot-${blotNumber}.png` };
   return {
-    imagePath: `${IMAGE_DIRECTORY}/drawing-${drawing.headRevisionId}.png`,
-    drawingId: drawing.id,
+    imagePath: `${IMAGE_DIRECTORY}/drawing-${summary.headRevisionId}.png`,
+    drawingId: summary.id,
   };
 }
 
-function createEntry({ dayKey, drawing, markedDayKeys }) {
+function createEntry({ dayKey, summary, markedDayKeys }) {
   const blotNumber = getBlotNumber(dayKey);
   const { current } = computeStreak(markedDayKeys, dayKey);
-  const heading = drawing ? 'Your drawing' : "Today's blot";
+  const heading = summary ? 'Your drawing' : "Today's blot";
   const title = formatBlotLabel({ blotNumber });
   const streakText = current > 0 ? `${current}-day streak` : 'What do you see?';
   return {
     dayKey,
     blotNumber,
-    ...describeImage(blotNumber, drawing),
+    ...describeImage(blotNumber, summary),
     heading,
     title,
     caption: formatDayKey(dayKey, 'ddd D MMMM'),
@@ -62,9 +62,9 @@ export function planWidgetTimeline({ todayKey, summaries, hasThumbnail }) {
   const markedDayKeys = getMarkedDayKeys(summaries);
   const entries = Array.from({ length: TIMELINE_DAY_COUNT }, (_, dayOffset) => {
     const dayKey = addDays(todayKey, dayOffset);
-    const summary = findLatestDrawing(summaries, { blotNumber: getBlotNumber(dayKey) });
-    const drawing = summary && hasThumbnail(summary) ? summary : undefined;
-    return createEntry({ dayKey, drawing, markedDayKeys });
+    const latestSummary = findLatestDrawing(summaries, { blotNumber: getBlotNumber(dayKey) });
+    const summary = latestSummary && hasThumbnail(latestSummary) ? latestSummary : undefined;
+    return createEntry({ dayKey, summary, markedDayKeys });
   });
   return [...entries, { ...UNDATED_ENTRY, dayKey: addDays(todayKey, TIMELINE_DAY_COUNT) }];
 }

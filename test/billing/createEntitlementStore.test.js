@@ -27,7 +27,7 @@ async function startStore({ billing = createFakeBilling(), storedEntitlement } =
   });
   const store = createEntitlementStore({ billing, preferenceStorage, lifecycleStore });
   await store.loadState();
-  const stopStore = store.start();
+  const stopStore = store.startVerification();
   await flushTasks();
   return { store, billing, lifecycleStore, preferenceStorage, stopStore };
 }

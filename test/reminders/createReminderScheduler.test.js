@@ -37,7 +37,7 @@ describe.each(REMINDER_DEVICES)('on %s', (deviceName, createDevice) => {
     await stores.settingsStore.updateState({ reminderOn });
     const { reminders } = device;
     const scheduler = createReminderScheduler({ reminders, preferenceStorage, ...stores });
-    scheduler.start();
+    scheduler.startScheduling();
     await flushTasks();
     return { device, scheduler, ...stores };
   }

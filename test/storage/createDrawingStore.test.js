@@ -244,11 +244,11 @@ describe('a conflict copy stored before its winner', () => {
   });
 });
 
-test('markSynced leaves a drawing that was edited since the upload', async () => {
+test('markDrawingSynced leaves a drawing that was edited since the upload', async () => {
   const { store, drawing } = await loadStoreWithDrawing();
   await store.saveDrawing(appendStrokeFixture(drawing));
 
-  await store.markSynced(drawing.id, getHeadRevisionId(drawing));
+  await store.markDrawingSynced(drawing.id, getHeadRevisionId(drawing));
 
   expect(store.getSummary(drawing.id).syncState).toBe('local');
 });

@@ -68,26 +68,26 @@ function addBead({ field, random }, tip, direction) {
 function createFork(random, { tip, direction, remainingLength, depth }) {
   return {
     start: tip,
-    course: rotateDirection(direction, random.nextSign() * random.nextFloat(FORK.angleDeg)),
+    heading: rotateDirection(direction, random.nextSign() * random.nextFloat(FORK.angleDeg)),
     radius: Math.max(RIVULET.tipRadius, tip.radius * FORK.radiusRatio),
     length: Math.max(FORK.minLength, remainingLength * random.nextFloat(FORK.lengthRatio)),
     depth: depth + 1,
   };
 }
 
-/** Wanders from the circle `start` along `course` until `length` is used up or ink is ahead. */
-function addRivulet(context, { start, course, radius, length, depth }) {
+/** A random walk from the circle `start` towards `heading`. It ends after `length`, or at ink. */
+function addRivulet(context, { start, heading, radius, length, depth }) {
   const { field, random } = context;
   const stepCount = Math.ceil(length / RIVULET.stepLength);
   const forks = [];
   let tip = start;
-  let direction = course;
+  let direction = heading;
   let turnDeg = 0;
 
   for (let step = 1; step <= stepCount; step++) {
     turnDeg = turnDeg * RIVULET.turnRetention + random.nextDeviation(RIVULET.turnDeviationDeg);
     direction = rotateDirection(direction, turnDeg);
-    direction = interpolateDirection(direction, course, RIVULET.steeringRatio);
+    direction = interpolateDirection(direction, heading, RIVULET.steeringRatio);
     if (step > RIVULET.uncheckedStepCount && isBlocked(field, tip, direction)) break;
 
     const targetRadius =
@@ -110,7 +110,7 @@ function addRivulet(context, { start, course, radius, length, depth }) {
   addBead(context, tip, direction);
 
   for (const fork of forks) {
-    const probe = movePoint(fork.start, fork.course, FORK.minLength);
+    const probe = movePoint(fork.start, fork.heading, FORK.minLength);
     if (!hasInkWithin(field, probe, fork.radius + RIVULET.clearance)) addRivulet(context, fork);
   }
 }
@@ -129,7 +129,7 @@ function addFeatures(context) {
     const baseRadius = radius * TRUNK.baseRadiusRatio;
     addRivulet(context, {
       start: createCircle(movePoint(origin, origin.normal, -baseRadius / 2), baseRadius),
-      course: origin.direction,
+      heading: origin.direction,
       radius,
       length: random.nextFloat(index < TRUNK.longCount ? TRUNK.longLength : TRUNK.shortLength),
       depth: 0,

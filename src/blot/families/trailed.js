@@ -64,7 +64,7 @@ function createThread({ random, sampleNoise }, origin) {
   });
 }
 
-function hasRoomFor(field, thread) {
+function canPlaceThread(field, thread) {
   const overlapCount = thread.filter(
     (circle) => readDistance(field, circle) > -circle.radius,
   ).length;
@@ -101,7 +101,7 @@ function addFeatures(context) {
   for (const origin of origins) {
     if (remainingCount === 0) break;
     const thread = createThread(context, origin);
-    if (hasRoomFor(context.field, thread)) {
+    if (canPlaceThread(context.field, thread)) {
       droplets.push(...addThread(context, thread));
       remainingCount--;
     }

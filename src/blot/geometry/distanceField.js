@@ -8,7 +8,7 @@ const { ceil, floor, max, min } = Math;
 /** Distance from the origin to each side. A multiple of every cell size in use. */
 export const FIELD_EXTENT = 648;
 /** The value of a sample that no ink is near. */
-export const EMPTY_DISTANCE = -60;
+const EMPTY_DISTANCE = -60;
 
 /**
  * Distances are kept up to `margin` units outside the ink. `firstColumns` and `lastColumns` bound

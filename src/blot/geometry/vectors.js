@@ -1,4 +1,7 @@
-/** Arithmetic on `{ x, y }` points and unit directions, without platform trigonometry. */
+/**
+ * Arithmetic on `{ x, y }` points and unit directions, without platform trigonometry. It shares
+ * nothing with src/drawing/interpolation.js, so that a change there cannot alter a released blot.
+ */
 
 const { floor, sqrt } = Math;
 

@@ -5,7 +5,7 @@ import { createRandom } from '../random/createRandom';
 /** Any run of this many consecutive numbers has no family twice. */
 const DISTINCT_RUN_LENGTH = 3;
 
-function selectFrom(families, seed) {
+function selectRandomFamily(families, seed) {
   return createRandom(`family:${seed}`).nextElement(families);
 }
 
@@ -23,9 +23,9 @@ function selectDailyFamily(blotNumber) {
     );
   }
   const allowedFamilies = FAMILIES.filter((family) => !excludedFamilies.includes(family));
-  return selectFrom(allowedFamilies, blotNumber);
+  return selectRandomFamily(allowedFamilies, blotNumber);
 }
 
 export function selectFamily(seed) {
-  return typeof seed === 'number' ? selectDailyFamily(seed) : selectFrom(FAMILIES, seed);
+  return typeof seed === 'number' ? selectDailyFamily(seed) : selectRandomFamily(FAMILIES, seed);
 }

@@ -22,16 +22,16 @@ const SLIDE_TIMING = { duration: 220 };
 /** `pageKey` values sort in page order. `onStep` receives -1 or 1, and may ignore the step. */
 export function PageSwipeView({ pageKey, onStep, style, children }) {
   const offset = useSharedValue(0);
-  const previousPageKey = useRef(pageKey);
+  const previousPageKeyRef = useRef(pageKey);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: HALF_OPACITY_DISTANCE / (HALF_OPACITY_DISTANCE + Math.abs(offset.get())),
     transform: [{ translateX: offset.get() }],
   }));
 
   useLayoutEffect(() => {
-    if (pageKey === previousPageKey.current) return;
-    const entryOffset = pageKey > previousPageKey.current ? ENTRY_DISTANCE : -ENTRY_DISTANCE;
-    previousPageKey.current = pageKey;
+    if (pageKey === previousPageKeyRef.current) return;
+    const entryOffset = pageKey > previousPageKeyRef.current ? ENTRY_DISTANCE : -ENTRY_DISTANCE;
+    previousPageKeyRef.current = pageKey;
     offset.set(withSequence(withTiming(entryOffset, { duration: 0 }), withTiming(0, SLIDE_TIMING)));
   }, [pageKey, offset]);
 

@@ -22,7 +22,7 @@ export function DrawingPage({ session, picture, viewSize, brush, canvasMode, onC
   const stylus = useStylus();
   const pageViewport = usePageViewport(session, viewSize);
   const input = usePageInput({ session, pageViewport, viewSize, brush, canvasMode });
-  const { viewport, settledViewport, resetViewport } = pageViewport;
+  const { viewport, committedViewport, resetViewport } = pageViewport;
   const pageTransform = useDerivedValue(() => getPageTransform(viewport.get(), viewSize));
 
   // In a tall view the page moves to the top, clear of the sheet.
@@ -51,10 +51,10 @@ export function DrawingPage({ session, picture, viewSize, brush, canvasMode, onC
         session={session}
         isRotating={isRotating}
         brush={brush}
-        viewport={settledViewport}
+        viewport={committedViewport}
         viewSize={viewSize}
       />
-      {settledViewport.zoom > 1 && (
+      {committedViewport.zoom > 1 && (
         <IconButton
           icon={Minimize}
           label="Reset zoom"

@@ -24,7 +24,7 @@ export function ReminderSection() {
           label="Daily reminder"
           description="Skipped on days you've already drawn"
           isOn={reminder.isOn}
-          onChange={reminder.switchReminder}
+          onChange={reminder.setReminderOn}
         />
         {reminder.isOn && (
           <ButtonRow

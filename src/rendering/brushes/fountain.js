@@ -11,8 +11,8 @@ const LIGHT_THICKNESS = 0.1;
 const HEAVY_THICKNESS = 0.2;
 /** In page units; keeps the finest hairline visible. */
 const MIN_RADIUS = 0.3;
-/** The ink's alpha in a flick. */
-const DRY_ALPHA = 0.74;
+/** The ink's alpha at full speed. */
+const FAST_ALPHA = 0.74;
 
 function getNib({ pressure, speed }, size) {
   const thickness = size * interpolate(LIGHT_THICKNESS, HEAVY_THICKNESS, pressure);
@@ -26,8 +26,8 @@ function getNib({ pressure, speed }, size) {
 
 function getRamps() {
   return [
-    { weight: DRY_ALPHA, coverage: 1 },
-    { weight: 1 - DRY_ALPHA, deposit: 1 },
+    { weight: FAST_ALPHA, coverage: 1 },
+    { weight: 1 - FAST_ALPHA, deposit: 1 },
   ];
 }
 

@@ -1,4 +1,4 @@
-/** Monoline: solid ink of one width, with round ends, whatever the hand does. */
+/** Monoline: solid ink of one width, with round ends, at any pressure, tilt and speed. */
 import { BlendMode } from '@shopify/react-native-skia';
 
 export const monoline = {

@@ -8,7 +8,7 @@ const SHADING_TILT_DEG = 68;
 const SLOW_UNITS_PER_MS = 0.1;
 const FAST_UNITS_PER_MS = 2.2;
 
-/** A shallower outline would let texture show outside the nib; a steeper one, the 8-bit mask. */
+/** A lower gain shows texture outside the nib; a higher one shows the 8-bit mask's banding. */
 const MIN_OUTLINE_GAIN = 1.5;
 const MAX_OUTLINE_GAIN = 28;
 
@@ -17,7 +17,7 @@ export function getTiltFraction(tilt) {
   return getFraction(WRITING_TILT_DEG, SHADING_TILT_DEG, tilt);
 }
 
-/** Returns 0 for a careful line, rising to 1 for a flick. */
+/** Maps `speed`, in page units per millisecond, to the range 0 to 1. */
 export function getSpeedFraction(speed) {
   return getFraction(SLOW_UNITS_PER_MS, FAST_UNITS_PER_MS, speed);
 }

@@ -30,15 +30,6 @@ export function getBoundingRect(points) {
   return createRect(left, top, right, bottom);
 }
 
-export function uniteRects(first, second) {
-  return createRect(
-    Math.min(first.x, second.x),
-    Math.min(first.y, second.y),
-    Math.max(first.x + first.width, second.x + second.width),
-    Math.max(first.y + first.height, second.y + second.height),
-  );
-}
-
 /** Converts page units to whole pixels, rounding outwards. */
 export function toPixelRect({ x, y, width, height }, pixelsPerUnit) {
   return createRect(

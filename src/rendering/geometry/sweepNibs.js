@@ -16,10 +16,10 @@ function getStepOrientation(start, end) {
 }
 
 /** Adds the sections that turn about one stamp: a joint, or a cap at either end of the stroke. */
-function addTurn(sections, stamp, from, to, tolerance) {
-  const headingDelta = to.heading - from.heading;
+function addTurn(sections, stamp, start, end, tolerance) {
+  const headingDelta = end.heading - start.heading;
   const turn = headingDelta - FULL_TURN * Math.round(headingDelta / FULL_TURN);
-  const arcAngle = Math.abs(turn) + Math.abs(to.spread - from.spread);
+  const arcAngle = Math.abs(turn) + Math.abs(end.spread - start.spread);
   const { radius, softness = 0, halfLength = 0 } = stamp.nib;
   const arcTolerance = Math.max(tolerance, softness * SOFT_EDGE_TOLERANCE);
   const maxStepAngle = Math.sqrt((8 * arcTolerance) / (halfLength + radius + softness / 2));
@@ -28,8 +28,8 @@ function addTurn(sections, stamp, from, to, tolerance) {
   const sectionCount = stepCount === 0 ? 1 : stepCount + 2;
   for (let index = 0; index < sectionCount; index++) {
     const fraction = sectionCount === 1 ? 0.5 : index / (sectionCount - 1);
-    const heading = from.heading + turn * fraction;
-    const spread = interpolate(from.spread, to.spread, fraction);
+    const heading = start.heading + turn * fraction;
+    const spread = interpolate(start.spread, end.spread, fraction);
     sections.push({ stamp, leftAngle: heading - spread, rightAngle: heading + spread });
   }
 }

@@ -1,4 +1,4 @@
-/** Lends a paint to one drawing call. */
+/** Creates a paint for one drawing call, and disposes it afterwards. */
 import { BlurStyle, PaintStyle, Skia, StrokeCap } from '@shopify/react-native-skia';
 
 /** Calls `drawWithPaint(paint)`. The paint fills unless it has a `strokeWidth`. */

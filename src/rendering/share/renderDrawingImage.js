@@ -22,8 +22,12 @@ const MAX_BACKDROP_SATURATION = 48;
 
 /** Draws a sheet of paper on a deep shade of the blot's ink. */
 function drawCard(canvas, rect, inkColour) {
-  const { h, s } = colord(inkColour).toHsl();
-  const backdrop = colord({ h, s: Math.min(s, MAX_BACKDROP_SATURATION), l: BACKDROP_LIGHTNESS });
+  const { h: hue, s: saturation } = colord(inkColour).toHsl();
+  const backdrop = colord({
+    h: hue,
+    s: Math.min(saturation, MAX_BACKDROP_SATURATION),
+    l: BACKDROP_LIGHTNESS,
+  });
   canvas.drawColor(Skia.Color(backdrop.toHex()));
   drawShape({ colour: SHARE_COLOURS.shadow, blurSigma: SHADOW_SIGMA }, (paint) =>
     canvas.drawRect({ ...rect, y: rect.y + SHADOW_OFFSET }, paint),

@@ -12,7 +12,7 @@ export function createCompositeCache({ grid, surface }) {
 
   const isReady = () => entriesByTile.size === grid.tiles.length;
 
-  function clear() {
+  function clearImages() {
     for (const { blotImage, image } of entriesByTile.values()) {
       blotImage.dispose();
       image.dispose();
@@ -61,5 +61,5 @@ export function createCompositeCache({ grid, surface }) {
     }
   }
 
-  return { isReady, getImage, renderUntil, clear };
+  return { isReady, getImage, renderUntil, clearImages };
 }

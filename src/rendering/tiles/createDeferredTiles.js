@@ -19,7 +19,7 @@ export function createDeferredTiles({ findTiles, pixelsPerUnit }) {
     return 2 * extent * pixelsPerUnit > MAX_LIVE_NIB_WIDTH_PX;
   }
 
-  /** Returns whether the live `stroke`, which may be null, is deferred. If so, it is to its end. */
+  /** Returns whether the live `stroke`, which may be null, is deferred. It stays so until it ends. */
   function deferIfTooWide(stroke) {
     const sharedCount = stroke ? countSharedPoints(deferredStroke, stroke) : 0;
     deferredStroke = stroke && (sharedCount > 0 || isNibTooWide(stroke)) ? stroke : null;

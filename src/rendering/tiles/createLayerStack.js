@@ -1,7 +1,7 @@
 /**
  * The tile layers behind the Canvas. The page layer covers the page at export resolution; a detail
  * layer covers the viewport when the screen shows more pixels than that. Either can have a
- * replacement that renders unseen and is swapped in once complete.
+ * replacement that renders offscreen and is swapped in once complete.
  */
 import { ClipOp } from '@shopify/react-native-skia';
 import { PAGE_SIZE } from '../../drawing/constants';
@@ -103,7 +103,10 @@ export function createLayerStack() {
     return true;
   }
 
-  /** Sharpness comes first, then cheap frames, then undo. Returns whether the display changed. */
+  /**
+   * Renders, in order of priority: the detail layer, the composites, then the page layer with its
+   * undo checkpoints. Returns whether the display changed.
+   */
   function renderIdleWork(page, deadlineMs) {
     if (!hasIdleWork()) return false;
     const { composites } = getTopLayer();
@@ -152,7 +155,7 @@ export function createLayerStack() {
     hasPendingWork: () => getIncompleteLayers().length > 0 || hasIdleWork(),
     renderDisplayedLayers,
     renderIdleWork,
-    clearComposites: () => getLayers().forEach((layer) => layer.composites.clear()),
+    clearComposites: () => getLayers().forEach((layer) => layer.composites.clearImages()),
     drawPage,
     dispose: () => getLayers().forEach((layer) => layer.dispose()),
   };

@@ -67,7 +67,7 @@ export function createLiveOverlay({ grid, surface, painter }) {
     footprint.dispose();
   }
 
-  function clear() {
+  function clearStroke() {
     for (const { stableMask, image } of entriesByTile.values()) {
       stableMask?.dispose();
       image?.dispose();
@@ -84,7 +84,7 @@ export function createLiveOverlay({ grid, surface, painter }) {
     const pointCount = nextStroke.points.length;
     if (sharedCount === pointCount && sharedCount === stroke.points.length) return;
     const affectedIndex = getFirstAffectedIndex(nextStroke, sharedCount);
-    if (sharedCount === 0 || affectedIndex < stableEndIndex) clear();
+    if (sharedCount === 0 || affectedIndex < stableEndIndex) clearStroke();
     const dirtySpans = stroke
       ? [createTailSpan(stroke, sharedCount - 1), createTailSpan(nextStroke, affectedIndex)]
       : splitIntoChunks(nextStroke, 0);
@@ -117,7 +117,7 @@ export function createLiveOverlay({ grid, surface, painter }) {
     meshCache.dispose();
   }
 
-  /** Ends the stroke by handing its images to `tiles`, the ones that its final version crosses. */
+  /** Ends the stroke and transfers its images to `tiles`, which its final version crosses. */
   function commitStroke(tiles) {
     for (const tile of tiles) {
       const entry = getEntry(tile);
@@ -127,7 +127,7 @@ export function createLiveOverlay({ grid, surface, painter }) {
       );
       entry.image = null;
     }
-    clear();
+    clearStroke();
   }
 
   return {
@@ -138,6 +138,6 @@ export function createLiveOverlay({ grid, surface, painter }) {
     getChange: (tile) => entriesByTile.get(tile)?.change,
     refreshBackdrops,
     commitStroke,
-    clear,
+    clearStroke,
   };
 }

@@ -8,7 +8,7 @@ import { hasSameStyle } from './compareStrokes';
 import { createBrushPaint } from './createBrushPaint';
 
 const EMPTY_MASK_COLOUR = Float32Array.of(0, 0, 0, 1);
-/** A narrower stroke covers too little of a tile to repay sampling the tile's whole texture. */
+/** A narrower stroke covers too little of a tile to justify sampling the tile's whole texture. */
 const MIN_CACHED_TEXTURE_SIZE_PX = TILE_SIZE / 3;
 /** In tiles. QuickLRU holds up to twice this many, 14 MB. */
 const TEXTURE_CACHE_SIZE = 54;
@@ -24,14 +24,14 @@ export function createStrokePainter({ renderTile, replacePixels }, pixelsPerUnit
     maxSize: TEXTURE_CACHE_SIZE,
     onEviction: (key, image) => image.dispose(),
   });
-  let lastBrush = null;
+  let cachedBrush = null;
 
   function getBrushPaint(stroke) {
-    if (!lastBrush || !hasSameStyle(lastBrush.stroke, stroke)) {
-      lastBrush?.paint.dispose();
-      lastBrush = { stroke, paint: createBrushPaint(stroke, pixelsPerUnit) };
+    if (!cachedBrush || !hasSameStyle(cachedBrush.stroke, stroke)) {
+      cachedBrush?.paint.dispose();
+      cachedBrush = { stroke, paint: createBrushPaint(stroke, pixelsPerUnit) };
     }
-    return lastBrush.paint;
+    return cachedBrush.paint;
   }
 
   /** Returns `maskImage` with `meshes` added inside `clipRect`. */
@@ -93,7 +93,7 @@ export function createStrokePainter({ renderTile, replacePixels }, pixelsPerUnit
 
   function dispose() {
     for (const image of textureImages.values()) image.dispose();
-    for (const paint of [meshPaint, averagingPaint, lastBrush?.paint]) paint?.dispose();
+    for (const paint of [meshPaint, averagingPaint, cachedBrush?.paint]) paint?.dispose();
   }
 
   return { renderMask, renderStroke, dispose };

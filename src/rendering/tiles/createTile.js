@@ -6,7 +6,7 @@ export function createTile(rect) {
   const strokeIndices = [];
   /** `image` shows the first `strokeCount` of `strokeIndices`. The blank one is never removed. */
   const checkpoints = [{ strokeCount: 0, image: null }];
-  /** Displayed until rendering catches up, so that the tile never shows an older state. */
+  /** Displayed while strokes are pending, so that the tile never shows an older state. */
   let interimImage = null;
 
   const getLastCheckpoint = () => checkpoints[checkpoints.length - 1];

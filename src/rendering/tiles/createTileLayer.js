@@ -39,7 +39,7 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
     }
   }
 
-  /** Compares strokes by identity. A new stroke that completes the live one takes over its pixels. */
+  /** Compares strokes by identity. A new stroke that completes the live one reuses its pixels. */
   function setStrokes(nextStrokes) {
     if (nextStrokes === strokes) return;
     stopRendering();
@@ -100,8 +100,8 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
 
   function dispose() {
     stopRendering();
-    liveOverlay.clear();
-    composites.clear();
+    liveOverlay.clearStroke();
+    composites.clearImages();
     for (const tile of tiles) tile.dispose();
     painter.dispose();
     surface.dispose();
@@ -115,7 +115,7 @@ export function createTileLayer({ pageRect, pixelsPerUnit }) {
     deferredTiles: createDeferredTiles(grid),
     setStrokes,
     loadImage,
-    setLiveStroke: (stroke) => (stroke ? liveOverlay.setStroke(stroke) : liveOverlay.clear()),
+    setLiveStroke: (stroke) => (stroke ? liveOverlay.setStroke(stroke) : liveOverlay.clearStroke()),
     getLiveStroke: liveOverlay.getStroke,
     isComplete,
     getProgress: () => Math.min(1, getFirstPendingIndex(tiles) / strokes.length),

@@ -1,9 +1,10 @@
 /** Bounds the memory of undo checkpoints. */
 import { TILE_SIZE } from '../constants';
 
-const TILE_BYTE_COUNT = TILE_SIZE * TILE_SIZE * 4;
+const BYTES_PER_PIXEL = 4;
+const TILE_BYTE_COUNT = TILE_SIZE * TILE_SIZE * BYTES_PER_PIXEL;
 
-/** Thins the tiles with the most checkpoints until all fit in `maxByteCount`. */
+/** Removes checkpoints from the tiles with the most until all fit in `maxByteCount`. */
 export function limitUndoMemory(tiles, maxByteCount) {
   const imageCounts = tiles.map((tile) => tile.getUndoImageCount());
   const getByteCount = (countPerTile) =>

@@ -3,7 +3,7 @@ import { getStrokeChunks } from '../geometry/strokeChunks';
 import { createFootprintPath } from './createFootprintPath';
 import { createMeshCache } from './createMeshCache';
 
-/** Splits the mask of a long scribble over several steps. */
+/** Splits the mask of a long stroke over several steps. */
 const CHUNKS_PER_STEP = 6;
 
 function* renderStrokeOnTile({ grid, painter }, tile, { stroke, chunks, meshCache }) {

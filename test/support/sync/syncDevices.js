@@ -36,7 +36,7 @@ export async function startDevice({
     lifecycleStore: createLifecycleStore(),
   };
   const syncEngine = createSyncEngine(dependencies);
-  const stopSync = syncEngine.start();
+  const stopSync = syncEngine.startSync();
   await flushMicrotasks();
   return { ...dependencies, syncEngine, stopSync };
 }
