@@ -1,6 +1,5 @@
 /** Runs a purchase or a restore, and holds its result. */
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { useState } from 'react';
 import { getBillingNotice } from '../billing/getBillingNotice';
 import { useRuntime } from '../context/RuntimeContext';
 
@@ -9,11 +8,6 @@ export function usePurchase() {
   const { entitlementStore } = useRuntime();
   const [activeRequest, setActiveRequest] = useState(null);
   const [notice, setNotice] = useState(null);
-
-  // iOS has no live regions, so VoiceOver would not read the notice by itself.
-  useEffect(() => {
-    if (notice && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.message);
-  }, [notice]);
 
   async function runRequest(requestName, sendRequest) {
     setActiveRequest(requestName);

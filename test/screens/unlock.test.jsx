@@ -61,15 +61,15 @@ test.each([
   },
 );
 
-test('announces a failed purchase to screen readers', async () => {
+test('announces a failed purchase to screen readers once', async () => {
   await renderUnlock('failed');
   AccessibilityInfo.announceForAccessibility.mockClear();
 
   await pressButton('Buy');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    expect.stringMatching(/store couldn't finish/),
-  );
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    [expect.stringMatching(/store couldn't finish/)],
+  ]);
 });
 
 test('"Restore" says when the account has no purchase', async () => {
