@@ -9,6 +9,7 @@ const PURE_DIRECTORIES = [
   'src/calendar',
   'src/colour',
   'src/scheduling',
+  'src/text',
 ];
 const FEATURE_DIRECTORIES = [
   'src/rendering',

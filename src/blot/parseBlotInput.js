@@ -1,6 +1,6 @@
 /** Reads a blot number or a random code, alone or inside a pasted message. */
+import { normalizeTypedText } from '../text/normalizeTypedText';
 import { getBlotSeed } from './blotReference';
-import { normalizeTypedText } from './normalizeTypedText';
 import { SEED_ALPHABET, SEED_BODY_LENGTH, SEED_PREFIX } from './randomSeeds';
 
 /** Bounds the work that an accidental paste of a whole document causes. */

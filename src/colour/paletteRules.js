@@ -1,16 +1,16 @@
 /** A palette's limits, declared once for the forms and for storage. */
 import * as v from 'valibot';
+import { collapseWhiteSpace, countCodePoints } from '../text/characters';
 
 const MAX_PALETTE_NAME_LENGTH = 30;
 export const MAX_PALETTE_COLOUR_COUNT = 24;
 
 export const paletteNameSchema = v.pipe(
   v.string(),
-  v.transform((name) => name.replace(/\s+/g, ' ').trim()),
+  v.transform(collapseWhiteSpace),
   v.nonEmpty('Give your palette a name.'),
-  // Counts code points: String.length counts an emoji twice.
   v.check(
-    (name) => Array.from(name).length <= MAX_PALETTE_NAME_LENGTH,
+    (name) => countCodePoints(name) <= MAX_PALETTE_NAME_LENGTH,
     `A name can have up to ${MAX_PALETTE_NAME_LENGTH} characters.`,
   ),
 );

@@ -1,6 +1,6 @@
 /** Reads a hex colour as people type or paste it. */
 import { colord } from 'colord';
-import { normalizeTypedText } from '../blot/normalizeTypedText';
+import { normalizeTypedText } from '../text/normalizeTypedText';
 
 const CODE_IN_TEXT = /#[0-9A-F]{6}\b/g;
 

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { SEED_ALPHABET, SEED_BODY_LENGTH, SEED_PREFIX } from '../blot/randomSeeds';
 import { addDays } from '../calendar/dayKeys';
 import { hexColourSchema } from '../colour/hexColourSchema';
+import { countCodePoints } from '../text/characters';
 import {
   BLOT_LAYERS,
   BLOT_MODES,
@@ -100,7 +101,7 @@ export const drawingSchema = v.pipe(
     title: v.pipe(
       v.string(),
       v.check(
-        (title) => [...title].length <= MAX_TITLE_LENGTH,
+        (title) => countCodePoints(title) <= MAX_TITLE_LENGTH,
         `length exceeds ${MAX_TITLE_LENGTH}`,
       ),
     ),

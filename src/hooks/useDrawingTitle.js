@@ -4,6 +4,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useDisplayToast } from '../context/ToastsContext';
 import { limitTitle } from '../drawing/titles';
+import { trimText } from '../text/characters';
 
 /** Each save is a revision that sync uploads, so keystrokes are batched. */
 const SAVE_DELAY_MS = 1500;
@@ -20,7 +21,7 @@ export function useDrawingTitle({ id, title: storedTitle }) {
   const saveTitle = useCallback(async () => {
     if (!isDirtyRef.current) return;
     isDirtyRef.current = false;
-    const title = typedTextRef.current.trim();
+    const title = trimText(typedTextRef.current);
     try {
       await drawingStore.updateDrawing(id, { title });
       // A draft that ends in a space stays, or the space would vanish between two words.

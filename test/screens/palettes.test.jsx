@@ -55,6 +55,8 @@ test('accepts a name of 30 characters after trimming', async () => {
 
 test.each([
   ['   ', 'Give your palette a name.'],
+  ['\u200b\u200d \u2060', 'Give your palette a name.'],
+  ['\u3164\u2800\ufe0f', 'Give your palette a name.'],
   ['a'.repeat(31), 'A name can have up to 30 characters.'],
 ])('refuses the name %j', async (name, expectedMessage) => {
   const services = await renderPalettes();

@@ -53,6 +53,13 @@ test('a title typed just before "Edit" survives the next stroke without a confli
   expect(await readStoredTitles(services)).toEqual(['Heron']);
 });
 
+test('stores no title when only invisible characters were typed', async () => {
+  const services = await renderResult();
+  await typeText('Title', '\u200b\u3164');
+  await advanceTime(PAUSE_MS);
+  expect(await readStoredTitles(services)).toEqual(['']);
+});
+
 test('a save between two words leaves the space in the field', async () => {
   await renderResult();
   await typeText('Title', 'Grey ');

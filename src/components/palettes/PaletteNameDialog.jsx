@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 import { paletteNameSchema } from '../../colour/paletteRules';
+import { trimText } from '../../text/characters';
 import { Dialog, DialogActions, TextField } from '../shared';
 
 export function PaletteNameDialog({ title, initialName = '', confirmLabel, onConfirm, onClose }) {
@@ -9,7 +10,7 @@ export function PaletteNameDialog({ title, initialName = '', confirmLabel, onCon
   const [submitCount, setSubmitCount] = useState(0);
   const result = v.safeParse(paletteNameSchema, name);
   // A name that is too long is reported while typing; a missing one only on submit.
-  const isErrorVisible = !result.success && (submitCount > 0 || name.trim() !== '');
+  const isErrorVisible = !result.success && (submitCount > 0 || trimText(name) !== '');
 
   function handleSubmit() {
     setSubmitCount(submitCount + 1);

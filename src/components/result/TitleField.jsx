@@ -1,13 +1,13 @@
 /** The optional title, with a counter that appears near the limit. */
 import { StyleSheet, View } from 'react-native';
 import { MAX_TITLE_LENGTH } from '../../drawing/constants';
-import { countTitleCharacters } from '../../drawing/titles';
+import { countCodePoints } from '../../text/characters';
 import { AppText, TextField } from '../shared';
 
 const MIN_COUNTED_LENGTH = 45;
 
 export function TitleField({ title, hasSaveFailed, onChange, onBlur }) {
-  const characterCount = countTitleCharacters(title);
+  const characterCount = countCodePoints(title);
   return (
     <View>
       <TextField

@@ -1,6 +1,7 @@
 /** The caption under a shared drawing: its title, then its blot and its date. */
 import { formatBlotLabel } from '../../blot/blotReference';
 import { formatDayKey } from '../../calendar/dayKeys';
+import { collapseWhiteSpace } from '../../text/characters';
 import { isRightToLeft } from './isRightToLeft';
 import { createParagraph, fitParagraph } from './paragraphs';
 import { DETAIL_STYLE, HEADING_STYLE } from './shareTheme';
@@ -16,7 +17,7 @@ const MAX_HEADING_HEIGHT = 128;
 export function getCaption(summary) {
   const blotName = `Blot ${formatBlotLabel(summary)}`;
   const date = formatDayKey(summary.dayKey, 'D MMMM YYYY');
-  const title = summary.title.replace(/\s+/g, ' ').trim();
+  const title = collapseWhiteSpace(summary.title);
   return title
     ? { heading: title, detail: `${blotName}  ·  ${date}` }
     : { heading: blotName, detail: date };

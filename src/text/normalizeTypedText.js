@@ -2,6 +2,7 @@
  * Reduces typed or pasted text to upper-case ASCII digits, letters and dashes where it has
  * equivalents. It uses tables because older Hermes versions lack Unicode property escapes.
  */
+import { removeFormatCharacters } from './characters';
 
 /** The zero of each decimal digit block in Unicode 17 that NFKC does not map to ASCII. */
 const DIGIT_ZERO_CODE_POINTS = [
@@ -24,8 +25,6 @@ const EQUIVALENT_CHARACTERS = [
   ['\u066b\u066c\u060c\u3002\u3001\u2019\u02bc', ".,,.,''"],
 ];
 
-// Soft hyphen, zero-width characters, bidirectional controls and the byte order mark.
-const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff]/g;
 // Variation selectors and the enclosing keycap, which turn a digit into an emoji.
 const EMOJI_MODIFIERS = /[\ufe00-\ufe0f]|\u20e3/g;
 // Symbols, dingbats and the emoji blocks, which decorate a chat message.
@@ -50,9 +49,8 @@ function convertToAscii(character) {
 
 /** Also collapses white space to single spaces and trims it. */
 export function normalizeTypedText(text) {
-  return Array.from(text.normalize('NFKC').toUpperCase(), convertToAscii)
-    .join('')
-    .replace(INVISIBLE_CHARACTERS, '')
+  const convertedText = Array.from(text.normalize('NFKC').toUpperCase(), convertToAscii).join('');
+  return removeFormatCharacters(convertedText)
     .replace(EMOJI_MODIFIERS, '')
     .replace(DASHES, '-')
     .replace(PICTOGRAPHS, ' ')
