@@ -10,6 +10,7 @@ const PURE_DIRECTORIES = [
   'src/colour',
   'src/scheduling',
   'src/text',
+  'src/theme',
 ];
 const FEATURE_DIRECTORIES = [
   'src/rendering',
@@ -22,17 +23,23 @@ const FEATURE_DIRECTORIES = [
   'src/runtime',
 ];
 const VIEW_DIRECTORIES = ['src/components', 'src/context', 'src/hooks'];
+const NATIVE_DIRECTORIES = ['src/native', 'modules', 'widgets'];
 const APP_PATHS = ['index.js', 'App.js', 'screens', 'src', 'modules', 'plugins', 'widgets'];
 const STATEFUL_DIRECTORIES = FEATURE_DIRECTORIES.filter((path) => path !== 'src/rendering');
 
 const importZones = [
   { target: APP_PATHS, from: ['dev', 'test', 'bench'] },
   { target: 'src', from: ['screens', 'App.js'] },
-  { target: [...PURE_DIRECTORIES, ...FEATURE_DIRECTORIES, 'src/native'], from: VIEW_DIRECTORIES },
+  {
+    target: [...PURE_DIRECTORIES, ...FEATURE_DIRECTORIES, ...NATIVE_DIRECTORIES],
+    from: VIEW_DIRECTORIES,
+  },
   { target: PURE_DIRECTORIES, from: FEATURE_DIRECTORIES },
+  { target: 'src/rendering', from: STATEFUL_DIRECTORIES },
+  { target: STATEFUL_DIRECTORIES.filter((path) => path !== 'src/runtime'), from: 'src/runtime' },
   {
     target: ['App.js', 'screens', ...VIEW_DIRECTORIES, ...FEATURE_DIRECTORIES, ...PURE_DIRECTORIES],
-    from: 'src/native',
+    from: NATIVE_DIRECTORIES,
     message: 'Only an entry point imports the real adapters; use the services object.',
   },
   {
@@ -79,10 +86,14 @@ module.exports = defineConfig([
   },
   restrictPackages(
     PURE_DIRECTORIES,
-    '^(react|expo|@react|@expo|@shopify)',
+    '^(react|expo|@react|@expo/|@shopify|@gorhom|lucide|zustand$)',
     'Pure modules import no platform package.',
   ),
-  restrictPackages(FEATURE_DIRECTORIES, '^react$', 'Feature modules contain no React.'),
+  restrictPackages(
+    FEATURE_DIRECTORIES,
+    '^(react$|zustand$|@react-navigation|@gorhom|lucide)',
+    'Feature modules contain no React.',
+  ),
   {
     files: ['*.config.js', '{dev,test,bench,plugins,.ci}/**'],
     languageOptions: { globals: globals.node },
