@@ -1,6 +1,6 @@
 /** Canvas: draws over a blot. Its params are `{ drawingId }`, or `{ blot, transform }` to start. */
 import { CanvasEditor } from '../src/components/canvas/CanvasEditor';
-import { MissingDrawing } from '../src/components/result/MissingDrawing';
+import { MissingDrawing } from '../src/components/drawing/MissingDrawing';
 import { ProgressView, Screen, TitleBar } from '../src/components/shared';
 import { useCanvasSession } from '../src/hooks/useCanvasSession';
 

@@ -1,4 +1,5 @@
 /** The design tokens. */
 export { THEME_COLOURS } from './colours';
+export { SHADOWS } from './shadows';
 export { RADIUS, SIZE, SPACING } from './spacing';
 export { FONT_ASSETS, TEXT_STYLES } from './typography';

@@ -14,10 +14,7 @@ export const FONT_ASSETS = {
   Inter_800ExtraBold,
 };
 
-const uppercase = { fontFamily: 'Inter_600SemiBold', textTransform: 'uppercase' };
-
 export const TEXT_STYLES = {
-  largeTitle: { fontFamily: 'Inter_800ExtraBold', fontSize: 28, lineHeight: 34 },
   title: { fontFamily: 'Inter_700Bold', fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: 'Inter_600SemiBold', fontSize: 18, lineHeight: 24 },
   subheading: { fontFamily: 'Inter_600SemiBold', fontSize: 16, lineHeight: 22 },
@@ -26,8 +23,13 @@ export const TEXT_STYLES = {
   small: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   strongSmall: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: 'Inter_400Regular', fontSize: 11, lineHeight: 14 },
-  label: { ...uppercase, fontSize: 13, lineHeight: 18, letterSpacing: 0.6 },
-  smallLabel: { ...uppercase, fontSize: 11, lineHeight: 14, letterSpacing: 1 },
+  smallLabel: {
+    fontFamily: 'Inter_600SemiBold',
+    textTransform: 'uppercase',
+    fontSize: 11,
+    lineHeight: 14,
+    letterSpacing: 1,
+  },
   button: { fontFamily: 'Inter_700Bold', fontSize: 15, lineHeight: 20 },
   statistic: { fontFamily: 'Inter_800ExtraBold', fontSize: 32, lineHeight: 36 },
   wordmark: { fontFamily: 'Fraunces_600SemiBold', fontSize: 22, lineHeight: 28, letterSpacing: 4 },

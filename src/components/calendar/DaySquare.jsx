@@ -1,8 +1,8 @@
-/** The picture in a day's cell: its drawing, slightly askew as if pasted in, or a plain square. */
+/** The picture in a day's cell: its drawing, slightly rotated, or a plain square. */
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { useColours, useThemedStyles } from '../../context/ColoursContext';
-import { RADIUS, SIZE, SPACING } from '../../theme';
+import { RADIUS, SHADOWS, SIZE, SPACING } from '../../theme';
 import { AppText, LockIcon } from '../shared';
 import { EmptySlot, ThumbnailSlot } from './ThumbnailSlot';
 
@@ -46,7 +46,7 @@ export function DaySquare({ day: { summaries, blotNumber, hasBlot, isToday }, is
 
 const createStyles = (colours) =>
   StyleSheet.create({
-    thumbnail: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.22)' },
+    thumbnail: { boxShadow: SHADOWS.thumbnail },
     countBadge: {
       position: 'absolute',
       top: -3,

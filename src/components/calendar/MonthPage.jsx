@@ -1,4 +1,4 @@
-/** The Calendar's page: the month's name, the controls that turn it, and its grid as children. */
+/** The Calendar's page: the month's name, the controls that change it, and its grid as children. */
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet } from 'react-native';
 import { formatDayKey } from '../../calendar/dayKeys';

@@ -9,7 +9,7 @@ import { Button, Notice, ProgressBar } from '../shared';
 import { ControlLabel } from './ControlLabel';
 
 const MIN_METER_PERCENTAGE = 80;
-/** The last stroke may be a single point, so removal stays on offer until there is real room. */
+/** The last stroke may be a single point, so removal stays available down to this level. */
 const MIN_REMOVAL_PERCENTAGE = 95;
 const SAVE_FAILURE_MESSAGE = "Couldn't save. Your device may be full. Blotling will keep trying.";
 
@@ -25,7 +25,7 @@ export function CanvasStatus({ session, isNarrow }) {
   const isFull = percentage === 100;
   const [hasBeenFull, setHasBeenFull] = useState(false);
   if (isFull && !hasBeenFull) setHasBeenFull(true);
-  const offersRemoval = hasBeenFull && percentage >= MIN_REMOVAL_PERCENTAGE;
+  const hasRemoveButton = hasBeenFull && percentage >= MIN_REMOVAL_PERCENTAGE;
   return (
     <>
       {hasSaveFailed && (
@@ -35,7 +35,7 @@ export function CanvasStatus({ session, isNarrow }) {
           style={isNarrow && styles.narrowNotice}
         />
       )}
-      {offersRemoval && (
+      {hasRemoveButton && (
         <Notice
           message={isFull ? 'Canvas full' : `${percentage}% used`}
           style={isNarrow ? styles.narrowNotice : styles.fullNotice}
@@ -48,7 +48,7 @@ export function CanvasStatus({ session, isNarrow }) {
           />
         </Notice>
       )}
-      {percentage !== null && !offersRemoval && (
+      {percentage !== null && !hasRemoveButton && (
         <View style={styles.meter}>
           <ProgressBar label="Canvas used" fraction={percentage / 100} style={styles.meterBar} />
           <ControlLabel>{percentage}% used</ControlLabel>

@@ -1,4 +1,4 @@
-/** The toolbar's switch that gives drawing back to fingers. It appears once a stylus is used. */
+/** The toolbar's switch that enables finger drawing. It appears once a stylus is used. */
 import { StyleSheet } from 'react-native';
 import { useFingerDrawing } from '../../hooks/useStylus';
 import { SIZE, SPACING } from '../../theme';

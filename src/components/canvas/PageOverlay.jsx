@@ -4,7 +4,7 @@ import { useThemedStyles } from '../../context/ColoursContext';
 import { getDpPerPageUnit } from '../../drawing/viewport';
 import { useBrushPreview } from '../../hooks/useBrush';
 import { useRenderProgress } from '../../hooks/useCanvasState';
-import { SPACING } from '../../theme';
+import { SHADOWS, SPACING } from '../../theme';
 import { AppText, Card, ProgressBar } from '../shared';
 import { BrushPreview } from './BrushPreview';
 
@@ -60,6 +60,6 @@ const createStyles = (colours) =>
       overflow: 'hidden',
       borderColor: colours.accent,
       backgroundColor: colours.paper,
-      boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+      boxShadow: SHADOWS.floating,
     },
   });

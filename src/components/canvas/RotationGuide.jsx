@@ -9,6 +9,7 @@ const PIVOT_RADIUS = 10;
 const LINE_WIDTH = 4;
 const DASH_INTERVALS = [16, 12];
 
+// Skia renders its children in a separate React tree, where `useColours` has no provider.
 export function RotationGuide() {
   return (
     <Group color={THEME_COLOURS.light.accent}>

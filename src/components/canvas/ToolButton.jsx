@@ -2,7 +2,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ColoursContext';
 import { TOOL_LABELS } from '../../drawing/tools';
-import { RADIUS } from '../../theme';
+import { RADIUS, SHADOWS } from '../../theme';
 import { SpringPressable } from '../shared';
 import { ControlLabel } from './ControlLabel';
 import { TOOL_SAMPLES } from './toolSamples';
@@ -64,6 +64,6 @@ const createStyles = (colours) =>
       overflow: 'hidden',
       borderRadius: RADIUS.small,
       backgroundColor: colours.paper,
-      boxShadow: 'inset 0 0 0 1px rgba(0, 0, 0, 0.08)',
+      boxShadow: SHADOWS.paperOutline,
     },
   });

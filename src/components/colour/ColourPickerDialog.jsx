@@ -22,7 +22,7 @@ export function ColourPickerDialog({
 }) {
   const styles = useThemedStyles(createStyles);
   const { isWide, isTablet, hasLargeText } = useScreenLayout();
-  // A phone on its side has the height for one row.
+  // A phone in landscape has the height for one row.
   const isRow = isWide && !isTablet && !hasLargeText;
   const isFieldStacked = isRow || hasLargeText;
   const [colour, setColour] = useState(initialColour);

@@ -26,12 +26,12 @@ export function EyedropperOverlay({ picture, toPagePoint, readColour, onPick, on
   useBackButton(onCancel);
 
   function readSample({ x, y }) {
-    const touchedPoint = toPagePoint({ x, y });
+    const unclampedPoint = toPagePoint({ x, y });
     const pagePoint = {
-      x: clamp(touchedPoint.x, 0, PAGE_SIZE - 1),
-      y: clamp(touchedPoint.y, 0, PAGE_SIZE - 1),
+      x: clamp(unclampedPoint.x, 0, PAGE_SIZE - 1),
+      y: clamp(unclampedPoint.y, 0, PAGE_SIZE - 1),
     };
-    const pageUnitsPerDp = toPagePoint({ x: x + 1, y }).x - touchedPoint.x;
+    const pageUnitsPerDp = toPagePoint({ x: x + 1, y }).x - unclampedPoint.x;
     return { touch: { x, y }, pagePoint, pageUnitsPerDp, colour: readColour(pagePoint) };
   }
 

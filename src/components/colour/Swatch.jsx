@@ -8,11 +8,6 @@ import { SpringPressable } from '../shared';
 const DOT_SIZE = 34;
 const RING_WIDTH = 2;
 
-export function ColourDot({ colour, size = DOT_SIZE }) {
-  const styles = useThemedStyles(createStyles);
-  return <View style={[styles.dot, { width: size, height: size, backgroundColor: colour }]} />;
-}
-
 export function Swatch({ colour, isSelected, onSelect }) {
   const styles = useThemedStyles(createStyles);
   return (
@@ -23,7 +18,7 @@ export function Swatch({ colour, isSelected, onSelect }) {
       onPress={() => onSelect(colour)}
       style={[styles.ring, isSelected && styles.selectedRing]}
     >
-      <ColourDot colour={colour} />
+      <View style={[styles.dot, { backgroundColor: colour }]} />
     </SpringPressable>
   );
 }
@@ -40,5 +35,11 @@ const createStyles = (colours) =>
       borderColor: 'transparent',
     },
     selectedRing: { borderColor: colours.accentText },
-    dot: { borderRadius: RADIUS.round, borderWidth: 1, borderColor: colours.track },
+    dot: {
+      width: DOT_SIZE,
+      height: DOT_SIZE,
+      borderRadius: RADIUS.round,
+      borderWidth: 1,
+      borderColor: colours.track,
+    },
   });

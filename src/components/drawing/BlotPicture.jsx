@@ -12,7 +12,7 @@ function recordBlot(blot) {
   return recordPicture((canvas) => renderBlot(canvas, { ...blot, ...DEFAULT_BLOT_SETTINGS }));
 }
 
-/** `size` is the side in points. */
+/** `size` is the side in dp. */
 export function BlotPicture({ blot: { blotNumber, randomSeed }, size }) {
   const styles = useThemedStyles(createStyles);
   const picture = useMemo(() => recordBlot({ blotNumber, randomSeed }), [blotNumber, randomSeed]);

@@ -1,4 +1,4 @@
-/** A saved drawing at full resolution. Its thumbnail stands in while it loads. */
+/** A saved drawing at full resolution. Its thumbnail shows while it loads. */
 import { Image, StyleSheet, View } from 'react-native';
 import { formatBlotLabel } from '../../blot/blotReference';
 import { useThemedStyles } from '../../context/ColoursContext';
@@ -9,7 +9,7 @@ import { SPACING } from '../../theme';
 import { AppText, ProgressBar } from '../shared';
 import { PagePictureView } from './PagePictureView';
 
-/** `size` is the side in points. It holds a Skia view, so a list uses DrawingThumbnail instead. */
+/** `size` is the side in dp. It holds a Skia view, so a list uses DrawingThumbnail instead. */
 export function DrawingPicture({ summary, size, style }) {
   const styles = useThemedStyles(createStyles);
   const thumbnailUri = useCachedThumbnailUri(summary);

@@ -6,6 +6,8 @@ import { useColours, useThemedStyles } from '../../context/ColoursContext';
 import { useThumbnailUri } from '../../hooks/useThumbnailUri';
 import { SIZE } from '../../theme';
 
+const PLACEHOLDER_OPACITY = 0.4;
+
 export function DrawingThumbnail({ summary, style }) {
   const colours = useColours();
   const styles = useThemedStyles(createStyles);
@@ -44,6 +46,6 @@ const createStyles = (colours) =>
       overflow: 'hidden',
       backgroundColor: colours.paper,
     },
-    placeholder: { opacity: 0.4 },
+    placeholder: { opacity: PLACEHOLDER_OPACITY },
     image: { width: '100%', height: '100%' },
   });

@@ -2,7 +2,7 @@
 import { Canvas, Group, Picture } from '@shopify/react-native-skia';
 import { PAGE_SIZE } from '../../drawing/constants';
 
-/** `picture` is in page units, plain or in a shared value. `size` is the page's side in points. */
+/** `picture` is in page units, plain or in a shared value. `size` is the page's side in dp. */
 export function PagePictureView({ picture, size }) {
   return (
     <Canvas

@@ -8,6 +8,7 @@ import { SelectionMark } from './SelectionMark';
 
 // In view box units.
 const DROP_PATH = 'M10 1C12 6 18 10 18 16A8 8 0 0 1 2 16C2 10 8 6 10 1Z';
+const DROP_OUTLINE = { strokeWidth: 0.5, strokeOpacity: 0.12 };
 const CELL_WIDTH = 20;
 const CELL_HEIGHT = 26;
 const COLUMN_COUNT = 6;
@@ -40,8 +41,7 @@ export function InkSetCard({ palette, isSelected, onSelect, style }) {
                 d={DROP_PATH}
                 fill={colour}
                 stroke={colours.onPaper}
-                strokeOpacity={0.12}
-                strokeWidth={0.5}
+                {...DROP_OUTLINE}
                 transform={getDropTransform(index)}
               />
             ))}

@@ -1,7 +1,7 @@
 /** The finished drawing, with its replay on top while one is playing. */
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useReplay } from '../../hooks/useReplay';
-import { RADIUS } from '../../theme';
+import { RADIUS, SHADOWS } from '../../theme';
 import { DrawingPicture } from '../drawing/DrawingPicture';
 import { PagePictureView } from '../drawing/PagePictureView';
 
@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
   page: {
     overflow: 'hidden',
     borderRadius: RADIUS.card,
-    boxShadow: '0 1px 6px rgba(0, 0, 0, 0.16)',
+    boxShadow: SHADOWS.page,
   },
 });

@@ -11,7 +11,7 @@ const BLOT_CARD_HEIGHT = 98;
 const SIDE_COLUMN_WIDTH = 320;
 const MIN_PAGE_SIZE = 200;
 
-/** Takes `useScreenLayout()`. Sizes are in points. The blot's card shows where there is room. */
+/** Takes `useScreenLayout()`. Sizes are in dp. The blot's card shows where there is room. */
 export function getResultLayout({ width, height, isWide, hasLargeText }) {
   const contentWidth = Math.min(width, SIZE.wideContentMaxWidth) - 2 * SIZE.screenPadding;
   const freeHeight = height - FRAME_HEIGHT - (isWide ? 0 : CONTROLS_HEIGHT);

@@ -1,10 +1,10 @@
 /** The exported file, fitted into an area whose size does not change with the format. */
 import { Image, StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ColoursContext';
-import { RADIUS, SPACING } from '../../theme';
+import { RADIUS, SHADOWS, SPACING } from '../../theme';
 import { Button, Notice, ProgressView } from '../shared';
 
-/** `preview` comes from useExport; `size` is the area's `{ width, height }` in points. */
+/** `preview` comes from useExport; `size` is the area's `{ width, height }` in dp. */
 export function ExportPreview({ preview, size, onRetry }) {
   const styles = useThemedStyles(createStyles);
   const { uri, aspectRatio, progress, hasFailed } = preview;
@@ -49,7 +49,7 @@ const createStyles = (colours) =>
     paper: {
       borderRadius: RADIUS.small,
       backgroundColor: colours.paper,
-      boxShadow: '0 1px 6px rgba(0, 0, 0, 0.2)',
+      boxShadow: SHADOWS.exportPreview,
     },
     image: { flex: 1, borderRadius: RADIUS.small },
   });

@@ -6,7 +6,7 @@ import { SHARE_FORMATS } from '../../rendering/share/getFormatLayout';
 import { RADIUS, SPACING } from '../../theme';
 import { AppText, SpringPressable } from '../shared';
 
-/** In square points. Equal areas make the four outlines look equally heavy. */
+/** In square dp. Equal areas make the four outlines look equally large. */
 const OUTLINE_AREA = 480;
 const OUTLINE_ROW_HEIGHT = 32;
 

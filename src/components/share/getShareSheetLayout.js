@@ -8,7 +8,7 @@ const GRID_CONTROLS_HEIGHT = 118;
 const MIN_PREVIEW_HEIGHT = 160;
 const PREVIEW_COLUMN_WIDTH = 210;
 
-/** Takes `useScreenLayout()`. A phone on its side gets the preview beside the controls. */
+/** Takes `useScreenLayout()`. A phone in landscape gets the preview beside the controls. */
 export function getShareSheetLayout({ width, height, isWide }, isDrawing) {
   const bodyHeight = height - FRAME_HEIGHT;
   const freeHeight = bodyHeight - (isDrawing ? DRAWING_CONTROLS_HEIGHT : GRID_CONTROLS_HEIGHT);

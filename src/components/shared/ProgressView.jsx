@@ -1,4 +1,4 @@
-/** Shows that work is under way. */
+/** Progress indicators: a bar alone, and a labelled bar or spinner. */
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useColours, useThemedStyles } from '../../context/ColoursContext';
 import { RADIUS, SPACING } from '../../theme';

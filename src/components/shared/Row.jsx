@@ -31,18 +31,16 @@ export function Row({ icon, iconTone, label, description, style, children }) {
   );
 }
 
-export function ButtonRow({ isLocked, disabled, onPress, children, ...rowProps }) {
+export function ButtonRow({ isLocked, onPress, ...rowProps }) {
   const colours = useColours();
   return (
     <SpringPressable
       label={rowProps.label}
       accessibilityHint={rowProps.description}
       isLocked={isLocked}
-      disabled={disabled}
       onPress={onPress}
     >
       <Row {...rowProps}>
-        {children}
         {isLocked ? <LockIcon /> : <ChevronRight size={SIZE.icon} color={colours.secondaryText} />}
       </Row>
     </SpringPressable>

@@ -7,7 +7,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../context/ColoursContext';
 import { useBackButton } from '../../hooks/useBackButton';
-import { RADIUS, SIZE, SPACING } from '../../theme';
+import { RADIUS, SHADOWS, SIZE, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -97,7 +97,7 @@ const createStyles = (colours) =>
       borderTopLeftRadius: RADIUS.sheet,
       borderTopRightRadius: RADIUS.sheet,
       backgroundColor: colours.surface,
-      boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.18)',
+      boxShadow: SHADOWS.sheet,
     },
     handle: { alignItems: 'center', padding: SPACING.sm },
     handleIndicator: {

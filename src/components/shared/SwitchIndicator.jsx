@@ -11,12 +11,12 @@ const TRANSITION_MS = 150;
 
 export function SwitchIndicator({ isOn }) {
   const styles = useThemedStyles(createStyles);
-  const thumbPosition = useAnimatedStyle(() => ({
+  const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
   }));
   return (
     <View style={[styles.track, isOn && styles.activeTrack]}>
-      <Animated.View style={[styles.thumb, thumbPosition]} />
+      <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
 }

@@ -2,7 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColours } from '../../context/ColoursContext';
-import { SIZE, SPACING } from '../../theme';
+import { SHADOWS, SIZE, SPACING } from '../../theme';
 import { FadeInView } from './FadeInView';
 import { Notice } from './Notice';
 
@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
   notice: {
     width: '100%',
     maxWidth: SIZE.dialogMaxWidth,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+    boxShadow: SHADOWS.floating,
   },
 });
