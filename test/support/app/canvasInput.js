@@ -48,7 +48,7 @@ export async function closeAndReadDrawing(services) {
 }
 
 /** Returns the gesture of the nearest detector around `element`. */
-export function getGesture(element) {
+function getGesture(element) {
   let ancestor = element;
   while (ancestor.type !== GestureDetector) ancestor = ancestor.parent;
   return ancestor.props.gesture;
