@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createFakeReminders } from '../fakeReminders';
-import { pressButton, pressControl, restartApp, setAppState } from '../support/app/renderApp';
-import { renderSettings } from '../support/app/renderScreens';
-import { createTestServices } from '../support/services/createTestServices';
+import { createFakeReminders } from '../../fakeReminders';
+import { pressButton, pressControl, restartApp, setAppState } from '../../support/app/renderApp';
+import { renderSettings } from '../../support/app/renderScreens';
+import { createTestServices } from '../../support/services/createTestServices';
 
 const PERMISSION_MESSAGE = 'Allow notifications in system settings';
 

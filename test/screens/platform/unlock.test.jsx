@@ -1,9 +1,9 @@
 /** The Unlock screen: its offer, and each result of a purchase or a restore. */
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { FAKE_PRICE } from '../../dev/fakeBilling';
-import { advanceTime, pressButton, renderApp } from '../support/app/renderApp';
-import { openUnlock } from '../support/app/unlockActions';
+import { FAKE_PRICE } from '../../../dev/fakeBilling';
+import { advanceTime, pressButton, renderApp } from '../../support/app/renderApp';
+import { openUnlock } from '../../support/app/unlockActions';
 
 async function renderUnlock(outcome = 'purchased') {
   const { billing } = await renderApp();

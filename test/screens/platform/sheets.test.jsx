@@ -1,8 +1,8 @@
 /** Every sheet is modal: to screen readers, and to Android's back button. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { SHEETS, openView } from '../support/app/appViews';
-import { findHeading } from '../support/app/renderApp';
+import { SHEETS, openView } from '../../support/app/appViews';
+import { findHeading } from '../../support/app/renderApp';
 
 /** Android's back button, or on iOS VoiceOver's escape gesture on the sheet's heading. */
 function sendBackAction(sheetName) {

@@ -7,8 +7,8 @@ import {
   ScrollView,
   StyleSheet,
 } from 'react-native';
-import { DIALOGS, SCREENS, openView } from '../support/app/appViews';
-import { PHONE_WINDOW } from '../support/app/renderApp';
+import { DIALOGS, SCREENS, openView } from '../../support/app/appViews';
+import { PHONE_WINDOW } from '../../support/app/renderApp';
 
 const KEYBOARD_HEIGHT = 336;
 
