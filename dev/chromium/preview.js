@@ -6,7 +6,10 @@ import { PAGE_SIZE } from '../../src/drawing/constants';
 
 // The first request waits for Metro to bundle the app.
 const FIRST_LOAD_TIMEOUT_MS = 600_000;
+const ACTION_TIMEOUT_MS = 120_000;
 const SCREENSHOT_INTERVAL_MS = 1500;
+// Noon, so that no run crosses midnight.
+const DEFAULT_DATE = new Date(2027, 0, 7, 12);
 
 /** Uses the executable in CHROMIUM_PATH, or `chromium` on PATH. */
 export function launchChromium() {
@@ -18,14 +21,16 @@ export function launchChromium() {
 }
 
 /**
- * Opens the app at `url` with empty storage. `contextOptions` are Playwright's. Resolves to the
- * page and `errorMessages`, which collects its uncaught errors and console errors.
+ * Opens the app at `url` on `date`, with empty storage. Other options are Playwright's. Resolves to
+ * the page and `errorMessages`, which collects its uncaught errors and console errors.
  */
-export async function openPreview(browser, url, contextOptions) {
+export async function openPreview(browser, url, { date = DEFAULT_DATE, ...contextOptions } = {}) {
   const page = await browser.newPage({ viewport: { width: 390, height: 844 }, ...contextOptions });
   const errorMessages = [];
   page.on('pageerror', (error) => errorMessages.push(error.stack));
   page.on('console', (message) => message.type() === 'error' && errorMessages.push(message.text()));
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await page.clock.setSystemTime(date);
   await page.goto(url, { timeout: FIRST_LOAD_TIMEOUT_MS });
   return { page, errorMessages };
 }

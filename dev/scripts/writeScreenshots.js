@@ -42,12 +42,12 @@ async function addSampleDrawings(page, blotNumbers) {
 
 async function openDevice(browser, url, viewport) {
   const { page } = await openPreview(browser, url, {
+    date: SCREENSHOT_DATE,
     viewport,
     colorScheme: 'dark',
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(RENDER_TIMEOUT_MS);
-  await page.clock.setSystemTime(SCREENSHOT_DATE);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   return page;
