@@ -28,7 +28,7 @@ export function renderPage(canvas, { page, strokeLayer }) {
   composePage(canvas, page, {
     drawBlot: () => renderBlot(canvas, page),
     drawStrokes: () =>
-      strokeLayer && drawScaledImage(canvas, strokeLayer, PAGE_RECT, MipmapMode.Linear),
+      strokeLayer && drawScaledImage(canvas, strokeLayer, PAGE_RECT, MipmapMode.Nearest),
   });
   canvas.restore();
 }

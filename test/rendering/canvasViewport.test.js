@@ -155,3 +155,10 @@ test('draws a translucent line evenly across the edge of the sharpened area', ()
     readColumnColours({ x: 160, y: 0.3, width: 10, height: 390, pixelsPerUnit: 2.37 }, 10).size,
   ).toBe(1);
 });
+
+test('keeps a thin line visible on a page at a fifth of the layer resolution', () => {
+  const smallViewport = { x: 0, y: 0, width: 300, height: 300, pixelsPerUnit: 0.2 };
+  renderer = openRenderer({ strokes: [createLine({ size: 1 })] });
+
+  expect(readColumnColours(smallViewport, 34)).not.toContain(PAPER_COLOUR);
+});

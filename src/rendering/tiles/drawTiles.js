@@ -1,8 +1,5 @@
 /** Draws a grid's tile images as one continuous picture. */
 import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
-import { TILE_SIZE } from '../constants';
-
-const SOURCE_RECT = { x: 0, y: 0, width: TILE_SIZE, height: TILE_SIZE };
 
 /** `canvas` is in page units. `getImage(tile)` returns null for a blank tile. */
 export function drawTiles(canvas, { tiles, pixelsPerUnit }, getImage, blendMode) {
@@ -15,14 +12,9 @@ export function drawTiles(canvas, { tiles, pixelsPerUnit }, getImage, blendMode)
   for (const tile of tiles) {
     const image = getImage(tile);
     if (!image) continue;
-    canvas.drawImageRectOptions(
-      image,
-      SOURCE_RECT,
-      tile.rect,
-      FilterMode.Linear,
-      MipmapMode.None,
-      paint,
-    );
+    const { x, y } = tile.rect;
+    // A small page shows the tiles at under half size, where thin lines alias without mipmaps.
+    canvas.drawImageOptions(image, x, y, FilterMode.Linear, MipmapMode.Linear, paint);
   }
   canvas.restore();
   paint.dispose();
