@@ -2,7 +2,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ColoursContext';
 import { TOOL_LABELS } from '../../drawing/tools';
-import { RADIUS, SHADOWS } from '../../theme';
+import { RADIUS, SHADOWS, SPACING } from '../../theme';
 import { SpringPressable } from '../shared';
 import { ControlLabel } from './ControlLabel';
 import { TOOL_SAMPLES } from './toolSamples';
@@ -43,9 +43,11 @@ export function ToolButton({ tool, width, height, hasShortCaption, isSelected, o
           />
         </View>
       </View>
-      <ControlLabel isCentred tone={isSelected ? 'accentText' : 'secondaryText'}>
-        {hasShortCaption ? SHORT_CAPTIONS[tool] : TOOL_LABELS[tool]}
-      </ControlLabel>
+      <View style={styles.caption}>
+        <ControlLabel isCentred tone={isSelected ? 'accentText' : 'secondaryText'}>
+          {hasShortCaption ? SHORT_CAPTIONS[tool] : TOOL_LABELS[tool]}
+        </ControlLabel>
+      </View>
     </SpringPressable>
   );
 }
@@ -58,6 +60,8 @@ const createStyles = (colours) =>
       borderWidth: RING_WIDTH,
       borderColor: 'transparent',
     },
+    // On the smallest phone, "Fountain" is wider than its button.
+    caption: { marginHorizontal: -SPACING.xs },
     selectedRing: { borderColor: colours.accentText },
     paper: {
       alignItems: 'center',
