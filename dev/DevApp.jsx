@@ -1,4 +1,4 @@
-/** The app above the dev panel, which takes its own space and so covers no control. */
+/** The app and the dev panel, which can restart it. */
 import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../App';

@@ -69,9 +69,9 @@ export async function captureWhenStable(target, previousScreenshot) {
     : captureWhenStable(target, screenshot);
 }
 
-/** Gives the whole viewport to the app until the next reload. */
+/** Hides the dev panel's tab until the next reload. */
 export function hideDevPanel(page) {
-  return page.getByRole('button', { name: 'Dev panel' }).evaluate((bar) => {
-    bar.parentElement.style.display = 'none';
+  return page.getByRole('button', { name: 'Dev panel' }).evaluate((tab) => {
+    tab.style.display = 'none';
   });
 }

@@ -1,28 +1,36 @@
-/** A bar under the app that opens the stand-ins' controls. */
+/** The stand-ins' controls, under the app, and the tab that opens them. */
 import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { THEME_COLOURS } from '../../src/theme';
-import { StylusControls } from './StylusControls';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SIZE, SPACING, THEME_COLOURS } from '../../src/theme';
 import { BillingControls } from './BillingControls';
 import { CloudControls } from './CloudControls';
 import { LibraryControls } from './LibraryControls';
-import { ReminderControls } from './ReminderControls';
 import { PanelButton, PanelSection } from './PanelParts';
+import { ReminderControls } from './ReminderControls';
+import { StylusControls } from './StylusControls';
 
 export function DevPanel({ services, restartApp }) {
   const [isOpen, setIsOpen] = useState(false);
+  const insets = useSafeAreaInsets();
   return (
-    <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.panel}>
+    <>
       <Pressable
         role="button"
+        aria-label="Dev panel"
         aria-expanded={isOpen}
+        hitSlop={{ bottom: SPACING.lg }}
         onPress={() => setIsOpen(!isOpen)}
-        style={styles.bar}
+        style={[styles.tab, { top: insets.top }]}
       >
-        <Text style={styles.barLabel}>Dev panel</Text>
+        <Text allowFontScaling={false} style={styles.tabLabel}>
+          Dev
+        </Text>
       </Pressable>
-      <ScrollView style={isOpen ? styles.openControls : styles.closedControls}>
+      <ScrollView
+        style={isOpen ? styles.openControls : styles.closedControls}
+        contentContainerStyle={{ paddingBottom: insets.bottom, paddingLeft: insets.left }}
+      >
         <PanelSection title="App">
           <PanelButton label="Restart" onPress={restartApp} />
         </PanelSection>
@@ -32,14 +40,22 @@ export function DevPanel({ services, restartApp }) {
         <LibraryControls services={services} restartApp={restartApp} />
         <ReminderControls services={services} restartApp={restartApp} />
       </ScrollView>
-    </SafeAreaView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { backgroundColor: THEME_COLOURS.dark.deepBackground },
-  bar: { height: 24, alignItems: 'center', justifyContent: 'center' },
-  barLabel: { color: THEME_COLOURS.dark.secondaryText, fontSize: 11 },
-  openControls: { maxHeight: 260 },
+  // Left of the centre, above the title: no screen has a control there, even at 320 px.
+  tab: {
+    position: 'absolute',
+    right: '55%',
+    width: SIZE.touchTarget,
+    alignItems: 'center',
+    borderBottomLeftRadius: RADIUS.small,
+    borderBottomRightRadius: RADIUS.small,
+    backgroundColor: THEME_COLOURS.dark.track,
+  },
+  tabLabel: { color: THEME_COLOURS.dark.text, fontSize: 10, lineHeight: 12 },
+  openControls: { maxHeight: 260, backgroundColor: THEME_COLOURS.dark.deepBackground },
   closedControls: { display: 'none' },
 });
