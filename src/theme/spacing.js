@@ -17,3 +17,8 @@ export const SIZE = {
   sheetMaxWidth: 560,
   dialogMaxWidth: 400,
 };
+
+/** Returns the width inside the screen padding of a column that is at most `maxWidth` wide. */
+export function getContentWidth(screenWidth, maxWidth) {
+  return Math.min(screenWidth, maxWidth) - 2 * SIZE.screenPadding;
+}

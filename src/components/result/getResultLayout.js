@@ -1,5 +1,5 @@
 /** Sizes Result's page so that it is as large as fits beside or above the controls. */
-import { SIZE, SPACING } from '../../theme';
+import { SIZE, SPACING, getContentWidth } from '../../theme';
 
 export const COLUMN_GAP = SPACING.section;
 /** The title bar and the bottom padding. */
@@ -13,7 +13,7 @@ const MIN_PAGE_SIZE = 200;
 
 /** Takes `useScreenLayout()`. Sizes are in dp. The blot's card shows where there is room. */
 export function getResultLayout({ width, height, isWide, hasLargeText }) {
-  const contentWidth = Math.min(width, SIZE.wideContentMaxWidth) - 2 * SIZE.screenPadding;
+  const contentWidth = getContentWidth(width, SIZE.wideContentMaxWidth);
   const freeHeight = height - FRAME_HEIGHT - (isWide ? 0 : CONTROLS_HEIGHT);
   const maxPageSize = Math.max(freeHeight, MIN_PAGE_SIZE);
   if (isWide) {

@@ -1,5 +1,5 @@
 /** Sizes the Share sheet's preview so that every button shows without scrolling. */
-import { SIZE } from '../../theme';
+import { SIZE, getContentWidth } from '../../theme';
 
 /** The sheet's handle, title and margins. */
 const FRAME_HEIGHT = 122;
@@ -15,7 +15,7 @@ export function getShareSheetLayout({ width, height, isWide }, isDrawing) {
   if (isWide && freeHeight < PREVIEW_COLUMN_WIDTH) {
     return { hasColumns: true, previewSize: { width: PREVIEW_COLUMN_WIDTH, height: bodyHeight } };
   }
-  const contentWidth = Math.min(width, SIZE.sheetMaxWidth) - 2 * SIZE.screenPadding;
+  const contentWidth = getContentWidth(width, SIZE.sheetMaxWidth);
   const previewHeight = Math.max(MIN_PREVIEW_HEIGHT, Math.min(freeHeight, contentWidth));
   return { hasColumns: false, previewSize: { width: contentWidth, height: previewHeight } };
 }

@@ -1,5 +1,5 @@
 /** Sizes Today's card so that its "Draw" button is visible without scrolling. */
-import { SIZE, SPACING } from '../../theme';
+import { SIZE, SPACING, getContentWidth } from '../../theme';
 
 export const CARD_PADDING = SPACING.md;
 export const CARD_ACCENT_WIDTH = SPACING.xs;
@@ -16,7 +16,7 @@ const LARGE_TEXT_RESERVED_HEIGHT = 340;
 /** The paper is `paperWidth` by `pageSize`: wider than the square page on a short screen. */
 export function getTodayLayout({ width, height, isWide, isTablet, hasLargeText }) {
   const maxWidth = isWide ? SIZE.wideContentMaxWidth : MAX_PORTRAIT_WIDTH;
-  const contentWidth = Math.min(width, maxWidth) - 2 * SIZE.screenPadding;
+  const contentWidth = getContentWidth(width, maxWidth);
   const cardWidth = isWide
     ? Math.min(contentWidth * WIDE_CARD_FRACTION, contentWidth - MIN_SIDE_COLUMN_WIDTH, height)
     : contentWidth;

@@ -1,5 +1,5 @@
 /** Fits the Unlock screen to its window. */
-import { SIZE } from '../../theme';
+import { SIZE, getContentWidth } from '../../theme';
 import { BENEFITS } from './benefits';
 
 /** Below this height a fixed purchase panel would cover most of the benefits. */
@@ -16,7 +16,7 @@ export function getUnlockLayout(screenLayout) {
   const maxWidth =
     (isTablet || isWide) && !hasLargeText ? SIZE.wideContentMaxWidth : SIZE.contentMaxWidth;
   const columnCount = getTileColumnCount(screenLayout);
-  const contentWidth = Math.min(width, maxWidth) - 2 * SIZE.screenPadding;
+  const contentWidth = getContentWidth(width, maxWidth);
   const tileWidth = Math.floor((contentWidth - (columnCount - 1) * SIZE.cardGap) / columnCount);
   const hasFixedPanel = !hasLargeText && height >= MIN_FIXED_PANEL_HEIGHT;
   return {
