@@ -2,6 +2,7 @@
 import { formatDayKey } from '../calendar/dayKeys';
 import { groupDrawingsByDay } from '../calendar/groupDrawingsByDay';
 import { getMonthLayout, getWeekLayout } from '../rendering/share/gridLayouts';
+import { formatCount } from '../text/formatCount';
 
 function describeWeek(cells) {
   const firstKey = cells[0].dayKey;
@@ -24,7 +25,7 @@ function describeMonth(dayKey) {
 
 function formatDetail(years, drawnDayCount) {
   if (drawnDayCount === 0) return years;
-  return `${years}  ·  ${drawnDayCount} ${drawnDayCount === 1 ? 'day' : 'days'} drawn`;
+  return `${years}  ·  ${formatCount(drawnDayCount, 'day')} drawn`;
 }
 
 /** `kind` is 'week' or 'month', and `dayKey` any day in it. `summaries` is the whole library. */

@@ -1,5 +1,6 @@
 /** The bare blot that a drawing began as, and the drawing's stroke count. */
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../text/formatCount';
 import { SPACING } from '../../theme';
 import { BlotPicture } from '../drawing/BlotPicture';
 import { AppText, Card } from '../shared';
@@ -7,14 +8,13 @@ import { AppText, Card } from '../shared';
 const BLOT_SIZE = 72;
 
 export function OriginalBlotCard({ summary }) {
-  const { strokeCount } = summary;
   return (
     <Card accessible testID="original-blot" style={styles.card}>
       <BlotPicture blot={summary} size={BLOT_SIZE} />
       <View style={styles.text}>
         <AppText variant="strongBody">It began as this</AppText>
         <AppText variant="small" tone="secondaryText">
-          You added {strokeCount === 1 ? '1 stroke' : `${strokeCount} strokes`}.
+          You added {formatCount(summary.strokeCount, 'stroke')}.
         </AppText>
       </View>
     </Card>
