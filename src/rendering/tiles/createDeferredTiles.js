@@ -20,7 +20,7 @@ export function createDeferredTiles({ findTiles, pixelsPerUnit }) {
   }
 
   /** Returns whether the live `stroke`, which may be null, is deferred. It stays so until it ends. */
-  function deferIfTooWide(stroke) {
+  function deferWideStroke(stroke) {
     const sharedCount = stroke ? countSharedPoints(deferredStroke, stroke) : 0;
     deferredStroke = stroke && (sharedCount > 0 || isNibTooWide(stroke)) ? stroke : null;
     if (!deferredStroke) return false;
@@ -56,5 +56,5 @@ export function createDeferredTiles({ findTiles, pixelsPerUnit }) {
     return path;
   }
 
-  return { deferIfTooWide, removeRenderedTiles, createAreaPath };
+  return { deferWideStroke, removeRenderedTiles, createAreaPath };
 }

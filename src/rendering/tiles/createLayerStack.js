@@ -47,7 +47,7 @@ export function createLayerStack() {
   function setLiveStroke(stroke) {
     const { page, detail } = displayed;
     page.setLiveStroke(stroke);
-    detail?.setLiveStroke(detail.deferredTiles.deferIfTooWide(stroke) ? null : stroke);
+    detail?.setLiveStroke(detail.deferredTiles.deferWideStroke(stroke) ? null : stroke);
   }
 
   function setViewport({ pixelsPerUnit, ...visibleRect }) {
